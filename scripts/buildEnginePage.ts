@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { build } from 'esbuild';
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '..');
+
+// Tile hosts come from the map provider's configuration, so `connect-src` cannot list them.
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "script-src 'unsafe-inline' 'wasm-unsafe-eval'",
+  "style-src 'unsafe-inline'",
+  'worker-src blob:',
+  'img-src blob: data:',
+  'media-src blob:',
+  'connect-src https: http:',
+].join('; ');
+
+/** Bundles `entryPath` (relative to the repository root) into one self-contained HTML page. */
+export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise<string> {
+  const { outputFiles } = await build({
+    absWorkingDir: REPOSITORY_ROOT,
+    entryPoints: [entryPath],
+    bundle: true,
+    write: false,
+    minify: process.env.ENGINE_MINIFY !== '0',
+    format: 'iife',
+    target: 'safari16.4',
+  });
+  return [
+    '<!doctype html><html lang="en"><meta charset="utf-8"><title>Flyover</title>',
+    '<meta name="viewport" content="width=device-width, initial-scale=1">',
+    `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
+    '<style>html,body,canvas{display:block;margin:0;width:100%;height:100%;overflow:hidden}</style>',
+    `<body><script>${outputFiles.map((file) => file.text).join('')}</script></body></html>`,
+  ].join('');
+}

@@ -1,0 +1,15 @@
+// Metro resolves an imported asset to a module reference that expo-asset can load.
+declare module '*.ttf' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.m4a' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.mp3' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -1,0 +1,5 @@
+/** Terrain heights around the routes at one fixed zoom, independent of what is cached or drawn. */
+export interface Ground {
+  /** World-space height (exaggerated). Outside the loaded area it is the height at the nearest edge. */
+  getHeightM(xM: number, yM: number): number;
+}

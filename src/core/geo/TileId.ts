@@ -1,0 +1,21 @@
+/** An XYZ tile. `x` lies outside 0..2^zoom beyond the date line; `wrapTile` gives the tile to request. */
+export interface TileId {
+  readonly zoom: number;
+  readonly x: number;
+  readonly y: number;
+}
+
+export function getTileKey({ zoom, x, y }: TileId): string {
+  return `${zoom}/${x}/${y}`;
+}
+
+export function wrapTile({ zoom, x, y }: TileId): TileId {
+  const tileCount = 2 ** zoom;
+  return { zoom, x: ((x % tileCount) + tileCount) % tileCount, y };
+}
+
+/** `zoom` must not exceed `tile.zoom`. */
+export function getAncestorTile(tile: TileId, zoom: number): TileId {
+  const shift = tile.zoom - zoom;
+  return { zoom, x: tile.x >> shift, y: tile.y >> shift };
+}

@@ -1,0 +1,11 @@
+import type { Box } from '../basics/frameGeometry';
+
+/** The parts of the frame that the overlay leaves free for the camera to compose in. */
+export interface Framing {
+  /** Holds the whole route in frame 0. */
+  readonly introRoute: Box;
+  /** Holds the followed athlete's ground point throughout the travel phase. */
+  readonly athlete: Box;
+  /** Holds the whole route under the summary. */
+  readonly outroRoute: Box;
+}

@@ -1,0 +1,15 @@
+import type { Result } from '../../core/basics/Result';
+import type { TileId } from '../../core/geo/TileId';
+import type { MapFailure, TileSource } from '../../core/maps/MapProvider';
+
+/** Encoded tiles, from the persistent cache or the network. Tile ids are wrapped across the date line here. */
+export interface TileStore {
+  /**
+   * Resolves to null for a tile that does not exist (404). Concurrent calls for one tile share one request. Requests
+   * start in call order; one that has not started is dropped once `signal` has aborted for all of its callers.
+   */
+  getTile(source: TileSource, tile: TileId, signal?: AbortSignal): Promise<Result<Blob | null, MapFailure>>;
+  listMissingTiles(source: TileSource, tiles: readonly TileId[]): Promise<TileId[]>;
+  getCacheBytes(): Promise<number>;
+  clearCache(): Promise<void>;
+}

@@ -1,0 +1,72 @@
+import { fromByteArray } from 'base64-js';
+import { LRUCache } from 'lru-cache';
+import type { AssetId } from '../../core/basics/AssetId';
+import { fail, succeed, type Result } from '../../core/basics/Result';
+import type { RouteSet } from '../../core/route/RouteSet';
+import { listImageAssets } from '../../core/storyboard/listImageAssets';
+import type { Storyboard } from '../../core/storyboard/Storyboard';
+import { listFontAssets } from '../../core/themes/listFontAssets';
+import type { StoryboardRef } from '../../protocol/ContentApi';
+import type { EngineClient, EngineLost } from './EngineClient';
+
+export type ReadAsset = (assetId: AssetId) => Promise<Uint8Array>;
+
+type Upload = Promise<Result<void, EngineLost>>;
+
+const MAX_ROUTE_SETS = 12;
+/** Room for two of the largest storyboard: 30 photos, a badge, a song and its fonts. */
+const MAX_ASSETS = 96;
+
+/** Mirrors which content the page holds, so that each route set and asset crosses the bridge once. */
+export function createContentUploader(call: EngineClient['call'], readAsset: ReadAsset) {
+  const createUploadCache = (max: number) =>
+    new LRUCache<string, Upload>({
+      max,
+      dispose(_upload, contentId, reason) {
+        if (reason === 'evict') void call('deleteContent', contentId);
+      },
+    });
+  const routeUploads = createUploadCache(MAX_ROUTE_SETS);
+  const assetUploads = createUploadCache(MAX_ASSETS);
+  let pageGeneration = 0;
+
+  function uploadRoutes(routes: RouteSet): Upload {
+    const upload = routeUploads.get(routes.id) ?? call('putRoutes', routes);
+    routeUploads.set(routes.id, upload);
+    return upload;
+  }
+
+  async function sendAsset(assetId: AssetId): Upload {
+    try {
+      return await call('putAsset', { assetId, base64: fromByteArray(await readAsset(assetId)) });
+    } catch (error) {
+      assetUploads.delete(assetId);
+      throw error;
+    }
+  }
+
+  function uploadAsset(assetId: AssetId): Upload {
+    const upload = assetUploads.get(assetId) ?? sendAsset(assetId);
+    assetUploads.set(assetId, upload);
+    return upload;
+  }
+
+  async function uploadStoryboard(storyboard: Storyboard): Promise<Result<StoryboardRef, EngineLost>> {
+    const { routes, ...rest } = storyboard;
+    const startGeneration = pageGeneration;
+    const assetIds = [...listFontAssets(storyboard.overlay), ...listImageAssets(storyboard)];
+    if (storyboard.soundtrack) assetIds.push(storyboard.soundtrack.assetId);
+    await Promise.all([uploadRoutes(routes), ...assetIds.map(uploadAsset)]);
+    return pageGeneration === startGeneration
+      ? succeed({ ...rest, routesId: routes.id })
+      : fail({ kind: 'engineLost' });
+  }
+
+  function reset() {
+    pageGeneration++;
+    routeUploads.clear();
+    assetUploads.clear();
+  }
+
+  return { uploadAsset, uploadStoryboard, reset };
+}

@@ -1,0 +1,12 @@
+/** A file from outside the app. Its name and content are untrusted. */
+export interface PickedFile {
+  readonly name: string;
+  /** Null when the source does not say. */
+  readonly sizeBytes: number | null;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Resolves to an empty list when the user cancels. Several workouts may be picked, but one song. */
+  pickFiles(kind: 'workout' | 'song'): Promise<PickedFile[]>;
+}

@@ -1,0 +1,3 @@
+// SKELETON
+export interface ExportApi {}
+export interface ExportEvents {}

@@ -1,0 +1,4 @@
+export interface TileCacheApi {
+  getTileCacheBytes(): Promise<number>;
+  clearTileCache(): Promise<void>;
+}
