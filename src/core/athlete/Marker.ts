@@ -1,4 +1,5 @@
 import type { UserAssetId } from '../basics/AssetId';
+import { getFraction, lerp } from '../basics/interpolation';
 import type { HexColor } from '../basics/units';
 import type { Avatar } from './Avatar';
 
@@ -13,8 +14,24 @@ export interface Marker {
   readonly avatar: Avatar;
 }
 
-// SKELETON
+const MARKER_HEIGHTS_U: Readonly<Record<MarkerKind, number>> = {
+  dot: 2.6,
+  icon: 10.6,
+  arrow: 4,
+  photo: 14.4,
+  avatar3d: 16,
+  avatar2d: 16,
+};
+
+const CROWD_ATHLETE_COUNT = 10;
+const CROWD_SCALE = 0.65;
+
+/** Markers shrink as more athletes share the video. */
+export function getMarkerScale(athleteCount: number): number {
+  return lerp(1, CROWD_SCALE, getFraction(athleteCount, 1, CROWD_ATHLETE_COUNT));
+}
+
 /** How far the marker extends above its ground point when `athleteCount` athletes share the video. */
-export function getMarkerHeightU(_marker: Marker, _athleteCount: number): number {
-  return 3;
+export function getMarkerHeightU(marker: Pick<Marker, 'kind'>, athleteCount: number): number {
+  return MARKER_HEIGHTS_U[marker.kind] * getMarkerScale(athleteCount);
 }

@@ -1,0 +1,25 @@
+import { lerp } from '../../basics/interpolation';
+import type { VideoS } from '../../basics/units';
+import type { Pen } from '../../overlay/Pen';
+import type { AthleteFrame } from '../AthleteFrame';
+import { ORIGIN, paintSoftShadow, RIM_COLOR } from './markerStyle';
+
+const RIM_RADIUS_U = 2.3;
+const CORE_RADIUS_U = 1.6;
+const PULSE_RADIUS_U = 6;
+const PULSE_PERIOD_S = 1.6;
+
+export function paintDot(pen: Pen, { marker }: AthleteFrame, videoS: VideoS): void {
+  const remaining = 1 - ((videoS / PULSE_PERIOD_S) % 1);
+  const pulseRadiusU = lerp(PULSE_RADIUS_U, CORE_RADIUS_U, remaining ** 2);
+  pen.withOpacity(0.55 * remaining ** 1.5, () => {
+    pen.drawEllipse(ORIGIN, pulseRadiusU, pulseRadiusU, {
+      fill: marker.color,
+      stroke: RIM_COLOR,
+      strokeWidthU: 0.2,
+    });
+  });
+  paintSoftShadow(pen, { xU: 0, yU: 0.3 }, 3.1, 3.1);
+  pen.drawEllipse(ORIGIN, RIM_RADIUS_U, RIM_RADIUS_U, { fill: RIM_COLOR });
+  pen.drawEllipse(ORIGIN, CORE_RADIUS_U, CORE_RADIUS_U, { fill: marker.color });
+}
