@@ -1,1 +1,15 @@
-export const purchases = {};
+export const purchases = {
+  'lock.duration': 'Length of {length}',
+  'lock.duration.revert': 'Free: {length}',
+  'lock.resolution': '{res}p HD',
+  'lock.resolution.revert': 'Free: {res}p',
+  'lock.frameRate': '{fps} fps',
+  'lock.frameRate.revert': 'Free: {fps} fps',
+  'lock.theme': '{theme} theme',
+  'lock.mapColoring': '{coloring} map',
+  'lock.choice.revert': 'Free: {choice}',
+  'lock.text': { one: '{count} extra text', other: '{count} extra texts' },
+  'lock.emoji': { one: '{count} extra emoji', other: '{count} extra emoji' },
+  'lock.photo': { one: '{count} extra photo', other: '{count} extra photos' },
+  'lock.items.revert': { one: 'Free: the first one', other: 'Free: the first {count}' },
+};
