@@ -6,7 +6,8 @@ import type { MapFailure, TileSource } from '../../core/maps/MapProvider';
 export interface TileStore {
   /**
    * Resolves to null for a tile that does not exist (404). Concurrent calls for one tile share one request. Requests
-   * start in call order; one that has not started is dropped once `signal` has aborted for all of its callers.
+   * start in call order; one that has not started is dropped, and fails as `offline`, once `signal` has aborted for
+   * all of its callers.
    */
   getTile(source: TileSource, tile: TileId, signal?: AbortSignal): Promise<Result<Blob | null, MapFailure>>;
   listMissingTiles(source: TileSource, tiles: readonly TileId[]): Promise<TileId[]>;

@@ -1,0 +1,78 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { build } from 'esbuild';
+import { Piscina } from 'piscina';
+import { getTileKey } from '../../src/core/geo/TileId';
+import { readPackManifest } from './pack/readPackManifest';
+import type { TileJob } from './parseTilePath';
+import { IMAGE_FORMATS, type WorldChoice } from './World';
+
+export interface TileRenderer {
+  /** An encoded image; empty for a tile that does not exist. */
+  getImage(job: TileJob): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+const CACHE_DIRECTORY = path.resolve(__dirname, '../../.cache/tileServer');
+const MAX_THREADS = 4;
+const THREAD_IDLE_TIMEOUT_MS = 60_000;
+
+/** Other processes share the cache, so a file must appear whole or not at all. */
+async function writeFileAtomically(filePath: string, content: Uint8Array | string): Promise<void> {
+  const temporaryPath = `${filePath}.${randomUUID()}`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(temporaryPath, content);
+  await rename(temporaryPath, filePath);
+}
+
+/** A worker thread does not inherit the TypeScript loader of tsx or vitest. */
+async function bundleWorker(): Promise<string> {
+  const { outputFiles } = await build({
+    absWorkingDir: __dirname,
+    entryPoints: ['renderTile.ts'],
+    bundle: true,
+    write: false,
+    platform: 'node',
+    external: ['sharp', '@napi-rs/canvas', '@expo-google-fonts/*', 'world-atlas/*'],
+    loader: { '.gpx': 'text' },
+  });
+  return outputFiles.map((file) => file.text).join('');
+}
+
+/** Draws tiles on worker threads and caches them on disk, in a directory named after the code that drew them. */
+export async function createTileRenderer(world: WorldChoice): Promise<TileRenderer> {
+  const workerCode = await bundleWorker();
+  const manifest = world.kind === 'pack' ? await readPackManifest(world.directory) : null;
+  const version = createHash('sha256')
+    .update(JSON.stringify([workerCode, world, manifest]))
+    .digest('hex');
+  const directory = path.join(CACHE_DIRECTORY, `${world.kind}-${version.slice(0, 12)}`);
+  const workerPath = path.join(directory, 'worker.cjs');
+  await writeFileAtomically(workerPath, workerCode);
+
+  const pool = new Piscina<TileJob, Uint8Array>({
+    filename: workerPath,
+    name: 'renderTile',
+    env: { ...process.env, TILE_WORLD: JSON.stringify(world) },
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: Math.min(MAX_THREADS, availableParallelism()),
+    idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+  });
+
+  return {
+    async getImage(job) {
+      const { layer, tile, sizePx } = job;
+      const filePath = path.join(directory, layer, `${getTileKey(tile)}@${sizePx}.${IMAGE_FORMATS[layer]}`);
+      const cachedImage = await readFile(filePath).catch(() => null);
+      if (cachedImage) return cachedImage;
+      const image = await pool.run(job);
+      await writeFileAtomically(filePath, image);
+      return image;
+    },
+    // Queued jobs are dropped, but running ones finish: sharp can crash when its thread is terminated.
+    close: () => pool.close({ force: true }),
+  };
+}

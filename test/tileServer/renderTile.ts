@@ -1,0 +1,29 @@
+import sharp from 'sharp';
+import { createPlainWorld } from './createPlainWorld';
+import { createPackWorld } from './pack/createPackWorld';
+import type { TileJob } from './parseTilePath';
+import { encodeHeights } from './terrainRgb';
+import { IMAGE_FORMATS, TILE_SIZE_PX, type World, type WorldChoice } from './World';
+
+function createWorld(choice: WorldChoice): World {
+  return choice.kind === 'pack' ? createPackWorld(choice.directory) : createPlainWorld();
+}
+
+const world = createWorld(JSON.parse(process.env.TILE_WORLD ?? '') as WorldChoice);
+
+/** The entry point of a worker thread. The result is empty for a tile that does not exist. */
+export async function renderTile({ layer, tile, sizePx }: TileJob): Promise<Uint8Array> {
+  const pixels =
+    layer === 'terrain'
+      ? await world.getHeightsM(tile).then((heightsM) => heightsM && encodeHeights(heightsM))
+      : await world.getPixels(tile, layer);
+  if (!pixels) return new Uint8Array();
+
+  const image = sharp(pixels, { raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 3 } });
+  // Interpolating the channels of an encoded height would corrupt it.
+  if (sizePx !== TILE_SIZE_PX)
+    image.resize(sizePx, sizePx, { kernel: layer === 'terrain' ? 'nearest' : 'cubic' });
+  return IMAGE_FORMATS[layer] === 'jpeg'
+    ? image.jpeg({ quality: 90, optimiseCoding: false }).toBuffer()
+    : image.png({ compressionLevel: 2 }).toBuffer();
+}
