@@ -1,0 +1,22 @@
+import { fromByteArray } from 'base64-js';
+import type { Storyboard } from '../../core/storyboard/Storyboard';
+import type { EncoderSetup } from './probeEncoder';
+
+function toBytes(source: AllowSharedBufferSource): Uint8Array {
+  return ArrayBuffer.isView(source)
+    ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)
+    : new Uint8Array(source);
+}
+
+/** Equal for two attempts only if their segments can be joined: the same pictures and the same H.264 parameter sets. */
+export async function computeFingerprint(
+  storyboard: Storyboard,
+  { encoderConfig, decoderConfig }: EncoderSetup,
+): Promise<string> {
+  const identity = JSON.stringify([
+    { ...storyboard, routes: storyboard.routes.id },
+    encoderConfig,
+    decoderConfig.description && fromByteArray(toBytes(decoderConfig.description)),
+  ]);
+  return fromByteArray(toBytes(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(identity))));
+}
