@@ -1,0 +1,99 @@
+import { clamp, getAt, lerp } from '../basics/interpolation';
+import type { VideoS } from '../basics/units';
+import type { FlightContext } from './FlightContext';
+import { frameOutline, widenForSwing } from './frameOutline';
+import { MAX_HEADINGS_DEG } from './headingLimits';
+import { getTravelEndS } from './sampleSubject';
+import type { Shot } from './Shot';
+import { easeBetween } from './smoothing';
+import { lerpPoint } from './worldPoints';
+
+/** From the end of the travel phase until the whole route is inside `framing.outroRoute`. */
+export const OUTRO_SETTLE_S = 2.2;
+/** The zoom overlaps the travel phase, so the athlete sets off and arrives while the camera is still moving. */
+const ZOOM_OVERLAP_S = 0.8;
+
+const POSTER_SIGHT_ANGLE_DEG = 54;
+const SUMMARY_SIGHT_ANGLE_DEG = 48;
+/** Turns that the dive and the rise may add. Eased over 3 s, and with the travel turn, they stay below 25°/s. */
+const INTRO_TURNS_DEG = [0, -13, 13, -26, 26];
+const OUTRO_TURNS_DEG = [0, -9, 9, -18, 18];
+const COST_PER_TURN_DEG = 0.001;
+/** Under the summary the view drifts through this angle on each side of its best heading. */
+const DRIFT_DEG = 3.5;
+const DRIFT_DISTANCE_RATIO = 1.04;
+
+/** How far a shot has moved from tracking (0) to the wide shot (1). */
+interface Blend {
+  readonly zoom: number;
+  readonly pan: number;
+}
+
+function blendShot(near: Shot, wide: Shot, { zoom, pan }: Blend, turnDeg: number): Shot {
+  const distanceM = near.distanceM * (wide.distanceM / near.distanceM) ** zoom;
+  return {
+    // Panning in proportion to the distance moves the athlete evenly across the screen, at any zoom ratio.
+    target: lerpPoint(near.target, wide.target, pan * Math.min(1, distanceM / wide.distanceM)),
+    anchor: { x: lerp(near.anchor.x, wide.anchor.x, pan), y: lerp(near.anchor.y, wide.anchor.y, pan) },
+    distanceM,
+    headingDeg: near.headingDeg + turnDeg * zoom,
+    pitchDeg: lerp(near.pitchDeg, wide.pitchDeg, pan),
+  };
+}
+
+function listCandidates(fromHeadingDeg: number, turnsDeg: readonly number[], maxHeadingDeg: number) {
+  const limitDeg = Math.max(maxHeadingDeg, Math.abs(fromHeadingDeg) - Math.max(...turnsDeg));
+  return turnsDeg.map((turnDeg) => ({
+    headingDeg: clamp(fromHeadingDeg + turnDeg, -limitDeg, limitDeg),
+    cost: COST_PER_TURN_DEG * Math.abs(turnDeg),
+  }));
+}
+
+function planIntro(context: FlightContext, firstShot: Shot): (shot: Shot, videoS: VideoS) => Shot {
+  const { camera, timeline } = context;
+  const poster = frameOutline(context, {
+    box: camera.framing.introRoute,
+    sightAngleDeg: POSTER_SIGHT_ANGLE_DEG,
+    candidates: listCandidates(firstShot.headingDeg, INTRO_TURNS_DEG, MAX_HEADINGS_DEG[camera.heading]),
+  });
+  return (shot, videoS) => {
+    const zoom = 1 - easeBetween(0, timeline.introS + ZOOM_OVERLAP_S, videoS);
+    const pan = 1 - easeBetween(0, timeline.introS, videoS);
+    return zoom === 0
+      ? shot
+      : blendShot(shot, poster, { zoom, pan }, poster.headingDeg - firstShot.headingDeg);
+  };
+}
+
+function planOutro(context: FlightContext, lastShot: Shot): (shot: Shot, videoS: VideoS) => Shot {
+  const { camera, timeline } = context;
+  const box = camera.framing.outroRoute;
+  const maxHeadingDeg = MAX_HEADINGS_DEG[camera.heading];
+  const driftDeg = Math.min(DRIFT_DEG, maxHeadingDeg);
+  const candidates = listCandidates(lastShot.headingDeg, OUTRO_TURNS_DEG, maxHeadingDeg - driftDeg);
+  const bestShot = frameOutline(context, { box, sightAngleDeg: SUMMARY_SIGHT_ANGLE_DEG, candidates });
+  const summary = widenForSwing(context, bestShot, box, driftDeg);
+  const turnDeg = summary.headingDeg - lastShot.headingDeg;
+  const startS = getTravelEndS(timeline);
+  const settledS = startS + OUTRO_SETTLE_S;
+
+  return (shot, videoS) => {
+    const zoom = easeBetween(startS - ZOOM_OVERLAP_S, settledS, videoS);
+    if (zoom === 0) return shot;
+    const pan = easeBetween(startS, settledS, videoS);
+    // Unclamped, so that the drift is already under way when the rise ends.
+    const driftFraction = (videoS - settledS) / (timeline.durationS - settledS);
+    const driftedShot = { ...summary, distanceM: summary.distanceM * DRIFT_DISTANCE_RATIO ** driftFraction };
+    const driftedTurnDeg = turnDeg + (turnDeg < 0 ? -1 : 1) * lerp(-driftDeg, driftDeg, driftFraction);
+    return blendShot(shot, driftedShot, { zoom, pan }, driftedTurnDeg);
+  };
+}
+
+/** Joins the poster, the tracking shots and the summary into one unbroken move. */
+export function addIntroAndOutro(context: FlightContext, shots: readonly Shot[]): Shot[] {
+  const applyIntro = planIntro(context, getAt(shots, 0));
+  const applyOutro = planOutro(context, getAt(shots, shots.length - 1));
+  return context.subject.map(({ videoS }, index) =>
+    applyOutro(applyIntro(getAt(shots, index), videoS), videoS),
+  );
+}

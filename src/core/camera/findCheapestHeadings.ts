@@ -1,0 +1,45 @@
+import { getAt } from '../basics/interpolation';
+import { wrapAngleDeg } from './headingLimits';
+
+const BIN_COUNT = 75;
+const BIN_DEG = 360 / BIN_COUNT;
+/** At one step a second, this bounds the turn rate to 14.4°/s. */
+const BIN_TURNS = [0, -1, 1, -2, 2, -3, 3];
+
+export interface HeadingStep {
+  /** The cost of facing `headingDeg`, which lies within ±180. Infinity forbids it. */
+  getFacingCost(headingDeg: number): number;
+  /** The cost of turning by `turnDeg` on the way to this step. */
+  getTurnCost(turnDeg: number): number;
+}
+
+/** The unwrapped heading of each step on the path of least total cost, found by dynamic programming. */
+export function findCheapestHeadings(steps: readonly HeadingStep[]): number[] {
+  const wrapBin = (bin: number) => ((bin % BIN_COUNT) + BIN_COUNT) % BIN_COUNT;
+  let totalCosts = new Float64Array(BIN_COUNT);
+
+  const bestTurnsByStep = steps.map((step) => {
+    const nextCosts = new Float64Array(BIN_COUNT).fill(Infinity);
+    const bestTurns = new Int8Array(BIN_COUNT);
+    for (const turn of BIN_TURNS) {
+      const turnCost = step.getTurnCost(turn * BIN_DEG);
+      for (let bin = 0; bin < BIN_COUNT; bin++) {
+        const cost = getAt(totalCosts, wrapBin(bin - turn)) + turnCost;
+        if (cost >= getAt(nextCosts, bin)) continue;
+        nextCosts[bin] = cost;
+        bestTurns[bin] = turn;
+      }
+    }
+    totalCosts = nextCosts.map((cost, bin) => cost + step.getFacingCost(wrapAngleDeg(bin * BIN_DEG)));
+    return bestTurns;
+  });
+
+  const lastBin = totalCosts.indexOf(Math.min(...totalCosts));
+  let bin = lastBin > BIN_COUNT / 2 ? lastBin - BIN_COUNT : lastBin;
+  const headingsDeg: number[] = [];
+  for (const bestTurns of bestTurnsByStep.reverse()) {
+    headingsDeg.push(bin * BIN_DEG);
+    bin -= getAt(bestTurns, wrapBin(bin));
+  }
+  return headingsDeg.reverse();
+}
