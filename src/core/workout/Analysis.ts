@@ -26,6 +26,8 @@ export interface Analysis {
   /** One entry for each of the workout's segments. */
   readonly segmentTotals: readonly Totals[];
   readonly stops: readonly Interval<WorkoutS>[];
+  /** What moving time, splits and averages leave out: where the device was paused or, if it does not say, stops. */
+  readonly pauses: readonly Interval<WorkoutS>[];
   /** Empty for a route without times. */
   readonly splits: Readonly<Record<Units, readonly Split[]>>;
 }

@@ -1,0 +1,39 @@
+import { findFloorIndex, getAt, interpolateSeries } from '../basics/interpolation';
+import type { TimeRange } from './intervals';
+import type { Track } from './Track';
+
+/** Where the athlete was: the samples that have a trusted position. */
+export type Path = Pick<Track, 'timeS' | 'latDeg' | 'lonDeg' | 'link'>;
+
+/** What was measured: on import every sample, with or without a position; afterwards the stored track. */
+export type Series = Omit<Track, 'latDeg' | 'lonDeg' | 'link'>;
+
+/** How much `column` changes from the start of `range` to its end. */
+export function getChange(timeS: Float64Array, column: ArrayLike<number>, range: TimeRange): number {
+  return interpolateSeries(timeS, column, range.endS) - interpolateSeries(timeS, column, range.startS);
+}
+
+/** The rows whose times lie in `range`, both ends included. `endIndex` is exclusive. */
+export function findRows(timeS: Float64Array, range: TimeRange): { startIndex: number; endIndex: number } {
+  const firstIndex = findFloorIndex(timeS, range.startS);
+  const lastIndex = findFloorIndex(timeS, range.endS);
+  return {
+    startIndex: getAt(timeS, firstIndex) < range.startS ? firstIndex + 1 : firstIndex,
+    endIndex: getAt(timeS, lastIndex) <= range.endS ? lastIndex + 1 : lastIndex,
+  };
+}
+
+/** Visits each row with the time for which its value holds inside `ranges`, since devices sample unevenly. */
+export function visitWeightedRows(
+  timeS: Float64Array,
+  ranges: readonly TimeRange[],
+  visitRow: (index: number, weightS: number) => void,
+): void {
+  for (const { startS, endS } of ranges) {
+    for (let index = findFloorIndex(timeS, startS); index + 1 < timeS.length; index++) {
+      const rowS = getAt(timeS, index);
+      if (rowS >= endS) break;
+      visitRow(index, Math.min(getAt(timeS, index + 1), endS) - Math.max(rowS, startS));
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { getAt } from '../basics/interpolation';
+import { getDistanceM } from '../geo/LatLon';
+import { buildPath, classifyLinks, MIN_JUMP_M } from './buildPath';
+import { cleanTimes, type TimedSamples } from './cleanTimes';
+import { accumulateSteps } from './columnMath';
+import { getCruiseSpeedMps, listFixes, type Fix } from './Fix';
+import { hasPosition, type Recording, type Session } from './Recording';
+import { removeSpikes } from './removeSpikes';
+import { removeWander } from './removeWander';
+import type { Path } from './Series';
+import { guessSportFromDistance, SPORT_PROFILES } from './sports';
+import { LINK } from './Track';
+import type { Task } from '../basics/Task';
+
+export interface CleanRecording extends TimedSamples {
+  /** At least two. */
+  readonly fixes: readonly Fix[];
+  readonly path: Path;
+  readonly sessions: readonly Session[];
+}
+
+/** Route planners stamp points with the moment of saving, which implies speeds above any airliner's. */
+const MAX_CRUISE_SPEED_MPS = 350;
+const MIN_SYNTHETIC_STEP_M = 0.01;
+
+/** Returns null when the recording has fewer than two positions. */
+export function* cleanRecording(recording: Recording): Task<CleanRecording | null> {
+  const positionCount = recording.samples.filter(hasPosition).length;
+  if (positionCount < 2) return null;
+  const timed = cleanTimes(recording.samples);
+  yield 0.3;
+  if (!timed || !hasMostTimes(timed)) return cleanUntimedRoute(recording);
+  const recordedFixes = listFixes(timed);
+  const cruiseSpeedMps = getCruiseSpeedMps(recordedFixes);
+  if (recordedFixes.length < 2 || cruiseSpeedMps > MAX_CRUISE_SPEED_MPS) return cleanUntimedRoute(recording);
+  const fixes = removeSpikes(recordedFixes, cruiseSpeedMps);
+  yield 0.6;
+  if (fixes.length < 2) return null;
+  const path = buildPath(fixes, classifyLinks(fixes, cruiseSpeedMps));
+  yield 0.8;
+  return { ...timed, fixes, path: removeWander(path), sessions: recording.sessions };
+}
+
+function hasMostTimes({ samples }: TimedSamples): boolean {
+  return samples.filter((sample) => sample.epochMs !== null).length >= samples.length / 2;
+}
+
+/** Gives the route a steady pace for its sport. */
+function cleanUntimedRoute(recording: Recording): CleanRecording {
+  const samples = recording.samples.filter(hasPosition);
+  const getStepM = (index: number) => getDistanceM(getAt(samples, index - 1), getAt(samples, index));
+  const link = Uint8Array.from(samples, (sample, index) =>
+    index === 0 || (sample.startsSection && getStepM(index) >= MIN_JUMP_M) ? LINK.none : LINK.solid,
+  );
+  const distanceM = accumulateSteps(samples.length, (index) =>
+    Math.max(MIN_SYNTHETIC_STEP_M, link[index] === LINK.none ? 0 : getStepM(index)),
+  );
+  const statedSport = recording.sessions
+    .map((session) => session.sport)
+    .find((sport) => sport !== null && sport !== 'transition');
+  const sport = statedSport ?? guessSportFromDistance(getAt(distanceM, samples.length - 1));
+  const timeS = distanceM.map((value) => value / SPORT_PROFILES[sport].steadySpeedMps);
+  const timed = { samples, timeS, startEpochMs: null };
+  const fixes = listFixes(timed);
+  return { ...timed, fixes, path: buildPath(fixes, link), sessions: [{ sport, startEpochMs: null }] };
+}

@@ -1,0 +1,60 @@
+import { getAt } from '../basics/interpolation';
+import type { Totals } from './Analysis';
+import { findMaximum, findTopSpeed } from './findMaxima';
+import { clipRanges, getDurationS, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
+import type { DeviceTotals } from './Recording';
+import { getChange, visitWeightedRows, type Series } from './Series';
+import type { Segment } from './Workout';
+
+export interface AnalysisInput {
+  readonly series: Series;
+  readonly segments: readonly Segment[];
+  readonly pauses: readonly TimeRange[];
+  readonly isTimed: boolean;
+}
+
+/** The totals of `range`. A figure in `device` replaces the computed one. */
+export function computeTotals(input: AnalysisInput, range: TimeRange, device: DeviceTotals = {}): Totals {
+  const { series, segments, pauses, isTimed } = input;
+  const { timeS } = series;
+  const movingRanges = subtractRanges(range, pauses);
+  const distanceM = device.distanceM ?? getChange(timeS, series.distanceM, range);
+  const movingS = device.timerS ?? sumDurationsS(movingRanges);
+  const averageSpeedMps = isTimed && movingS > 0 ? distanceM / movingS : null;
+  const topSpeed = isTimed ? findTopSpeed(series, segments, [range]) : null;
+  // Steps, strokes and revolutions have no common average.
+  const hasOneSport = new Set(clipRanges(segments, range).map((segment) => segment.sport)).size === 1;
+  const getAverage = (column: Float32Array | null, minValue: number) =>
+    column && computeAverage(timeS, column, movingRanges, minValue);
+  return {
+    distanceM,
+    elapsedS: isTimed ? Math.max(movingS, device.elapsedS ?? getDurationS(range)) : null,
+    movingS: isTimed ? movingS : null,
+    ascentM: device.ascentM ?? (series.ascentM && getChange(timeS, series.ascentM, range)),
+    maxElevationM: findMaximum(timeS, series.elevationM, [range])?.value ?? null,
+    averageSpeedMps,
+    maxSpeedMps: topSpeed?.value ?? null,
+    averageHeartRateBpm: device.averageHeartRateBpm ?? getAverage(series.heartRateBpm, 0),
+    maxHeartRateBpm: findMaximum(timeS, series.heartRateBpm, [range])?.value ?? null,
+    // As on a watch, coasting lowers the average power but not the average cadence.
+    averageCadencePerMin: hasOneSport ? getAverage(series.cadencePerMin, 1) : null,
+    averagePowerW: device.averagePowerW ?? getAverage(series.powerW, 0),
+  };
+}
+
+function computeAverage(
+  timeS: Float64Array,
+  column: Float32Array,
+  ranges: readonly TimeRange[],
+  minValue: number,
+): number | null {
+  let weightedSum = 0;
+  let totalWeightS = 0;
+  visitWeightedRows(timeS, ranges, (index, weightS) => {
+    const value = getAt(column, index);
+    if (value < minValue) return;
+    weightedSum += value * weightS;
+    totalWeightS += weightS;
+  });
+  return totalWeightS > 0 ? weightedSum / totalWeightS : null;
+}

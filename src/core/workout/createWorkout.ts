@@ -1,0 +1,102 @@
+import { getAt } from '../basics/interpolation';
+import { fail, succeed, type Result } from '../basics/Result';
+import { scaleProgress, type Task } from '../basics/Task';
+import type { Totals } from './Analysis';
+import { getPosition } from './buildPath';
+import { buildSeries } from './buildSeries';
+import { buildTrack, thinTrack } from './buildTrack';
+import { cleanRecording } from './cleanRecording';
+import { computeSplits } from './computeSplits';
+import { computeTotals } from './computeTotals';
+import { sumDeviceTotals, validateDeviceTotals } from './deviceTotals';
+import { findLegs, type RecordedSegment } from './findLegs';
+import { findPauses } from './findPauses';
+import { findStartTime } from './findStartTime';
+import { findStops } from './findStops';
+import { getSpan, measureDistance } from './measureDistance';
+import type { DeviceTotals, Recording } from './Recording';
+import type { Track } from './Track';
+import type { Segment, Sport, Workout, WorkoutOrigin } from './Workout';
+import { getDistanceM, type LatLon } from '../geo/LatLon';
+
+/** A treadmill or trainer that repeats one position has no route. */
+const MIN_ROUTE_EXTENT_M = 5;
+
+export interface NoRoute {
+  readonly kind: 'noRoute';
+}
+
+/** Cleans and analyses a recording from any source. */
+export function* createWorkout(recording: Recording, source: WorkoutOrigin): Task<Result<Workout, NoRoute>> {
+  const cleaned = yield* scaleProgress(cleanRecording(recording), 0, 0.4);
+  if (!cleaned || !hasExtent(cleaned.fixes)) return fail({ kind: 'noRoute' });
+  const measured = measureDistance(cleaned);
+  const recordedSegments = findLegs(cleaned).map((segment) => ({
+    ...segment,
+    device: validateDeviceTotals(segment.device, segment.endS - segment.startS, measured.getBounds(segment)),
+  }));
+  yield 0.5;
+  const series = yield* scaleProgress(buildSeries(cleaned, measured.distanceM, recordedSegments), 0.5, 0.8);
+  yield 0.8;
+  const segments = recordedSegments.map(({ device, ...segment }) => segment);
+  const fullTrack = buildTrack(series, cleaned.path);
+  const { startEpochMs } = cleaned;
+  const isTimed = startEpochMs !== null;
+  const stops = isTimed ? findStops(fullTrack, segments) : [];
+  const pauses = findPauses(series, recordedSegments, stops);
+  yield 0.9;
+
+  const input = { series, segments, pauses, isTimed };
+  const span = getSpan(series.timeS);
+  const segmentTotals = recordedSegments.map((segment) => computeTotals(input, segment, segment.device));
+  const totals = computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
+  const track = thinTrack(fullTrack, stops);
+  return succeed({
+    id: hashWorkout(startEpochMs, track),
+    source,
+    sport: getOverallSport(segments),
+    name: recording.name?.trim() || null,
+    startAt: isTimed ? findStartTime(startEpochMs, recording.utcOffsetMin, getPosition(track, 0)) : null,
+    isTimed,
+    isCutShort: recording.isCutShort,
+    recordedPointCount: fullTrack.timeS.length,
+    track,
+    segments,
+    analysis: { totals, segmentTotals, stops, pauses, splits: computeSplits(input, span, recording.laps) },
+  });
+}
+
+export function getOverallSport(segments: readonly Segment[]): Sport {
+  const [sport, ...otherSports] = new Set(segments.flatMap((segment) => segment.sport ?? []));
+  return sport && otherSports.length === 0 ? sport : 'multi';
+}
+
+function hasExtent(positions: readonly LatLon[]): boolean {
+  return positions.some((position) => getDistanceM(getAt(positions, 0), position) >= MIN_ROUTE_EXTENT_M);
+}
+
+function combineSegments(
+  segments: readonly RecordedSegment[],
+  segmentTotals: readonly Totals[],
+): DeviceTotals {
+  // Watches state no ascent for a swim or a transition, and leave them out of the total.
+  const hasAscent = segments.some(({ device }) => typeof device.ascentM === 'number');
+  return sumDeviceTotals(
+    segments.map(({ device }, index) => ({
+      ...device,
+      distanceM: getAt(segmentTotals, index).distanceM,
+      ascentM: hasAscent ? (device.ascentM ?? 0) : null,
+    })),
+  );
+}
+
+/** The start time and an FNV-1a hash of the positions. */
+function hashWorkout(startEpochMs: number | null, track: Track): string {
+  let hash = 0x811c9dc5;
+  for (const column of [track.latDeg, track.lonDeg]) {
+    column.forEach((degrees) => (hash = Math.imul(hash ^ Math.round(degrees * 1e7), 0x01000193)));
+  }
+  return [Math.abs(Math.round(startEpochMs ?? 0)), track.timeS.length, hash >>> 0]
+    .map((part) => part.toString(36))
+    .join('-');
+}

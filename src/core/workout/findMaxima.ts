@@ -1,0 +1,56 @@
+import { getAt } from '../basics/interpolation';
+import type { WorkoutS } from '../basics/units';
+import { clipRanges, mergeRanges, subtractRanges, type TimeRange } from './intervals';
+import { findRows, type Series } from './Series';
+import { SPORT_PROFILES } from './sports';
+import type { Segment } from './Workout';
+
+export interface Maximum {
+  readonly workoutS: WorkoutS;
+  readonly value: number;
+}
+
+/** The approach to an impossible speed is part of the same fault. */
+const FAULT_MARGIN_S = 30;
+
+/** The columns were cleaned of faults on import, so their maxima are sustained values. */
+export function findMaximum(
+  timeS: Float64Array,
+  column: Float32Array | null,
+  ranges: readonly TimeRange[],
+): Maximum | null {
+  if (!column) return null;
+  let maximum: Maximum | null = null;
+  for (const range of ranges) {
+    const { startIndex, endIndex } = findRows(timeS, range);
+    for (let index = startIndex; index < endIndex; index++) {
+      const value = getAt(column, index);
+      if (!maximum || value > maximum.value) maximum = { workoutS: getAt(timeS, index), value };
+    }
+  }
+  return maximum;
+}
+
+/** The top speed within `ranges`, leaving out what is impossible in the sport of its segment. */
+export function findTopSpeed(
+  series: Series,
+  segments: readonly Segment[],
+  ranges: readonly TimeRange[],
+): Maximum | null {
+  const believableRanges = ranges
+    .flatMap((range) => clipRanges(segments, range))
+    .flatMap((segment) => subtractRanges(segment, findSpeedFaults(series, segment)));
+  return findMaximum(series.timeS, series.speedMps, believableRanges);
+}
+
+function findSpeedFaults({ timeS, speedMps }: Series, segment: Segment): TimeRange[] {
+  const { maxSpeedMps } = SPORT_PROFILES[segment.sport ?? 'run'];
+  const { startIndex, endIndex } = findRows(timeS, segment);
+  const faults: TimeRange[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (getAt(speedMps, index) <= maxSpeedMps) continue;
+    const faultS = getAt(timeS, index);
+    faults.push({ startS: faultS - FAULT_MARGIN_S, endS: faultS + FAULT_MARGIN_S });
+  }
+  return mergeRanges(faults);
+}

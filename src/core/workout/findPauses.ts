@@ -1,0 +1,49 @@
+import { getAt } from '../basics/interpolation';
+import { getQuantile } from './columnMath';
+import type { RecordedSegment } from './findLegs';
+import { listGaps } from './findStops';
+import { MIN_MOVING_SPEED_MPS } from './Fix';
+import { clipRanges, getDurationS, mergeRanges, subtractRanges, type TimeRange } from './intervals';
+import { getChange, type Series } from './Series';
+
+const MIN_PAUSE_S = 5;
+const PAUSE_INTERVAL_FACTOR = 3;
+
+/**
+ * The ranges that do not count as moving time: stops, and the gaps that a paused device leaves. Where the device
+ * states its timer time, only as many of them count as explain that time, gaps first and longest first.
+ */
+export function findPauses(
+  series: Series,
+  segments: readonly RecordedSegment[],
+  stops: readonly TimeRange[],
+): TimeRange[] {
+  const { timeS, distanceM } = series;
+  const intervalS = getQuantile(
+    timeS.subarray(1).map((value, index) => value - getAt(timeS, index)),
+    0.9,
+  );
+  const idleGaps = listGaps(timeS, Math.max(MIN_PAUSE_S, PAUSE_INTERVAL_FACTOR * intervalS)).filter(
+    (gap) => getChange(timeS, distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap),
+  );
+  const recordedStops = stops.flatMap((stop) => subtractRanges(stop, idleGaps));
+  const betweenSegments = subtractRanges({ startS: 0, endS: getAt(timeS, timeS.length - 1) }, segments);
+  const withinSegments = segments.flatMap((segment) => {
+    const candidates = [idleGaps, recordedStops].flatMap((ranges) =>
+      clipRanges(ranges, segment).sort((left, right) => getDurationS(right) - getDurationS(left)),
+    );
+    return takeDuration(candidates, getDurationS(segment) - (segment.device.timerS ?? 0));
+  });
+  return mergeRanges([...betweenSegments, ...withinSegments]);
+}
+
+function takeDuration(ranges: readonly TimeRange[], durationS: number): TimeRange[] {
+  const taken: TimeRange[] = [];
+  let remainingS = durationS;
+  for (const range of ranges) {
+    if (remainingS < MIN_PAUSE_S) break;
+    taken.push({ startS: range.startS, endS: Math.min(range.endS, range.startS + remainingS) });
+    remainingS -= getDurationS(range);
+  }
+  return taken;
+}

@@ -1,0 +1,75 @@
+import { getAt } from '../basics/interpolation';
+import { measurePath } from './buildPath';
+import type { CleanRecording } from './cleanRecording';
+import { resampleColumn } from './columnMath';
+import type { DistanceBounds } from './deviceTotals';
+import { listGaps } from './findStops';
+import { clipRanges, getDurationS, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
+import { getChange } from './Series';
+import { SPORT_PROFILES } from './sports';
+
+/** GPS noise lengthens a path, and cut corners shorten it, by less than these factors. */
+const MIN_PATH_RATIO = 0.5;
+const MAX_PATH_RATIO = 1.5;
+const TOLERANCE_M = 100;
+const MIN_UNPOSITIONED_S = 30;
+const MAX_ODOMETER_SPEED_MPS = 100;
+
+export interface MeasuredDistance {
+  /** Cumulative, for each sample: by the device's odometer where that agrees with the path, else along the path. */
+  readonly distanceM: Float64Array;
+  /** The distances that a device could truthfully report for `range`. */
+  getBounds(range: TimeRange): DistanceBounds;
+}
+
+export function measureDistance(recording: CleanRecording): MeasuredDistance {
+  const { path, timeS } = recording;
+  const pathDistanceM = measurePath(path);
+  const positionedRanges = subtractRanges(getSpan(path.timeS), listGaps(path.timeS, MIN_UNPOSITIONED_S));
+  const getBounds = (range: TimeRange) => {
+    const lengthM = getChange(path.timeS, pathDistanceM, range);
+    const unpositionedS = getDurationS(range) - sumDurationsS(clipRanges(positionedRanges, range));
+    return {
+      minM: Math.max(0, MIN_PATH_RATIO * lengthM - TOLERANCE_M),
+      maxM: MAX_PATH_RATIO * lengthM + TOLERANCE_M + unpositionedS * SPORT_PROFILES.ride.maxSpeedMps,
+    };
+  };
+
+  const alongPathM = resampleColumn(path.timeS, pathDistanceM, timeS);
+  const odometerM = readOdometer(recording, alongPathM);
+  const { minM, maxM } = getBounds(getSpan(timeS));
+  const totalM = odometerM?.at(-1) ?? 0;
+  return { distanceM: odometerM && totalM > minM && totalM <= maxM ? odometerM : alongPathM, getBounds };
+}
+
+export function getSpan(timeS: Float64Array): TimeRange {
+  return { startS: getAt(timeS, 0), endS: getAt(timeS, timeS.length - 1) };
+}
+
+/** The device's distance from 0, across restarts at laps and legs. `alongPathM` fills in at either end. */
+function readOdometer({ samples, timeS }: CleanRecording, alongPathM: Float64Array): Float64Array | null {
+  const readingTimesS = [0];
+  const distancesM = [0];
+  let previous: { index: number; readingM: number; totalM: number } | undefined;
+  for (let index = 0; index < samples.length; index++) {
+    const readingM = getAt(samples, index).distanceM;
+    if (readingM === null || (readingM === 0 && previous && previous.readingM > 0)) continue;
+    let totalM = getAt(alongPathM, index);
+    if (previous) {
+      const stepM = readingM - previous.readingM;
+      if (stepM < 0 && stepM > -TOLERANCE_M) continue;
+      const maxStepM =
+        TOLERANCE_M + MAX_ODOMETER_SPEED_MPS * (getAt(timeS, index) - getAt(timeS, previous.index));
+      const pathStepM = totalM - getAt(alongPathM, previous.index);
+      totalM = previous.totalM + (stepM >= 0 && stepM <= maxStepM ? stepM : pathStepM);
+    }
+    previous = { index, readingM, totalM };
+    readingTimesS.push(getAt(timeS, index));
+    distancesM.push(totalM);
+  }
+  if (!previous) return null;
+  const lastIndex = samples.length - 1;
+  readingTimesS.push(getAt(timeS, lastIndex));
+  distancesM.push(previous.totalM + getAt(alongPathM, lastIndex) - getAt(alongPathM, previous.index));
+  return resampleColumn(readingTimesS, distancesM, timeS);
+}

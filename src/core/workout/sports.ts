@@ -1,0 +1,49 @@
+import type { LegSport } from './Workout';
+
+interface SportProfile {
+  /** The pace at which a route without times is flown. */
+  readonly steadySpeedMps: number;
+  /** A higher sustained speed is a GPS fault or a lift in a vehicle. */
+  readonly maxSpeedMps: number;
+  readonly isOnFoot: boolean;
+}
+
+export const SPORT_PROFILES: Readonly<Record<LegSport, SportProfile>> = {
+  run: { steadySpeedMps: 2.8, maxSpeedMps: 9, isOnFoot: true },
+  ride: { steadySpeedMps: 6.5, maxSpeedMps: 30, isOnFoot: false },
+  walk: { steadySpeedMps: 1.25, maxSpeedMps: 3.5, isOnFoot: true },
+  swim: { steadySpeedMps: 0.8, maxSpeedMps: 2.5, isOnFoot: false },
+};
+
+/**
+ * The first match wins. Sports whose speed varies widely (paddling, sailing, ski touring) are absent on purpose:
+ * their speed picks the nearest sport.
+ */
+const SPORT_NAME_PATTERNS: readonly (readonly [RegExp, LegSport | 'transition'])[] = [
+  [/transition/, 'transition'],
+  [/swim|snorkel/, 'swim'],
+  [/run|jog/, 'run'],
+  [/cycl|bik|ride|mtb|gravel|velo|alpine.?ski|snowboard|skat/, 'ride'],
+  [/walk|hik|trek|mountaineer|snowshoe|climb|golf/, 'walk'],
+];
+
+/** Maps a source's free-form sport name, such as "trail_running" or "EBikeRide". */
+export function parseSportName(name: string | null | undefined): LegSport | 'transition' | null {
+  const lowerCaseName = name?.toLowerCase() ?? '';
+  return SPORT_NAME_PATTERNS.find(([pattern]) => pattern.test(lowerCaseName))?.[1] ?? null;
+}
+
+const MAX_WALK_CRUISE_MPS = 2.05;
+const MAX_RUN_CRUISE_MPS = 5;
+
+export function guessSportFromSpeed(cruiseSpeedMps: number): LegSport {
+  if (cruiseSpeedMps <= MAX_WALK_CRUISE_MPS) return 'walk';
+  return cruiseSpeedMps <= MAX_RUN_CRUISE_MPS ? 'run' : 'ride';
+}
+
+const MAX_PLANNED_WALK_M = 25_000;
+
+/** For a route without times, whose length is the only evidence. */
+export function guessSportFromDistance(distanceM: number): LegSport {
+  return distanceM <= MAX_PLANNED_WALK_M ? 'walk' : 'ride';
+}
