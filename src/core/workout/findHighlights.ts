@@ -1,0 +1,62 @@
+import { getAt } from '../basics/interpolation';
+import { findMaximum, findTopSpeed, type Maximum } from './findMaxima';
+import type { TimeRange } from './intervals';
+import { findRows } from './Series';
+import { LINK, type Track } from './Track';
+import type { Workout } from './Workout';
+
+/** `value` is in m/s, metres above sea level, beats a minute or, for a climb, metres gained at its top. */
+export type Highlight = Maximum &
+  ({ readonly kind: 'maxSpeed' | 'peak' | 'hrMax' } | { readonly kind: 'climb'; readonly lengthM: number });
+
+/** A route with less relief is flat, and has no peak. */
+const MIN_PEAK_RELIEF_M = 30;
+const MIN_CLIMB_GAIN_M = 60;
+const MIN_CLIMB_GRADE = 0.03;
+/** Flatter ground before and after a climb is not part of it. */
+const BASE_GRADE = 0.015;
+/** A climb ends once the route falls this far behind the base grade. */
+const MAX_CLIMB_DIP_M = 25;
+
+/** The moments worth a callout within `visibleRanges`, in time order. No position is read. */
+export function findHighlights(workout: Workout, visibleRanges: readonly TimeRange[]): Highlight[] {
+  const { track, segments, isTimed } = workout;
+  const maxima = [
+    { kind: 'maxSpeed', maximum: isTimed ? findTopSpeed(track, segments, visibleRanges) : null },
+    { kind: 'peak', maximum: findPeak(track, visibleRanges) },
+    { kind: 'hrMax', maximum: findMaximum(track.timeS, track.heartRateBpm, visibleRanges) },
+  ] as const;
+  return [
+    ...maxima.flatMap(({ kind, maximum }) => (maximum ? { kind, ...maximum } : [])),
+    ...visibleRanges.flatMap((range) => findClimbs(track, range)),
+  ].sort((left, right) => left.workoutS - right.workoutS);
+}
+
+function findPeak({ timeS, elevationM }: Track, ranges: readonly TimeRange[]): Maximum | null {
+  const highest = findMaximum(timeS, elevationM, ranges);
+  const deepest = findMaximum(timeS, elevationM?.map((value) => -value) ?? null, ranges);
+  return highest && deepest && highest.value + deepest.value >= MIN_PEAK_RELIEF_M ? highest : null;
+}
+
+function findClimbs({ timeS, distanceM, elevationM, link }: Track, range: TimeRange): Highlight[] {
+  if (!elevationM) return [];
+  const getExcessM = (index: number) => getAt(elevationM, index) - BASE_GRADE * getAt(distanceM, index);
+  const { startIndex, endIndex } = findRows(timeS, range);
+  const rises: { footIndex: number; topIndex: number }[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    const rise = rises.at(-1);
+    const excessM = getExcessM(index);
+    const continuesRise =
+      rise &&
+      link[index] !== LINK.none &&
+      excessM > Math.max(getExcessM(rise.footIndex), getExcessM(rise.topIndex) - MAX_CLIMB_DIP_M);
+    if (!continuesRise) rises.push({ footIndex: index, topIndex: index });
+    else if (excessM > getExcessM(rise.topIndex)) rise.topIndex = index;
+  }
+  return rises.flatMap(({ footIndex, topIndex }) => {
+    const gainM = getAt(elevationM, topIndex) - getAt(elevationM, footIndex);
+    const lengthM = getAt(distanceM, topIndex) - getAt(distanceM, footIndex);
+    const isClimb = gainM >= Math.max(MIN_CLIMB_GAIN_M, MIN_CLIMB_GRADE * lengthM) && lengthM > gainM;
+    return isClimb ? { kind: 'climb', workoutS: getAt(timeS, topIndex), value: gainM, lengthM } : [];
+  });
+}
