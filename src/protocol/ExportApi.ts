@@ -11,7 +11,12 @@ export interface ExportRequest {
   readonly storyboard: StoryboardRef;
   readonly shortSidePx: number;
   readonly fps: number;
+  /** Also sends the cover and the sticker, as `exportImage` events before the first chunk. */
+  readonly includesImages: boolean;
 }
+
+/** The cover is the first frame as a JPEG; the sticker is a transparent PNG. */
+export type ExportImageKind = 'cover' | 'sticker';
 
 export type EncodeFailure =
   | RenderFailure
@@ -42,6 +47,11 @@ export interface ExportProgress {
 export interface ExportEvents {
   /** `position` can go backwards: the last chunks fill in the index at the start of the file. */
   readonly exportChunk: { readonly attemptId: number; readonly position: number; readonly base64: string };
+  readonly exportImage: {
+    readonly attemptId: number;
+    readonly kind: ExportImageKind;
+    readonly base64: string;
+  };
   /** Sent when the request leaves the queue, and then a few times a second. */
   readonly exportProgress: ExportProgress & { readonly attemptId: number };
 }

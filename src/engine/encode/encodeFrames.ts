@@ -4,6 +4,7 @@ import { KEY_FRAME_INTERVAL_S } from '../../protocol/videoFormat';
 import type { FrameSequence } from '../render/FrameSequence';
 import { EncoderError, FrameEncoder, type EncodedFrame } from './FrameEncoder';
 import type { EncoderConfig } from './listEncoderConfigs';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export interface EncodeFramesOptions {
   readonly encoderConfig: EncoderConfig;
@@ -16,21 +17,12 @@ export interface EncodeFramesOptions {
   readonly signal?: AbortSignal;
 }
 
-/** Lets encoder output, worker replies and app messages run. Unlike a timer, a hidden page does not delay it. */
-function yieldToEventLoop(channel: MessageChannel): Promise<unknown> {
-  return new Promise((resolve) => {
-    channel.port1.onmessage = resolve;
-    channel.port2.postMessage(null);
-  });
-}
-
 /** Draws each frame while the encoder works on the previous ones. */
 export async function encodeFrames(
   sequence: FrameSequence,
   { encoderConfig, firstFrameIndex, frameCount, writeFrame, onProgress, signal }: EncodeFramesOptions,
 ): Promise<Result<void, EncodeFailure>> {
   const keyFrameInterval = KEY_FRAME_INTERVAL_S * encoderConfig.framerate;
-  const channel = new MessageChannel();
   const encoder = new FrameEncoder(encoderConfig);
   // An encoder that the system has invalidated may never settle, so cancellation must not wait for it.
   signal?.addEventListener('abort', () => encoder.close());
@@ -49,7 +41,7 @@ export async function encodeFrames(
         frameIndex,
         (frameIndex - firstFrameIndex) % keyFrameInterval === 0,
       );
-      await yieldToEventLoop(channel);
+      await yieldToEventLoop();
       await writeEncodedFrames();
       onProgress?.(frameIndex + 1);
     }
@@ -61,6 +53,5 @@ export async function encodeFrames(
     return fail(signal?.aborted ? { kind: 'cancelled' } : { kind: 'encoderFailed', message: error.message });
   } finally {
     encoder.close();
-    channel.port1.close();
   }
 }

@@ -1,13 +1,17 @@
 import { fromByteArray } from 'base64-js';
 import type { PixelSize } from '../../core/basics/frameGeometry';
 import { fail, succeed, type Result } from '../../core/basics/Result';
-import type { EncodeFailure, ExportRequest } from '../../protocol/ExportApi';
+import type { EncodeFailure, ExportImageKind, ExportRequest } from '../../protocol/ExportApi';
+import type { RenderFailure } from '../../protocol/StoryboardApi';
 import { getFrameCount } from '../../protocol/videoFormat';
 import { openSoundtrack } from '../audio/openSoundtrack';
+import { drawSticker } from '../canvas/drawSticker';
 import type { Content, EngineContext } from '../EngineContext';
+import type { FrameSequence } from '../render/FrameSequence';
 import { openFrameSequence } from '../render/openFrameSequence';
 import { NO_CHECKPOINT, openCheckpoint } from './checkpoints';
 import { computeFingerprint } from './computeFingerprint';
+import { createRateLimiter } from './createRateLimiter';
 import { encodeSequence } from './encodeSequence';
 import { probeEncoder } from './probeEncoder';
 
@@ -17,11 +21,27 @@ export interface ExportJob extends Omit<ExportRequest, 'storyboard'> {
 }
 
 const PROGRESS_INTERVAL_FRAMES = 6;
+const COVER_JPEG_QUALITY = 0.92;
+
+async function emitImages(
+  context: EngineContext,
+  { attemptId, content }: ExportJob,
+  sequence: FrameSequence,
+): Promise<Result<void, RenderFailure>> {
+  const emitImage = (kind: ExportImageKind, dataUrl: string) =>
+    context.emitEvent('exportImage', { attemptId, kind, base64: dataUrl.slice(dataUrl.indexOf(',') + 1) });
+  const cover = await sequence.renderFrame(0);
+  if (!cover.ok) return cover;
+  emitImage('cover', cover.value.toDataURL('image/jpeg', COVER_JPEG_QUALITY));
+  emitImage('sticker', (await drawSticker(content)).toDataURL('image/png'));
+  return succeed();
+}
 
 export async function exportVideo(
   context: EngineContext,
-  { attemptId, checkpointId, content, shortSidePx, fps, signal }: ExportJob,
+  job: ExportJob,
 ): Promise<Result<PixelSize, EncodeFailure>> {
+  const { attemptId, checkpointId, content, shortSidePx, fps, signal } = job;
   if (signal.aborted) return fail({ kind: 'cancelled' });
   const { storyboard } = content;
   const setup = await probeEncoder({ aspect: storyboard.camera.aspect, shortSidePx, fps });
@@ -43,14 +63,19 @@ export async function exportVideo(
   const sequence = await openFrameSequence(context.tiles, content, { size, fps, firstFrameIndex });
   if (!sequence.ok) return sequence;
   try {
+    const images = job.includesImages ? await emitImages(context, job, sequence.value) : succeed();
+    if (!images.ok) return images;
+    const waitForCapacity = createRateLimiter();
     const result = await encodeSequence(sequence.value, {
       encoderConfig,
       frameCount,
       soundtrack,
       checkpoint,
       signal,
-      writeChunk: (position, bytes) =>
-        context.emitEvent('exportChunk', { attemptId, position, base64: fromByteArray(bytes) }),
+      async writeChunk(position, bytes) {
+        await waitForCapacity(bytes.length);
+        context.emitEvent('exportChunk', { attemptId, position, base64: fromByteArray(bytes) });
+      },
       onProgress(completedFrameCount) {
         if (completedFrameCount % PROGRESS_INTERVAL_FRAMES === 0) emitProgress(completedFrameCount);
       },

@@ -34,7 +34,7 @@ const CHUNK_SIZE_BYTES = 256 * 1024;
 const AAC_PACKET_SAMPLES = 1024;
 /** The AAC encoder adds a priming packet and pads the last one. */
 const AAC_EXTRA_PACKETS = 4;
-const AUDIO_BLOCK_SAMPLES = 8 * AAC_PACKET_SAMPLES;
+const AUDIO_BLOCK_SAMPLES = 16 * AAC_PACKET_SAMPLES;
 
 // Native AAC encoders are absent before iOS 26 and faulty on it, so every device uses the WebAssembly one.
 registerAacEncoder();
@@ -55,7 +55,7 @@ function addAudioTrack(output: Output, soundtrack: SoundtrackReader, durationS: 
     while (nextSample < Math.min(totalSamples, videoS * AUDIO_SAMPLE_RATE_HZ)) {
       const sampleCount = Math.min(AUDIO_BLOCK_SAMPLES, totalSamples - nextSample);
       const block = new AudioSample({
-        data: soundtrack.readSamples(nextSample, sampleCount),
+        data: await soundtrack.readSamples(nextSample, sampleCount),
         format: 'f32-planar',
         numberOfChannels: 2,
         sampleRate: AUDIO_SAMPLE_RATE_HZ,
