@@ -1,28 +1,41 @@
+import type { ProPlan } from './products';
 import type { Tier } from './tiers';
 
-export const PRO_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
-export type ProPlan = (typeof PRO_PLANS)[number];
+export const FREE_CREDIT_ID = 'free';
+
+/** The right to one 1080p export on Free. */
+export interface HdCredit {
+  /** The store's transaction id, or `FREE_CREDIT_ID`. */
+  readonly id: string;
+  /** The export that spent it. */
+  readonly exportId: string | null;
+}
 
 /**
- * What the user has bought, as last confirmed by the store. Plain JSON. HD credits are two sets of ids rather than a
- * counter, so that a replayed transaction or a repeated export completion changes nothing.
+ * What the user owns, as last confirmed by the store. Plain JSON. Credits are listed rather than counted, so that a
+ * replayed transaction or a repeated export completion changes nothing.
  */
 export interface Entitlement {
   readonly plan: ProPlan | 'none';
   readonly trialEndMs: number | null;
-  /** The store transactions that each added one HD credit. */
-  readonly creditTransactionIds: readonly string[];
-  /** The exports that each took one HD credit; the first took the free one. */
-  readonly creditedExportIds: readonly string[];
+  readonly hdCredits: readonly HdCredit[];
 }
 
 export const INITIAL_ENTITLEMENT: Entitlement = {
   plan: 'none',
   trialEndMs: null,
-  creditTransactionIds: [],
-  creditedExportIds: [],
+  hdCredits: [{ id: FREE_CREDIT_ID, exportId: null }],
 };
 
 export function getTier({ plan }: Entitlement): Tier {
   return plan === 'none' ? 'free' : 'pro';
+}
+
+/** In the order in which they are spent: the free credit first. */
+export function listUnspentCredits({ hdCredits }: Entitlement): HdCredit[] {
+  return hdCredits.filter(({ exportId }) => exportId === null);
+}
+
+export function hasSpentCreditOn({ hdCredits }: Entitlement, exportId: string): boolean {
+  return hdCredits.some((credit) => credit.exportId === exportId);
 }

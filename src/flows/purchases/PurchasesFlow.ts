@@ -1,31 +1,29 @@
 import type { Atom } from 'jotai/vanilla';
-import type { Result } from '../../core/basics/Result';
-import type { ExportDenial, ExportGrant } from '../../core/entitlement/reviewExport';
+import type { Entitlement } from '../../core/entitlement/Entitlement';
+import type { Product } from '../../core/entitlement/products';
 import type { Tier } from '../../core/entitlement/tiers';
-import type { Project } from '../../core/project/Project';
+import type { LegalUrls } from '../../ports/PurchasePorts';
+import type { ExportAuthorizer } from './createExportAuthorizer';
 
-export interface HdCredits {
-  /** Neither spent nor reserved; the free credit is included. */
-  readonly availableCount: number;
-  /** The next HD video is the free one. */
-  readonly isNextFree: boolean;
-}
+export type Catalog =
+  | { readonly state: 'loading' | 'unavailable' }
+  | { readonly state: 'ready'; readonly products: readonly Product[] };
 
-export interface ExportRequest {
-  readonly exportId: string;
-  readonly project: Project;
-  readonly durationS: number;
-}
+/** How a request that the user made of the store ended. */
+export type StoreOutcome =
+  'purchased' | 'pending' | 'restored' | 'nothingToRestore' | 'opened' | 'cancelled' | 'unavailable';
 
-export interface PurchasesFlow {
+export interface PurchasesFlow extends ExportAuthorizer {
+  readonly entitlementAtom: Atom<Entitlement>;
   readonly tierAtom: Atom<Tier>;
-  readonly hdCreditsAtom: Atom<HdCredits>;
+  readonly catalogAtom: Atom<Catalog>;
+  readonly legalUrls: LegalUrls;
   /** Resolves once the saved entitlement is loaded; the store is then consulted in the background. */
-  start(): Promise<void>;
-  /** Checks the limits at Start and at Retry, and reserves an HD credit if the export needs one. */
-  authorizeExport(request: ExportRequest): Result<ExportGrant, ExportDenial>;
-  /** Spends the credit of a finished export. Repeating the call for the same `exportId` changes nothing. */
-  takeHdCredit(exportId: string): Promise<void>;
-  /** Ends the reservation of a failed or cancelled export, if it has one. Reservations also end with the process. */
-  releaseHdCredit(exportId: string): void;
+  readonly start: () => Promise<void>;
+  readonly loadCatalog: () => Promise<void>;
+  readonly buyProduct: (product: Product) => Promise<StoreOutcome>;
+  readonly restorePurchases: () => Promise<StoreOutcome>;
+  readonly manageSubscription: () => Promise<StoreOutcome>;
+  /** Null outside a free trial. */
+  readonly getTrialDaysLeft: () => number | null;
 }

@@ -12,4 +12,6 @@ export const purchases = {
   'lock.emoji': { one: '{count} extra emoji', other: '{count} extra emoji' },
   'lock.photo': { one: '{count} extra photo', other: '{count} extra photos' },
   'lock.items.revert': { one: 'Free: the first one', other: 'Free: the first {count}' },
+  'purchases.creditAdded': 'HD video added',
+  'purchases.proUnlocked': 'Pro is unlocked',
 };
