@@ -11,8 +11,9 @@ export function createContentStore() {
     putRoutes(routes) {
       routeSets.set(routes.id, routes);
     },
-    putAsset({ assetId, base64 }) {
-      blobs.set(assetId, new Blob([toByteArray(base64) as Uint8Array<ArrayBuffer>]));
+    putAsset({ assetId, offset, base64 }) {
+      const earlierParts = blobs.get(assetId)?.slice(0, offset) ?? new Blob();
+      blobs.set(assetId, new Blob([earlierParts, toByteArray(base64) as Uint8Array<ArrayBuffer>]));
     },
     deleteContent(contentId) {
       routeSets.delete(contentId);

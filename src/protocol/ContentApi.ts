@@ -8,7 +8,8 @@ export type StoryboardRef = Omit<Storyboard, 'routes'> & { readonly routesId: st
 /** Bulky content crosses the bridge once and is then referred to by id. */
 export interface ContentApi {
   putRoutes(routes: RouteSet): void;
-  putAsset(asset: { readonly assetId: AssetId; readonly base64: string }): void;
+  /** A large asset is sent as consecutive parts, each with its byte `offset`. */
+  putAsset(part: { readonly assetId: AssetId; readonly offset: number; readonly base64: string }): void;
   /** Work that has already received the content keeps it. */
   deleteContent(contentId: string): void;
 }

@@ -1,14 +1,18 @@
-import type { Object3D, PerspectiveCamera } from 'three';
+import type { Object3D, PerspectiveCamera, WebGLRenderer } from 'three';
 import type { PixelSize } from '../../core/basics/frameGeometry';
 import type { Vector } from '../../core/geo/CameraPose';
 import type { Frame } from '../../core/storyboard/Frame';
+import type { Patch } from '../../core/terrain/createPatchSelector';
 
 export interface SceneView {
+  /** For layers that draw to render targets of their own during `update`. */
+  readonly renderer: WebGLRenderer;
   /** Already posed for the frame, in world space: x east, y north, z up, in metres. */
   readonly camera: PerspectiveCamera;
   readonly size: PixelSize;
   /** A unit vector towards the sun. */
   readonly sunDirection: Vector;
+  readonly patches: readonly Patch[];
 }
 
 /**

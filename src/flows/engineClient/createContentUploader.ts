@@ -13,6 +13,8 @@ export type ReadAsset = (assetId: AssetId) => Promise<Uint8Array>;
 
 type Upload = Promise<Result<void, EngineLost>>;
 
+/** A song can be 100 MB, and one message of that size would exhaust the Android heap. */
+const MAX_PART_BYTES = 750_000;
 const MAX_ROUTE_SETS = 12;
 /** Room for two of the largest storyboard: 30 photos, a badge, a song and its fonts. */
 const MAX_ASSETS = 96;
@@ -38,7 +40,13 @@ export function createContentUploader(call: EngineClient['call'], readAsset: Rea
 
   async function sendAsset(assetId: AssetId): Upload {
     try {
-      return await call('putAsset', { assetId, base64: fromByteArray(await readAsset(assetId)) });
+      const bytes = await readAsset(assetId);
+      for (let offset = 0; offset < bytes.length; offset += MAX_PART_BYTES) {
+        const base64 = fromByteArray(bytes.subarray(offset, offset + MAX_PART_BYTES));
+        const sent = await call('putAsset', { assetId, offset, base64 });
+        if (!sent.ok) return sent;
+      }
+      return succeed();
     } catch (error) {
       assetUploads.delete(assetId);
       throw error;

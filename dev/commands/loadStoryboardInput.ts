@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import type { Tier } from '../../src/core/entitlement/tiers';
+import { readWorkout } from '../../src/core/formats/readWorkout';
+import type { MapProvider } from '../../src/core/maps/MapProvider';
+import { createProject } from '../../src/core/project/createProject';
+import { DEFAULT_PRIVACY_M } from '../../src/core/route/privacyZone';
+import type { StoryboardInput } from '../../src/core/storyboard/compileStoryboard';
+import type { Workout } from '../../src/core/workout/Workout';
+import { parseSetting } from './parseSetting';
+
+export interface StoryboardRequest {
+  readonly workoutPath: string;
+  readonly crewPaths: readonly string[];
+  /** `KEY=VALUE` pairs, applied in order. */
+  readonly settings: readonly string[];
+  readonly tier: Tier;
+  readonly mapProvider: MapProvider;
+}
+
+/** The app draws a seed once per install; a fixed one makes runs repeatable. */
+const PRIVACY_SEED = 1;
+
+async function loadWorkout(filePath: string): Promise<Workout> {
+  const workout = await readWorkout(await readFile(filePath));
+  if (!workout.ok) throw new Error(workout.failure.kind);
+  return workout.value;
+}
+
+/** The project that a fresh install makes of the files. Throws the app's own message for a file that it refuses. */
+export async function loadStoryboardInput(request: StoryboardRequest): Promise<StoryboardInput> {
+  const workout = await loadWorkout(request.workoutPath);
+  const crewWorkouts = await Promise.all(request.crewPaths.map(loadWorkout));
+  const title = workout.name ?? 'Workout';
+  const edits = [...request.settings.map((setting) => parseSetting(setting, workout))];
+  const project = edits.reduce(
+    (edited, edit) => edit(edited),
+    createProject(workout, {
+      id: 'render',
+      title,
+      units: 'km',
+      videoLang: 'en',
+      privacyM: DEFAULT_PRIVACY_M,
+      nowMs: 0,
+    }),
+  );
+  return {
+    project,
+    workout,
+    crewWorkouts,
+    tier: request.tier,
+    mapProvider: request.mapProvider,
+    privacySeed: PRIVACY_SEED,
+  };
+}

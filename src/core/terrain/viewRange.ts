@@ -1,0 +1,24 @@
+import type { CameraPose } from '../geo/CameraPose';
+
+export interface ViewRange {
+  readonly nearM: number;
+  /** The haze leaves everything nearer than this untouched. */
+  readonly hazeStartM: number;
+  /** The distance over which the haze leaves 1/e of the ground's colour. */
+  readonly hazeLengthM: number;
+  /** The haze is opaque here, and no ground is drawn beyond. */
+  readonly farM: number;
+}
+
+const BASE_HAZE_LENGTH_M = 13_000;
+
+/** The range grows with the focus distance, so a whole tour is as clear from above as a park run. */
+export function getViewRange({ focusDistanceM }: CameraPose): ViewRange {
+  const hazeLengthM = BASE_HAZE_LENGTH_M + 3 * focusDistanceM;
+  return {
+    nearM: focusDistanceM / 60,
+    hazeStartM: 0.9 * focusDistanceM,
+    hazeLengthM,
+    farM: 3.2 * hazeLengthM,
+  };
+}

@@ -1,0 +1,70 @@
+import { decode } from 'fast-png';
+import { LRUCache } from 'lru-cache';
+import { fail, succeed, type Result } from '../../core/basics/Result';
+import { getTileKey, type TileId } from '../../core/geo/TileId';
+import { createWorldSpace } from '../../core/geo/WorldSpace';
+import type { MapFailure, TerrainSource } from '../../core/maps/MapProvider';
+import type { RouteSet } from '../../core/route/RouteSet';
+import { createTerrain, type Terrain } from '../../core/terrain/createTerrain';
+import { createSeaLevelTile, decodeHeightTile, type HeightTile } from '../../core/terrain/HeightTile';
+import { planHeightLayers } from '../../core/terrain/planHeightLayers';
+import type { TileStore } from '../tiles/TileStore';
+
+const RGB_CHANNEL_COUNT = 3;
+
+/** Holds the tiles of about one terrain, so that a trim or a privacy edit decodes nothing again. */
+const decodedTiles = new LRUCache<string, HeightTile>({
+  maxSize: 20e6,
+  sizeCalculation: (tile) => tile.samples.byteLength,
+});
+
+/** Decodes in JavaScript, because colour management or anti-fingerprinting noise can alter pixels read from a canvas. */
+function decodePng(bytes: ArrayBuffer, source: TerrainSource): HeightTile | null {
+  try {
+    const { data, channels, depth, width, height } = decode(bytes);
+    const isExpectedFormat =
+      channels >= RGB_CHANNEL_COUNT && depth === 8 && width === source.tileSizePx && height === width;
+    return isExpectedFormat ? decodeHeightTile(data, channels, source.encoding) : null;
+  } catch {
+    return null;
+  }
+}
+
+async function loadHeightTile(
+  tiles: TileStore,
+  source: TerrainSource,
+  tile: TileId,
+): Promise<Result<HeightTile | null, MapFailure>> {
+  const key = `${source.urlTemplate} ${getTileKey(tile)}`;
+  const cachedTile = decodedTiles.get(key);
+  if (cachedTile) return succeed(cachedTile);
+  const blob = await tiles.getTile(source, tile);
+  if (!blob.ok) return blob;
+  if (!blob.value) return succeed(null);
+  const bytes = await blob.value.arrayBuffer();
+  // A concurrent load may have decoded the tile meanwhile.
+  const heightTile = decodedTiles.get(key) ?? decodePng(bytes, source);
+  if (!heightTile) return fail({ kind: 'unavailable' });
+  decodedTiles.set(key, heightTile);
+  return succeed(heightTile);
+}
+
+export async function loadTerrain(
+  tiles: TileStore,
+  routes: RouteSet,
+  source: TerrainSource,
+): Promise<Result<Terrain, MapFailure>> {
+  const layers = planHeightLayers(routes, source);
+  const loads = layers
+    .flatMap((layer) => layer.tiles)
+    .map(async (tile) => ({ tile, result: await loadHeightTile(tiles, source, tile) }));
+  const heightTiles = new Map<TileId, HeightTile | null>();
+  for (const { tile, result } of await Promise.all(loads)) {
+    if (!result.ok) return result;
+    heightTiles.set(tile, result.value);
+  }
+  const seaLevelTile = createSeaLevelTile(source.tileSizePx);
+  return succeed(
+    createTerrain(layers, createWorldSpace(routes.origin), (tile) => heightTiles.get(tile) ?? seaLevelTile),
+  );
+}

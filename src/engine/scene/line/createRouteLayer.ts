@@ -1,0 +1,129 @@
+import { Group, Mesh, Vector2 } from 'three';
+import { getFrameSize, type Size } from '../../../core/basics/frameGeometry';
+import { clamp, getAt, getFraction } from '../../../core/basics/interpolation';
+import { mixRgb, type Rgb } from '../../../core/basics/Rgb';
+import type { WorkoutS } from '../../../core/basics/units';
+import type { Frame } from '../../../core/storyboard/Frame';
+import type { Storyboard } from '../../../core/storyboard/Storyboard';
+import { createLineColorizer } from '../../../core/terrain/createLineColorizer';
+import type { LineSpan } from '../../../core/terrain/drapePath';
+import { projectLine, type ProjectedVertex } from '../../../core/terrain/projectLine';
+import { toWorkoutTime, type Timeline } from '../../../core/timeline/Timeline';
+import { RENDER_ORDER, type SceneLayer } from '../SceneLayer';
+import { createSegmentBatch, type StrokePoint } from './createSegmentBatch';
+import { createStrokeMaterial } from './createStrokeMaterial';
+
+export interface RouteLayer extends SceneLayer {
+  /** `spans` holds one draped path for each of the storyboard's athletes. */
+  setRoutes(storyboard: Storyboard, spans: readonly (readonly LineSpan[])[]): void;
+}
+
+interface Line {
+  readonly spans: readonly LineSpan[];
+  readonly radiusU: number;
+  readonly getColor: (workoutS: WorkoutS) => Rgb;
+}
+
+const OWNER_RADIUS_U = 0.46;
+const CREW_RADIUS_U = 0.3;
+const AHEAD_RADIUS_U = 0.26;
+const CASING_U = 0.17;
+/** The line thins with distance, within these factors, which suggests depth and keeps it readable. */
+const WIDTH_FACTOR = { min: 0.55, max: 1.1 };
+const WHITE: Rgb = [1, 1, 1];
+/** White would vanish on the light standard map. */
+const STANDARD_MAP_AHEAD_COLOR: Rgb = [0.16, 0.19, 0.26];
+/** The line brightens over the ground covered in this much video time. */
+const HEAD_DURATION_S = 0.6;
+const HEAD_WHITENESS = 0.7;
+
+function toStrokePoint(
+  { point }: ProjectedVertex,
+  radiusU: number,
+  color: Rgb,
+  { pose }: Frame,
+): StrokePoint {
+  const widthFactor = clamp(
+    Math.sqrt(pose.focusDistanceM / point.depthM),
+    WIDTH_FACTOR.min,
+    WIDTH_FACTOR.max,
+  );
+  return { xU: point.xU, yU: point.yU, depthM: point.depthM, radiusU: radiusU * widthFactor, color };
+}
+
+function traceCoveredLine(line: Line, frame: Frame, frameSize: Size, headStartS: WorkoutS): StrokePoint[][] {
+  return projectLine(line.spans, { startS: -Infinity, endS: frame.workoutS }, frame.pose, frameSize).map(
+    (polyline) =>
+      polyline.map((vertex) => {
+        const color = line.getColor(vertex.workoutS);
+        const headFraction =
+          vertex.workoutS > headStartS ? getFraction(vertex.workoutS, headStartS, frame.workoutS) : 0;
+        return toStrokePoint(
+          vertex,
+          line.radiusU,
+          headFraction > 0 ? mixRgb(color, WHITE, HEAD_WHITENESS * headFraction ** 2) : color,
+          frame,
+        );
+      }),
+  );
+}
+
+function traceWayAhead(line: Line, frame: Frame, frameSize: Size, color: Rgb): StrokePoint[][] {
+  return projectLine(line.spans, { startS: frame.workoutS, endS: Infinity }, frame.pose, frameSize).map(
+    (polyline) => polyline.map((vertex) => toStrokePoint(vertex, AHEAD_RADIUS_U, color, frame)),
+  );
+}
+
+export function createRouteLayer(): RouteLayer {
+  const viewUniforms = { frameSize: { value: new Vector2() }, pixelSize: { value: 1 } };
+  const ahead = createSegmentBatch();
+  const covered = createSegmentBatch();
+  const passes = [
+    { batch: ahead, extraRadiusU: 0, brightness: 1, opacity: 0.16, isOccluded: true },
+    { batch: ahead, extraRadiusU: 0, brightness: 1, opacity: 0.6, isOccluded: false },
+    { batch: covered, extraRadiusU: 0, brightness: 1, opacity: 0.35, isOccluded: true },
+    { batch: covered, extraRadiusU: CASING_U, brightness: 0.2, opacity: 1, isOccluded: false },
+    { batch: covered, extraRadiusU: 0, brightness: 1, opacity: 1, isOccluded: false },
+  ];
+  const meshes = passes.map((pass, index) => {
+    const mesh = new Mesh(pass.batch.geometry, createStrokeMaterial(pass, viewUniforms));
+    mesh.frustumCulled = false;
+    mesh.renderOrder = RENDER_ORDER.routeLine + index;
+    return mesh;
+  });
+  let routes: { lines: Line[]; timeline: Timeline; frameSize: Size; aheadColor: Rgb } | null = null;
+
+  return {
+    object: new Group().add(...meshes),
+    setRoutes(storyboard, spans) {
+      routes = {
+        lines: storyboard.athletes.map((athlete, index) => ({
+          spans: getAt(spans, index),
+          radiusU: index === 0 ? OWNER_RADIUS_U : CREW_RADIUS_U,
+          getColor: createLineColorizer(athlete.line, storyboard.routes.series),
+        })),
+        timeline: storyboard.timeline,
+        frameSize: getFrameSize(storyboard.camera.aspect),
+        aheadColor: storyboard.map.style === 'standard' ? STANDARD_MAP_AHEAD_COLOR : WHITE,
+      };
+    },
+    update(frame, { size }) {
+      if (!routes) throw new Error('update was called before setRoutes');
+      const { lines, timeline, frameSize, aheadColor } = routes;
+      const headStartS = toWorkoutTime(timeline, frame.videoS - HEAD_DURATION_S);
+      viewUniforms.frameSize.value.set(frameSize.widthU, frameSize.heightU);
+      viewUniforms.pixelSize.value = frameSize.heightU / size.heightPx;
+      ahead.setPolylines(traceWayAhead(getAt(lines, 0), frame, frameSize, aheadColor));
+      // Reversed, so that the owner's line lies on top.
+      covered.setPolylines(
+        [...lines].reverse().flatMap((line) => traceCoveredLine(line, frame, frameSize, headStartS)),
+      );
+    },
+    dispose() {
+      for (const mesh of meshes) {
+        mesh.geometry.dispose();
+        mesh.material.dispose();
+      }
+    },
+  };
+}
