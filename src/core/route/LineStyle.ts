@@ -1,4 +1,5 @@
 import type { HexColor, WorkoutS } from '../basics/units';
+import type { RouteSeries } from './RouteSet';
 
 export const LINE_METRICS = ['pace', 'heartRate', 'gradient'] as const;
 export type LineMetric = (typeof LINE_METRICS)[number];
@@ -12,3 +13,10 @@ export type LineStyle =
       readonly kind: 'legs';
       readonly legs: readonly { readonly startS: WorkoutS; readonly color: HexColor }[];
     };
+
+export function hasLineMetric(
+  { speedMps, heartRateBpm, elevationM }: RouteSeries,
+  metric: LineMetric,
+): boolean {
+  return { pace: speedMps, heartRate: heartRateBpm, gradient: elevationM }[metric] !== null;
+}

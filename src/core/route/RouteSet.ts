@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/LatLon';
+import type { Standing } from '../overlay/OverlayFrame';
 
 /** The visible points of one athlete in world space, as columns of equal length. */
 export interface RoutePath {
@@ -23,6 +24,12 @@ export interface RouteSeries {
   readonly powerW: readonly number[] | null;
 }
 
+/** Each row holds from its time until the next, the leader first. It omits whoever is not on the owner's route. */
+export interface CrewStandings {
+  readonly timeS: readonly number[];
+  readonly rows: readonly (readonly Standing[])[];
+}
+
 /** The bulky part of a storyboard. It is sent to the engine once and referred to by `id`. */
 export interface RouteSet {
   /** A hash of the content. */
@@ -32,4 +39,6 @@ export interface RouteSet {
   /** One for each athlete, the owner first. The owner's has at least 2 points; a crew member's may be empty. */
   readonly paths: readonly RoutePath[];
   readonly series: RouteSeries;
+  /** Null without a crew. */
+  readonly standings: CrewStandings | null;
 }

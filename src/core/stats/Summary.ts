@@ -3,7 +3,7 @@ import type { ZonedTime } from '../language/formatTime';
 import type { Split, Totals } from '../workout/Analysis';
 import type { Segment, Sport } from '../workout/Workout';
 
-export interface SegmentSummary extends Pick<Segment, 'kind' | 'sport'> {
+export interface SegmentSummary extends Segment {
   /** The user's name for a leg. */
   readonly name: string | null;
   readonly color: HexColor;

@@ -1,1 +1,5 @@
-export const route = {};
+export const route = {
+  'route.privacy.nothingVisible': 'The privacy zone hides this whole route',
+  'route.crew.me': 'Me',
+  'route.crew.defaultName': 'Friend {number}',
+};

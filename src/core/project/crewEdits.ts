@@ -1,0 +1,80 @@
+import { getAt } from '../basics/interpolation';
+import type { HexColor } from '../basics/units';
+import type { CrewMember, Project, ProjectEdit } from './Project';
+
+export const MAX_CREW_SIZE = 20;
+export const MAX_NAME_LENGTH = 24;
+
+/** Bright enough for any map. The first ones differ most from each other and from the default route colour. */
+export const CREW_COLORS: readonly HexColor[] = [
+  '#2EC5FF',
+  '#FFD21F',
+  '#FF5CC8',
+  '#4BE37A',
+  '#A78BFF',
+  '#FFFFFF',
+  '#19E3CF',
+  '#FF9F9F',
+  '#4D7CFF',
+  '#C6F432',
+  '#FFA62B',
+  '#D94DFF',
+  '#A5E8FF',
+  '#FF3355',
+  '#FFF0A0',
+  '#14A877',
+  '#E5C2FF',
+  '#C98B4B',
+  '#B4FFCF',
+  '#9AA7B8',
+];
+
+/**
+ * Does nothing when the crew is full or already has that workout. A choice to show passes was made without this
+ * member's home in the picture, so it is asked again.
+ */
+export function addCrewMember(member: Pick<CrewMember, 'id' | 'workoutId' | 'name'>): ProjectEdit {
+  return (project) => {
+    const { crew, routeColor, marker, privacyPasses } = project;
+    if (crew.length >= MAX_CREW_SIZE || crew.some(({ workoutId }) => workoutId === member.workoutId))
+      return project;
+    const usedColors = [routeColor, ...crew.map(({ color }) => color)];
+    const color = CREW_COLORS.find((candidate) => !usedColors.includes(candidate)) ?? getAt(CREW_COLORS, 0);
+    const name = member.name.slice(0, MAX_NAME_LENGTH);
+    return {
+      ...project,
+      crew: [...crew, { ...member, name, color, marker: marker === 'photo' ? 'dot' : marker }],
+      privacyPasses: privacyPasses === 'show' ? 'undecided' : privacyPasses,
+    };
+  };
+}
+
+export function updateCrewMember(
+  memberId: string,
+  changes: Partial<Pick<CrewMember, 'name' | 'color' | 'marker'>>,
+): ProjectEdit {
+  return (project) => ({
+    ...project,
+    crew: project.crew.map((member) => (member.id === memberId ? { ...member, ...changes } : member)),
+  });
+}
+
+export function removeCrewMember(memberId: string): ProjectEdit {
+  return (project) => {
+    const { crew, follow } = project;
+    const isFollowed = follow.kind === 'member' && follow.memberId === memberId;
+    return {
+      ...project,
+      crew: crew.filter(({ id }) => id !== memberId),
+      follow: isFollowed ? { kind: 'leader' } : follow,
+    };
+  };
+}
+
+export function setOwnerName(ownerName: string): ProjectEdit {
+  return (project) => ({ ...project, ownerName });
+}
+
+export function setFollow(follow: Project['follow']): ProjectEdit {
+  return (project) => ({ ...project, follow });
+}

@@ -1,0 +1,51 @@
+import { getAt, lerp } from '../basics/interpolation';
+import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import { resampleSeries } from '../basics/resampleSeries';
+import { roundToDecimals } from '../basics/roundToDecimals';
+import type { Interval, WorkoutS } from '../basics/units';
+import type { Workout } from '../workout/Workout';
+import type { RouteSeries } from './RouteSet';
+
+const MAX_SAMPLE_COUNT = 1000;
+const MIN_STEP_S = 2;
+
+/** Evenly spread over the moving time, with one at each end of the range and of every stop. */
+function listSampleTimes(range: Interval<WorkoutS>, stops: readonly Interval<WorkoutS>[]): WorkoutS[] {
+  const movingIntervals = subtractIntervals(range, stops);
+  const stepS = Math.max(MIN_STEP_S, sumDurationsS(movingIntervals) / MAX_SAMPLE_COUNT);
+  const movingTimesS = movingIntervals.flatMap((interval) => {
+    const stepCount = Math.ceil(getDurationS(interval) / stepS);
+    return Array.from({ length: stepCount + 1 }, (_value, index) =>
+      lerp(interval.startS, interval.endS, index / stepCount),
+    );
+  });
+  return [...new Set([range.startS, ...movingTimesS, range.endS].map((timeS) => roundToDecimals(timeS, 1)))];
+}
+
+export function sampleSeries({ track, analysis, isTimed }: Workout, range: Interval<WorkoutS>): RouteSeries {
+  const timeS = listSampleTimes(range, analysis.stops);
+
+  function sampleSensor(column: ArrayLike<number> | null, decimalCount: 0 | 1 | 2) {
+    return (
+      column &&
+      resampleSeries(track.timeS, column, timeS).map((value) => roundToDecimals(value, decimalCount))
+    );
+  }
+
+  function sampleCounter(column: ArrayLike<number>) {
+    const values = resampleSeries(track.timeS, column, timeS);
+    const firstValue = getAt(values, 0);
+    return values.map((value) => roundToDecimals(value - firstValue, 1));
+  }
+
+  return {
+    timeS,
+    distanceM: sampleCounter(track.distanceM),
+    speedMps: isTimed ? sampleSensor(track.speedMps, 2) : null,
+    elevationM: sampleSensor(track.elevationM, 1),
+    ascentM: track.ascentM && sampleCounter(track.ascentM),
+    heartRateBpm: sampleSensor(track.heartRateBpm, 0),
+    cadencePerMin: sampleSensor(track.cadencePerMin, 0),
+    powerW: sampleSensor(track.powerW, 0),
+  };
+}

@@ -1,0 +1,118 @@
+import { getAt } from '../basics/interpolation';
+import { getMidpointS } from '../basics/intervals';
+import { MILLISECONDS_PER_SECOND, type VideoS } from '../basics/units';
+import type { CameraSpec } from '../camera/Flight';
+import { TIER_LIMITS, type Tier } from '../entitlement/tiers';
+import { createTranslator } from '../language/Translator';
+import type { MapProvider } from '../maps/MapProvider';
+import type { MapSpec } from '../maps/MapSpec';
+import { planSoundtrack } from '../music/planSoundtrack';
+import type { CrewEntry, OverlaySpec } from '../overlay/OverlaySpec';
+import { estimateLength } from '../project/estimateLength';
+import { fitDecorations } from '../project/fitDecorations';
+import { getEditedWorkout } from '../project/getEditedWorkout';
+import { getRouteSet } from '../project/getRouteSet';
+import type { Project } from '../project/Project';
+import { listCrewWorkouts, type RouteInput } from '../project/RouteInput';
+import { STAT_IDS } from '../stats/StatId';
+import type { Summary } from '../stats/Summary';
+import { getFraming } from '../themes/getFraming';
+import { compileAthletes } from './compileAthletes';
+import { compileSummary } from './compileSummary';
+import { compileTimeline } from './compileTimeline';
+import type { Storyboard } from './Storyboard';
+
+export interface StoryboardInput extends RouteInput {
+  readonly tier: Tier;
+  readonly mapProvider: MapProvider;
+}
+
+function compileMap({ project, workout, mapProvider }: StoryboardInput): MapSpec {
+  const middleMs = Math.round(
+    getMidpointS(getEditedWorkout(project, workout).range) * MILLISECONDS_PER_SECOND,
+  );
+  return {
+    style: project.mapStyle,
+    coloring: project.mapColoring,
+    imagery: mapProvider.imagery[project.mapStyle],
+    terrain: mapProvider.terrain,
+    sunEpochMs: workout.startAt && workout.startAt.epochMs + middleMs,
+  };
+}
+
+function compileCrew(input: StoryboardInput, summary: Summary): CrewEntry[] {
+  const { crew, ownerName, routeColor, videoLang } = input.project;
+  if (crew.length === 0) return [];
+  const t = createTranslator(videoLang);
+  return [
+    { name: ownerName.trim() || t('route.crew.me'), color: routeColor, totals: summary.totals },
+    ...listCrewWorkouts(input).map(({ analysis }, index) => {
+      const { name, color } = getAt(crew, index);
+      return {
+        name: name.trim() || t('route.crew.defaultName', { number: index + 1 }),
+        color,
+        totals: analysis.totals,
+      };
+    }),
+  ];
+}
+
+function compileOverlay(
+  input: StoryboardInput,
+  summary: Summary,
+  map: MapSpec,
+  durationS: VideoS,
+): OverlaySpec {
+  const { project } = input;
+  return {
+    aspect: project.aspect,
+    language: project.videoLang,
+    units: project.units,
+    themeId: project.themeId,
+    panelTheme: project.panelTheme,
+    accentColor: project.routeColor,
+    statIds: STAT_IDS.filter((statId) => project.statToggles[statId]),
+    summary,
+    race: {
+      name: project.raceName,
+      bib: project.bib,
+      finishTimeS: project.finishTimeS ?? summary.totals.elapsedS,
+    },
+    crew: compileCrew(input, summary),
+    decorations: fitDecorations(project.decorations, durationS),
+    mapCredit: map.imagery.credit,
+    hasBranding: TIER_LIMITS[input.tier].hasBranding,
+  };
+}
+
+function compileCamera(project: Project, map: MapSpec, overlay: OverlaySpec): CameraSpec {
+  const autoHeading = map.imagery.hasLabels ? 'nearNorth' : 'free';
+  return {
+    mode: project.camera,
+    distanceBias: project.cameraDistance,
+    heading: project.cameraHeading === 'auto' ? autoHeading : project.cameraHeading,
+    aspect: project.aspect,
+    framing: getFraming(overlay),
+  };
+}
+
+/** Every position in the result comes from `getRouteSet`, which has removed the hidden ones. */
+export function compileStoryboard(input: StoryboardInput): Storyboard {
+  const { project, workout, tier } = input;
+  const routes = getRouteSet(input);
+  const { durationS } = estimateLength(project, workout, TIER_LIMITS[tier].maxDurationS);
+  const soundtrack = planSoundtrack(project.music, project.musicVolume, durationS);
+  const summary = compileSummary(project, workout, routes.series);
+  const timeline = compileTimeline(input, { routes, summary, durationS, beatsS: soundtrack?.beatsS ?? [] });
+  const map = compileMap(input);
+  const overlay = compileOverlay(input, summary, map, durationS);
+  return {
+    routes,
+    timeline,
+    camera: compileCamera(project, map, overlay),
+    athletes: compileAthletes(input, { routes, summary, timeline }),
+    map,
+    overlay,
+    soundtrack,
+  };
+}

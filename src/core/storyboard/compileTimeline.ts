@@ -1,0 +1,43 @@
+import { containsTime } from '../basics/intervals';
+import type { VideoS } from '../basics/units';
+import { getEditedWorkout } from '../project/getEditedWorkout';
+import type { Project } from '../project/Project';
+import type { RouteInput } from '../project/RouteInput';
+import type { RouteSet } from '../route/RouteSet';
+import type { Summary } from '../stats/Summary';
+import type { FollowTarget } from '../timeline/planFollows';
+import { planTimeline } from '../timeline/planTimeline';
+import type { Timeline } from '../timeline/Timeline';
+
+function getFollowTarget({ follow, crew }: Project): FollowTarget {
+  if (follow.kind === 'member') return crew.findIndex(({ id }) => id === follow.memberId) + 1;
+  return follow.kind === 'leader' ? 'leader' : 0;
+}
+
+export function compileTimeline(
+  { project, workout }: RouteInput,
+  compiled: { routes: RouteSet; summary: Summary; durationS: VideoS; beatsS: readonly VideoS[] },
+): Timeline {
+  const { routes, summary, durationS, beatsS } = compiled;
+  const { range, stops } = getEditedWorkout(project, workout);
+  return planTimeline({
+    durationS,
+    range,
+    routes,
+    stops,
+    skipStops: project.skipStops,
+    segments: summary.segments,
+    highlights: [],
+    highlightEmphasis: project.highlightEmphasis,
+    // A photo outside the trim is parked: it stays in the project and returns when the trim widens.
+    photos: project.photos
+      .filter(({ workoutS }) => containsTime(range, workoutS))
+      .map(({ id, workoutS, assetId, aspectRatio, caption }) => ({
+        workoutS,
+        content: { kind: 'photo', photoId: id, assetId, aspectRatio, caption },
+      })),
+    distanceMarkUnits: project.highlightToggles.km ? project.units : null,
+    beatsS,
+    followTarget: getFollowTarget(project),
+  });
+}

@@ -1,0 +1,90 @@
+import { clamp, getAt, lerp } from '../basics/interpolation';
+import { memoizePerObject } from '../basics/memoizePerObject';
+import { resampleSeries } from '../basics/resampleSeries';
+import { RADIANS_PER_DEGREE, type VideoS } from '../basics/units';
+import type { Ground } from '../geo/Ground';
+import { listPathBreaks } from '../route/pathIntervals';
+import type { RoutePath, RouteSet } from '../route/RouteSet';
+import { toVideoInterval, type Timeline } from '../timeline/Timeline';
+
+const SAMPLES_PER_SECOND = 15;
+const SMOOTHING_RADIUS_SAMPLES = 5;
+/** A shorter step has no reliable direction. */
+const MIN_STEP_M = 0.02;
+const FADE_S = 0.12;
+
+/** How one athlete moves through the video, smoothed over video time. */
+export interface Motion {
+  /** Unwrapped: it keeps growing over laps. */
+  getHeadingDeg(videoS: VideoS): number;
+  getGradient(videoS: VideoS): number;
+  /** 0 within a hidden stretch or a jump. */
+  getOpacity(videoS: VideoS): number;
+}
+
+/** A triangular filter, with the end values repeated. */
+function smoothSamples(values: readonly number[]): number[] {
+  return values.map((_value, index) => {
+    let sum = 0;
+    for (let offset = 1 - SMOOTHING_RADIUS_SAMPLES; offset < SMOOTHING_RADIUS_SAMPLES; offset++) {
+      sum +=
+        (SMOOTHING_RADIUS_SAMPLES - Math.abs(offset)) *
+        getAt(values, clamp(index + offset, 0, values.length - 1));
+    }
+    return sum / SMOOTHING_RADIUS_SAMPLES ** 2;
+  });
+}
+
+/** A null, where the athlete stands still, takes the previous value; before the first step, that step's value. */
+function createSampler(steps: readonly (number | null)[]): (videoS: VideoS) => number {
+  let latest = steps.find((value) => value !== null) ?? 0;
+  const values = smoothSamples(steps.map((value) => (latest = value ?? latest)));
+  return (videoS) => {
+    const position = clamp(videoS * SAMPLES_PER_SECOND - 0.5, 0, values.length - 1);
+    return lerp(getAt(values, Math.floor(position)), getAt(values, Math.ceil(position)), position % 1);
+  };
+}
+
+function planPathMotion(
+  path: RoutePath,
+  workoutTimesS: readonly number[],
+  timeline: Timeline,
+  ground: Ground,
+): Motion {
+  const ysM = resampleSeries(path.timeS, path.yM, workoutTimesS);
+  const points = resampleSeries(path.timeS, path.xM, workoutTimesS).map((xM, index) => {
+    const yM = getAt(ysM, index);
+    return { xM, yM, zM: ground.getHeightM(xM, yM) };
+  });
+
+  let headingDeg = 0;
+  const steps = points.slice(1).map((to, index) => {
+    const from = getAt(points, index);
+    const lengthM = Math.hypot(to.xM - from.xM, to.yM - from.yM);
+    if (lengthM < MIN_STEP_M) return null;
+    const bearingDeg = Math.atan2(to.xM - from.xM, to.yM - from.yM) / RADIANS_PER_DEGREE;
+    headingDeg = bearingDeg + 360 * Math.round((headingDeg - bearingDeg) / 360);
+    return { headingDeg, gradient: (to.zM - from.zM) / lengthM };
+  });
+
+  const breaks = listPathBreaks(path).map((interval) => toVideoInterval(timeline, interval));
+  return {
+    getHeadingDeg: createSampler(steps.map((step) => step && step.headingDeg)),
+    getGradient: createSampler(steps.map((step) => step && step.gradient)),
+    getOpacity: (videoS) =>
+      breaks.reduce(
+        (opacity, { startS, endS }) => clamp(Math.max(startS - videoS, videoS - endS) / FADE_S, 0, opacity),
+        1,
+      ),
+  };
+}
+
+/** One for each of `routes.paths`; null for an empty path. */
+export const planMotions = memoizePerObject((timeline: Timeline, routes: RouteSet, ground: Ground) => {
+  const sampleCount = Math.ceil(timeline.durationS * SAMPLES_PER_SECOND) + 1;
+  const videoTimesS = Array.from({ length: sampleCount }, (_value, index) => index / SAMPLES_PER_SECOND);
+  const workoutTimesS = resampleSeries(timeline.clock.videoS, timeline.clock.workoutS, videoTimesS);
+  return routes.paths.map((path) =>
+    path.timeS.length > 0 ? planPathMotion(path, workoutTimesS, timeline, ground) : null,
+  );
+});

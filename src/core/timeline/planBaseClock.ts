@@ -1,0 +1,124 @@
+import { clamp, getAt, interpolateSeries } from '../basics/interpolation';
+import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import { memoizePerObject } from '../basics/memoizePerObject';
+import { resampleSeries } from '../basics/resampleSeries';
+import type { Interval, WorkoutS } from '../basics/units';
+import { getPathInterval, listPathBreaks } from '../route/pathIntervals';
+import type { RoutePath, RouteSet } from '../route/RouteSet';
+import { getPathLengthsM } from '../route/getPathLengthsM';
+
+const KNOTS_PER_SECOND = 6;
+const SMOOTHING_RADIUS_KNOTS = 5;
+const SKIP_RANGE_S = { min: 0.005, max: 1.5 };
+const MAX_SKIP_SHARE = 0.4;
+/** Progress also grows a little with time alone, so that it can be inverted where nobody moves. */
+const TIME_WEIGHT = 0.02;
+
+/** The clock of the travel phase before any slow-down, from the owner's first visible point to the last. */
+export interface BaseClock {
+  /** From 0 to the travel time. */
+  readonly baseS: readonly number[];
+  readonly workoutS: readonly WorkoutS[];
+  /** The owner's mean distance over the ground in one video second. */
+  readonly groundSpeedMps: number;
+}
+
+export function toBaseTime(clock: BaseClock, workoutS: WorkoutS): number {
+  return interpolateSeries(clock.workoutS, clock.baseS, workoutS);
+}
+
+function getTravelledM(path: RoutePath, { startS, endS }: Interval<WorkoutS>): number {
+  const lengthsM = getPathLengthsM(path);
+  return interpolateSeries(path.timeS, lengthsM, endS) - interpolateSeries(path.timeS, lengthsM, startS);
+}
+
+/**
+ * Visible moving time runs at one speed. A stop, a hidden stretch or a jump is skipped: it gets only the time that
+ * the athlete who moves furthest in it needs to get across.
+ */
+function planLinearClock(paths: readonly RoutePath[], stops: readonly Interval<WorkoutS>[], travelS: number) {
+  const ownerPath = getAt(paths, 0);
+  const range = getPathInterval(ownerPath);
+  const movingIntervals = subtractIntervals(range, [...listPathBreaks(ownerPath), ...stops]);
+  const flown = movingIntervals.length > 0 ? movingIntervals : [range];
+  const flownM = flown.reduce((sumM, interval) => sumM + getTravelledM(ownerPath, interval), 0);
+  const groundSpeedMps = Math.max(1, flownM) / travelS;
+
+  const skips = subtractIntervals(range, flown).map((interval) => {
+    const furthestM = Math.max(...paths.map((path) => getTravelledM(path, interval)));
+    return { ...interval, videoS: clamp(furthestM / groundSpeedMps, SKIP_RANGE_S.min, SKIP_RANGE_S.max) };
+  });
+  const requestedS = skips.reduce((sumS, { videoS }) => sumS + videoS, 0);
+  const skippedS = Math.min(requestedS, MAX_SKIP_SHARE * travelS);
+  const speedup = sumDurationsS(flown) / (travelS - skippedS);
+  const spans = [
+    ...skips.map((skip) => ({ ...skip, videoS: (skip.videoS * skippedS) / requestedS })),
+    ...flown.map((interval) => ({ ...interval, videoS: getDurationS(interval) / speedup })),
+  ].sort((a, b) => a.startS - b.startS);
+
+  let elapsedS = 0;
+  const baseS = [0, ...spans.map(({ videoS }) => (elapsedS += videoS))];
+  return { baseS, workoutS: [range.startS, ...spans.map(({ endS }) => endS)], groundSpeedMps };
+}
+
+/** A triangular filter. The values are mirrored through both end points, which therefore stay where they are. */
+function smoothProgress(values: readonly number[]): number[] {
+  const lastIndex = values.length - 1;
+  const getMirrored = (index: number) => {
+    if (index < 0) return 2 * getAt(values, 0) - getAt(values, -index);
+    return values[index] ?? 2 * getAt(values, lastIndex) - getAt(values, 2 * lastIndex - index);
+  };
+  return values.map((_value, index) => {
+    let sum = 0;
+    for (let offset = 1 - SMOOTHING_RADIUS_KNOTS; offset < SMOOTHING_RADIUS_KNOTS; offset++) {
+      sum += (SMOOTHING_RADIUS_KNOTS - Math.abs(offset)) * getMirrored(index + offset);
+    }
+    return sum / SMOOTHING_RADIUS_KNOTS ** 2;
+  });
+}
+
+/**
+ * The athletes' mean distance at each of `timesS`, in video seconds of normal travel. No step counts for more than a
+ * few times its duration, or one long jump would draw the video time around it into itself.
+ */
+function measureProgress(
+  paths: readonly RoutePath[],
+  linear: BaseClock,
+  timesS: readonly WorkoutS[],
+): number[] {
+  const lengthsByPathM = paths.map((path) => resampleSeries(path.timeS, getPathLengthsM(path), timesS));
+  const baseS = resampleSeries(linear.workoutS, linear.baseS, timesS);
+  const getStep = (values: readonly number[], index: number) =>
+    getAt(values, index) - getAt(values, index - 1);
+  let progress = 0;
+  return timesS.map((_timeS, index) => {
+    if (index === 0) return 0;
+    const stepM =
+      lengthsByPathM.reduce((sumM, lengthsM) => sumM + getStep(lengthsM, index), 0) / paths.length;
+    const stepS = getStep(baseS, index);
+    return (progress += Math.min(stepM / linear.groundSpeedMps, 3 * stepS) + TIME_WEIGHT * stepS);
+  });
+}
+
+/** Spreads the visible route over `travelS`, with progress smoothed so that brief halts do not show as stutter. */
+export const planBaseClock = memoizePerObject(
+  (routes: RouteSet, stops: readonly Interval<WorkoutS>[], travelS: number): BaseClock => {
+    const paths = routes.paths.filter((path) => path.timeS.length > 0);
+    const linear = planLinearClock(paths, stops, travelS);
+    const stepCount = Math.ceil(travelS * KNOTS_PER_SECOND);
+    const evenBaseS = Array.from({ length: stepCount + 1 }, (_value, index) => (travelS * index) / stepCount);
+    const evenWorkoutS = resampleSeries(linear.baseS, linear.workoutS, evenBaseS);
+
+    const timesS = [...evenWorkoutS, ...linear.workoutS].sort((a, b) => a - b);
+    const progress = measureProgress(paths, linear, timesS);
+    const evenProgress = smoothProgress(resampleSeries(timesS, progress, evenWorkoutS));
+
+    const skipProgress = resampleSeries(timesS, progress, linear.workoutS.slice(1, -1));
+    const knotProgress = [...evenProgress, ...skipProgress].sort((a, b) => a - b);
+    return {
+      baseS: resampleSeries(evenProgress, evenBaseS, knotProgress),
+      workoutS: resampleSeries(progress, timesS, knotProgress),
+      groundSpeedMps: linear.groundSpeedMps,
+    };
+  },
+);
