@@ -59,6 +59,7 @@ const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 const CENTIMETRES_PER_METRE = 100;
 const ALTITUDE_SCALE = 5;
 const ALTITUDE_OFFSET_M = 500;
+const MAX_UNFINISHED_TAIL_BYTES = 256;
 const MESSAGES_PER_STEP = 2000;
 
 function countPoints(bytes: Uint8Array): number {
@@ -72,25 +73,34 @@ function countPoints(bytes: Uint8Array): number {
 }
 
 function* readRecording(bytes: Uint8Array): Task<Recording | null> {
-  const parts = listParts(bytes);
   const samples: Sample[] = [];
   const messagesByNumber = new Map<number, FitMessage[]>(
     Object.values(MESSAGE).map((number) => [number, []]),
   );
+  const getMessages = (messageNumber: number) => messagesByNumber.get(messageNumber) ?? [];
   let messageCount = 0;
-  for (const part of parts) {
-    if (part.isFinished && !hasValidChecksum(bytes, part)) return null;
+  let lastRecordOffset = 0;
+  let isIntact = true;
+  for (const part of listParts(bytes)) {
     for (const message of iterateMessages(bytes, part)) {
       const { messageNumber } = message.definition;
-      if (messageNumber === MESSAGE.record) samples.push(readSample(message));
-      else messagesByNumber.get(messageNumber)?.push(message);
+      if (messageNumber === MESSAGE.record) {
+        samples.push(readSample(message));
+        lastRecordOffset = message.offset;
+      } else {
+        messagesByNumber.get(messageNumber)?.push(message);
+      }
       if (++messageCount % MESSAGES_PER_STEP === 0) yield message.offset / bytes.length;
     }
+    if (part.hasChecksum && hasValidChecksum(bytes, part)) continue;
+    // Some devices keep the header's size up to date, so an unfinished file can look whole. It has no summary.
+    const hasSummary = getMessages(MESSAGE.session).length + getMessages(MESSAGE.course).length > 0;
+    const endsAmongRecords = part.endOffset - lastRecordOffset <= MAX_UNFINISHED_TAIL_BYTES;
+    const isUnfinished = !part.hasChecksum || (endsAmongRecords && !hasSummary);
+    if (!isUnfinished || samples.length < 2) return null;
+    isIntact = false;
   }
-  const isUnfinished = parts.some((part) => !part.isFinished);
-  if (isUnfinished && samples.length < 2) return null;
 
-  const getMessages = (messageNumber: number) => messagesByNumber.get(messageNumber) ?? [];
   const [course] = getMessages(MESSAGE.course);
   const [workout] = getMessages(MESSAGE.workout);
   const [activity] = getMessages(MESSAGE.activity);
@@ -108,7 +118,7 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
     name:
       (course && readString(course, COURSE.name)) ?? (workout && readString(workout, WORKOUT.name)) ?? null,
     utcOffsetMin: activity ? readUtcOffsetMin(activity) : null,
-    isCutShort: isUnfinished,
+    isCutShort: !isIntact && getMessages(MESSAGE.session).every(({ offset }) => offset < lastRecordOffset),
     samples: addHeartRates(samples, strapReadings),
     sessions: sessions.length > 0 ? sessions : [{ sport, startEpochMs: null }],
     laps: getMessages(MESSAGE.lap).map(readLap),

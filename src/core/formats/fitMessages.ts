@@ -63,7 +63,7 @@ export interface FitPart {
   readonly dataOffset: number;
   readonly endOffset: number;
   /** False when the device never wrote the data size or the checksum. */
-  readonly isFinished: boolean;
+  readonly hasChecksum: boolean;
 }
 
 export function hasFitHeader(bytes: Uint8Array, offset = 0): boolean {
@@ -82,7 +82,7 @@ export function listParts(bytes: Uint8Array): FitPart[] {
       headerOffset,
       dataOffset,
       endOffset,
-      isFinished: endOffset + CHECKSUM_BYTES <= bytes.length,
+      hasChecksum: endOffset + CHECKSUM_BYTES <= bytes.length,
     });
     headerOffset = endOffset + CHECKSUM_BYTES;
   }

@@ -1,10 +1,10 @@
 import { getAt } from '../basics/interpolation';
-import { getDistanceM, type LatLon } from '../geo/LatLon';
+import { getDistanceM, wrapLongitudeDeg, type LatLon } from '../geo/LatLon';
 import type { TimedSamples } from './cleanTimes';
 import { getQuantile } from './columnMath';
 import { hasPosition } from './Recording';
 
-/** A sample that has a position. */
+/** A sample that has a position. Longitudes are continuous across the date line. */
 export interface Fix extends LatLon {
   readonly timeS: number;
   readonly startsSection: boolean;
@@ -12,33 +12,50 @@ export interface Fix extends LatLon {
 
 /** Below this speed the athlete is standing. */
 export const MIN_MOVING_SPEED_MPS = 0.5;
-const CRUISE_WINDOW_S = 20;
+const SPEED_WINDOW_S = 20;
 const CRUISE_QUANTILE = 0.85;
+const FAST_QUANTILE = 0.98;
 
 export function listFixes({ samples, timeS }: TimedSamples): Fix[] {
+  // Unwrapping around the median, not the previous fix, keeps a stray fix from shifting the rest by a full turn.
+  const centerLonDeg = wrapLongitudeDeg(
+    getQuantile(
+      samples.filter(hasPosition).map((sample) => sample.lonDeg),
+      0.5,
+    ),
+  );
   const fixes: Fix[] = [];
   let startsSection = false;
   samples.forEach((sample, index) => {
     startsSection ||= sample.startsSection;
     if (!hasPosition(sample)) return;
-    fixes.push({ timeS: getAt(timeS, index), latDeg: sample.latDeg, lonDeg: sample.lonDeg, startsSection });
+    const lonDeg = sample.lonDeg - 360 * Math.round((sample.lonDeg - centerLonDeg) / 360);
+    fixes.push({ timeS: getAt(timeS, index), latDeg: sample.latDeg, lonDeg, startsSection });
     startsSection = false;
   });
   return fixes;
 }
 
-/** A brisk speed for this recording, which neither rests nor GPS faults affect. 0 when it never moves. */
-export function getCruiseSpeedMps(fixes: readonly Fix[]): number {
+/** Quantiles of the moving speed, which neither rests nor a few GPS faults affect. 0 when nothing moves. */
+export interface TypicalSpeeds {
+  readonly cruiseSpeedMps: number;
+  readonly fastSpeedMps: number;
+}
+
+export function measureTypicalSpeeds(fixes: readonly Fix[]): TypicalSpeeds {
   const speedsMps: number[] = [];
   let windowStart: Fix | undefined;
   for (const fix of fixes) {
     windowStart ??= fix;
     const durationS = fix.timeS - windowStart.timeS;
     const isOnlyWindow = durationS > 0 && windowStart === fixes[0] && fix === fixes.at(-1);
-    if (durationS < CRUISE_WINDOW_S && !isOnlyWindow) continue;
+    if (durationS < SPEED_WINDOW_S && !isOnlyWindow) continue;
     const speedMps = getDistanceM(windowStart, fix) / durationS;
     if (speedMps >= MIN_MOVING_SPEED_MPS) speedsMps.push(speedMps);
     windowStart = fix;
   }
-  return getQuantile(speedsMps, CRUISE_QUANTILE);
+  return {
+    cruiseSpeedMps: getQuantile(speedsMps, CRUISE_QUANTILE),
+    fastSpeedMps: getQuantile(speedsMps, FAST_QUANTILE),
+  };
 }

@@ -8,6 +8,21 @@ export type Path = Pick<Track, 'timeS' | 'latDeg' | 'lonDeg' | 'link'>;
 /** What was measured: on import every sample, with or without a position; afterwards the stored track. */
 export type Series = Omit<Track, 'latDeg' | 'lonDeg' | 'link'>;
 
+export function getSpan(timeS: Float64Array): TimeRange {
+  return { startS: getAt(timeS, 0), endS: getAt(timeS, timeS.length - 1) };
+}
+
+/** The steps between neighbouring rows that last longer than `minDurationS`. */
+export function listGaps(timeS: Float64Array, minDurationS: number): TimeRange[] {
+  const gaps: TimeRange[] = [];
+  let startS = getAt(timeS, 0);
+  timeS.forEach((endS) => {
+    if (endS - startS > minDurationS) gaps.push({ startS, endS });
+    startS = endS;
+  });
+  return gaps;
+}
+
 /** How much `column` changes from the start of `range` to its end. */
 export function getChange(timeS: Float64Array, column: ArrayLike<number>, range: TimeRange): number {
   return interpolateSeries(timeS, column, range.endS) - interpolateSeries(timeS, column, range.startS);

@@ -3,7 +3,7 @@ import type { Analysis } from './Analysis';
 import { computeSplits } from './computeSplits';
 import { computeTotals } from './computeTotals';
 import { clipRanges, type TimeRange } from './intervals';
-import { getSpan } from './measureDistance';
+import { getSpan } from './Series';
 import type { Workout } from './Workout';
 
 /** From 0 to the last sample. The track is shorter where the recording starts or ends without a fix. */

@@ -1,4 +1,4 @@
-import { getAt } from '../basics/interpolation';
+import { findFloorIndex, getAt } from '../basics/interpolation';
 import type { Task } from '../basics/Task';
 import { accumulateAscent } from './accumulateAscent';
 import type { CleanRecording } from './cleanRecording';
@@ -7,7 +7,7 @@ import { computeSpeed } from './computeSpeed';
 import { convertCadence } from './convertCadence';
 import type { RecordedSegment } from './findLegs';
 import { readSensors } from './readSensors';
-import { findRows, type Series } from './Series';
+import type { Series } from './Series';
 
 /** The columns of every sample, with distance and ascent scaled to the device's totals. */
 export function* buildSeries(
@@ -26,7 +26,7 @@ export function* buildSeries(
     ...sensors,
     timeS,
     distanceM,
-    speedMps: computeSpeed(timeS, distanceM),
+    speedMps: computeSpeed({ timeS, distanceM }, segments),
     ascentM: ascentM && Float32Array.from(ascentM),
   };
   return { ...series, cadencePerMin: convertCadence(series, segments) };
@@ -41,14 +41,15 @@ function scaleToDevice(
 ): Float64Array {
   const getStep = (values: Float64Array, index: number) => getAt(values, index) - getAt(values, index - 1);
   const steps = column.map((_value, index) => (index === 0 ? 0 : getStep(column, index)));
-  for (const segment of segments) {
+  segments.forEach((segment, segmentIndex) => {
     const deviceTotal = segment.device[field];
-    const { startIndex, endIndex } = findRows(timeS, segment);
-    if (typeof deviceTotal !== 'number' || endIndex - startIndex < 2) continue;
-    const weights = getAt(column, endIndex - 1) > getAt(column, startIndex) ? column : timeS;
-    const factor = deviceTotal / (getAt(weights, endIndex - 1) - getAt(weights, startIndex));
-    for (let index = startIndex + 1; index < endIndex; index++)
+    const firstIndex = findFloorIndex(timeS, segment.startS);
+    const lastIndex = findFloorIndex(timeS, segments[segmentIndex + 1]?.startS ?? Infinity);
+    if (typeof deviceTotal !== 'number' || lastIndex === firstIndex) return;
+    const weights = getAt(column, lastIndex) > getAt(column, firstIndex) ? column : timeS;
+    const factor = deviceTotal / (getAt(weights, lastIndex) - getAt(weights, firstIndex));
+    for (let index = firstIndex + 1; index <= lastIndex; index++)
       steps[index] = factor * getStep(weights, index);
-  }
+  });
   return accumulateSteps(steps.length, (index) => Math.max(0, getAt(steps, index)));
 }

@@ -1,16 +1,18 @@
 import { getAt } from '../basics/interpolation';
+import type { Task } from '../basics/Task';
 import { getDistanceM } from '../geo/LatLon';
-import { buildPath, classifyLinks, MIN_JUMP_M } from './buildPath';
+import { buildPath, classifyLinks } from './buildPath';
 import { cleanTimes, type TimedSamples } from './cleanTimes';
 import { accumulateSteps } from './columnMath';
-import { getCruiseSpeedMps, listFixes, type Fix } from './Fix';
+import { listFixes, measureTypicalSpeeds, type Fix } from './Fix';
+import { measureSteps, MIN_JUMP_M } from './measureSteps';
 import { hasPosition, type Recording, type Session } from './Recording';
 import { removeSpikes } from './removeSpikes';
 import { removeWander } from './removeWander';
 import type { Path } from './Series';
+import { isNoisy, smoothNoisyFixes } from './smoothNoisyFixes';
 import { guessSportFromDistance, SPORT_PROFILES } from './sports';
 import { LINK } from './Track';
-import type { Task } from '../basics/Task';
 
 export interface CleanRecording extends TimedSamples {
   /** At least two. */
@@ -31,12 +33,19 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   yield 0.3;
   if (!timed || !hasMostTimes(timed)) return cleanUntimedRoute(recording);
   const recordedFixes = listFixes(timed);
-  const cruiseSpeedMps = getCruiseSpeedMps(recordedFixes);
+  const { cruiseSpeedMps } = measureTypicalSpeeds(recordedFixes);
   if (recordedFixes.length < 2 || cruiseSpeedMps > MAX_CRUISE_SPEED_MPS) return cleanUntimedRoute(recording);
-  const fixes = removeSpikes(recordedFixes, cruiseSpeedMps);
-  yield 0.6;
+  yield 0.4;
+  let steps = measureSteps(recordedFixes, cruiseSpeedMps);
+  let fixes = removeSpikes(recordedFixes, steps);
   if (fixes.length < 2) return null;
-  const path = buildPath(fixes, classifyLinks(fixes, cruiseSpeedMps));
+  yield 0.6;
+  if (fixes.length < recordedFixes.length) steps = measureSteps(fixes, cruiseSpeedMps);
+  if (isNoisy(steps)) {
+    fixes = smoothNoisyFixes(fixes);
+    steps = measureSteps(fixes, cruiseSpeedMps);
+  }
+  const path = buildPath(fixes, classifyLinks(fixes, steps));
   yield 0.8;
   return { ...timed, fixes, path: removeWander(path), sessions: recording.sessions };
 }

@@ -6,6 +6,21 @@ export function getQuantile(values: ArrayLike<number>, fraction: number): number
   return sortedValues[Math.floor(fraction * (sortedValues.length - 1))] ?? 0;
 }
 
+/** A quantile of the intervals between neighbouring times. */
+export function getIntervalQuantileS(timeS: Float64Array, fraction: number): number {
+  return getQuantile(
+    timeS.subarray(1).map((value, index) => value - getAt(timeS, index)),
+    fraction,
+  );
+}
+
+const MAX_RADIUS_COUNT = 60;
+
+/** How many rows typically span `radiusS`. */
+export function getRadiusCount(timeS: Float64Array, radiusS: number): number {
+  return Math.min(MAX_RADIUS_COUNT, Math.round(radiusS / getIntervalQuantileS(timeS, 0.5)));
+}
+
 export function createColumn(length: number, getValue: (index: number) => number): Float64Array {
   const column = new Float64Array(length);
   for (let index = 0; index < length; index++) column[index] = getValue(index);

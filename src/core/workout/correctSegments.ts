@@ -1,5 +1,6 @@
 import type { Totals } from './Analysis';
 import { getWorkoutRange } from './analyzeRange';
+import { computeSpeed } from './computeSpeed';
 import { computeTotals } from './computeTotals';
 import { convertCadence } from './convertCadence';
 import { getOverallSport } from './createWorkout';
@@ -17,7 +18,11 @@ export function correctSegments(workout: Workout, segments: readonly Segment[]):
     segments.every((segment) => workout.segments[findOriginalIndex(segment)]?.sport === segment.sport);
   if (isUnchanged) return { ...workout, segments };
 
-  const track = { ...workout.track, cadencePerMin: convertCadence(workout.track, segments) };
+  const track = {
+    ...workout.track,
+    speedMps: computeSpeed(workout.track, segments),
+    cadencePerMin: convertCadence(workout.track, segments),
+  };
   const input = { series: track, segments, pauses: analysis.pauses, isTimed };
   const recomputeTotals = (range: TimeRange, known: Totals | undefined) =>
     computeTotals(input, range, known && { ...known, timerS: known.movingS });

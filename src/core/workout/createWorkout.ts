@@ -1,6 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import { fail, succeed, type Result } from '../basics/Result';
 import { scaleProgress, type Task } from '../basics/Task';
+import { getDistanceM, type LatLon } from '../geo/LatLon';
 import type { Totals } from './Analysis';
 import { getPosition } from './buildPath';
 import { buildSeries } from './buildSeries';
@@ -13,11 +14,11 @@ import { findLegs, type RecordedSegment } from './findLegs';
 import { findPauses } from './findPauses';
 import { findStartTime } from './findStartTime';
 import { findStops } from './findStops';
-import { getSpan, measureDistance } from './measureDistance';
+import { measureDistance } from './measureDistance';
 import type { DeviceTotals, Recording } from './Recording';
+import { getSpan } from './Series';
 import type { Track } from './Track';
 import type { Segment, Sport, Workout, WorkoutOrigin } from './Workout';
-import { getDistanceM, type LatLon } from '../geo/LatLon';
 
 /** A treadmill or trainer that repeats one position has no route. */
 const MIN_ROUTE_EXTENT_M = 5;

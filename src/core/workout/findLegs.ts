@@ -2,7 +2,7 @@ import { clamp, getAt } from '../basics/interpolation';
 import { MILLISECONDS_PER_SECOND } from '../basics/units';
 import type { CleanRecording } from './cleanRecording';
 import { sumDeviceTotals } from './deviceTotals';
-import { getCruiseSpeedMps } from './Fix';
+import { measureTypicalSpeeds } from './Fix';
 import type { DeviceTotals, Session } from './Recording';
 import { guessSportFromSpeed } from './sports';
 import type { Segment } from './Workout';
@@ -36,7 +36,7 @@ export function findLegs(recording: CleanRecording): RecordedSegment[] {
       return { kind: 'leg', sport: group.sport, startS, endS, device };
     }
     const fixes = recording.fixes.filter((fix) => fix.timeS >= startS && fix.timeS <= endS);
-    return { kind: 'leg', sport: guessSportFromSpeed(getCruiseSpeedMps(fixes)), startS, endS, device };
+    return { kind: 'leg', sport: guessSportFromSpeed(measureTypicalSpeeds(fixes)), startS, endS, device };
   });
 }
 

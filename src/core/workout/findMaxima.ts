@@ -1,7 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import type { WorkoutS } from '../basics/units';
 import { clipRanges, mergeRanges, subtractRanges, type TimeRange } from './intervals';
-import { findRows, type Series } from './Series';
+import { findRows, getChange, type Series } from './Series';
 import { SPORT_PROFILES } from './sports';
 import type { Segment } from './Workout';
 
@@ -31,15 +31,20 @@ export function findMaximum(
   return maximum;
 }
 
-/** The top speed within `ranges`, leaving out what is impossible in the sport of its segment. */
+/** The top speed within `ranges`, without what is impossible in its sport. A leg that is mostly impossible has none. */
 export function findTopSpeed(
   series: Series,
   segments: readonly Segment[],
   ranges: readonly TimeRange[],
 ): Maximum | null {
+  const sumDistanceM = (parts: readonly TimeRange[]) =>
+    parts.reduce((sumM, part) => sumM + getChange(series.timeS, series.distanceM, part), 0);
   const believableRanges = ranges
     .flatMap((range) => clipRanges(segments, range))
-    .flatMap((segment) => subtractRanges(segment, findSpeedFaults(series, segment)));
+    .flatMap((segment) => {
+      const faults = findSpeedFaults(series, segment);
+      return sumDistanceM(faults) > sumDistanceM([segment]) / 2 ? [] : subtractRanges(segment, faults);
+    });
   return findMaximum(series.timeS, series.speedMps, believableRanges);
 }
 

@@ -1,10 +1,9 @@
-import { getAt } from '../basics/interpolation';
-import { getQuantile } from './columnMath';
+import { getIntervalQuantileS } from './columnMath';
 import type { RecordedSegment } from './findLegs';
-import { listGaps } from './findStops';
+
 import { MIN_MOVING_SPEED_MPS } from './Fix';
 import { clipRanges, getDurationS, mergeRanges, subtractRanges, type TimeRange } from './intervals';
-import { getChange, type Series } from './Series';
+import { getChange, getSpan, listGaps, type Series } from './Series';
 
 const MIN_PAUSE_S = 5;
 const PAUSE_INTERVAL_FACTOR = 3;
@@ -19,15 +18,12 @@ export function findPauses(
   stops: readonly TimeRange[],
 ): TimeRange[] {
   const { timeS, distanceM } = series;
-  const intervalS = getQuantile(
-    timeS.subarray(1).map((value, index) => value - getAt(timeS, index)),
-    0.9,
-  );
+  const intervalS = getIntervalQuantileS(timeS, 0.9);
   const idleGaps = listGaps(timeS, Math.max(MIN_PAUSE_S, PAUSE_INTERVAL_FACTOR * intervalS)).filter(
     (gap) => getChange(timeS, distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap),
   );
   const recordedStops = stops.flatMap((stop) => subtractRanges(stop, idleGaps));
-  const betweenSegments = subtractRanges({ startS: 0, endS: getAt(timeS, timeS.length - 1) }, segments);
+  const betweenSegments = subtractRanges(getSpan(timeS), segments);
   const withinSegments = segments.flatMap((segment) => {
     const candidates = [idleGaps, recordedStops].flatMap((ranges) =>
       clipRanges(ranges, segment).sort((left, right) => getDurationS(right) - getDurationS(left)),

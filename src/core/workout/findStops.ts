@@ -1,9 +1,8 @@
-import { getAt } from '../basics/interpolation';
 import { getDistanceM } from '../geo/LatLon';
 import { findStillRanges, interpolatePosition } from './findStillRanges';
 import { MIN_MOVING_SPEED_MPS } from './Fix';
 import { getDurationS, mergeRanges, subtractRanges, type TimeRange } from './intervals';
-import { getChange } from './Series';
+import { getChange, listGaps } from './Series';
 import type { Track } from './Track';
 import type { Segment } from './Workout';
 
@@ -32,17 +31,6 @@ export function findStops(track: Track, segments: readonly Segment[]): TimeRange
       .flatMap((range) => findClimbingWindows(track, range)),
   ]);
   return candidates.flatMap((candidate) => subtractRanges(candidate, exemptRanges)).filter(isLongEnough);
-}
-
-/** The steps between neighbouring rows that last longer than `minDurationS`. */
-export function listGaps(timeS: Float64Array, minDurationS: number): TimeRange[] {
-  const gaps: TimeRange[] = [];
-  let startS = getAt(timeS, 0);
-  timeS.forEach((endS) => {
-    if (endS - startS > minDurationS) gaps.push({ startS, endS });
-    startS = endS;
-  });
-  return gaps;
 }
 
 function findClimbingWindows(track: Track, range: TimeRange): TimeRange[] {

@@ -3,9 +3,8 @@ import { measurePath } from './buildPath';
 import type { CleanRecording } from './cleanRecording';
 import { resampleColumn } from './columnMath';
 import type { DistanceBounds } from './deviceTotals';
-import { listGaps } from './findStops';
 import { clipRanges, getDurationS, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
-import { getChange } from './Series';
+import { getChange, getSpan, listGaps } from './Series';
 import { SPORT_PROFILES } from './sports';
 
 /** GPS noise lengthens a path, and cut corners shorten it, by less than these factors. */
@@ -40,10 +39,6 @@ export function measureDistance(recording: CleanRecording): MeasuredDistance {
   const { minM, maxM } = getBounds(getSpan(timeS));
   const totalM = odometerM?.at(-1) ?? 0;
   return { distanceM: odometerM && totalM > minM && totalM <= maxM ? odometerM : alongPathM, getBounds };
-}
-
-export function getSpan(timeS: Float64Array): TimeRange {
-  return { startS: getAt(timeS, 0), endS: getAt(timeS, timeS.length - 1) };
 }
 
 /** The device's distance from 0, across restarts at laps and legs. `alongPathM` fills in at either end. */

@@ -6,6 +6,8 @@ import type { Fix } from './Fix';
 const LOCAL_RADIUS_COUNT = 7;
 const PLAUSIBLE_SPEED_FACTOR = 3;
 const GPS_ERROR_M = 20;
+/** A shorter leap is a GPS correction, and the line is drawn across it. */
+export const MIN_JUMP_M = 200;
 
 /** Entry `index` describes the step from fix `index - 1` to fix `index`. */
 export interface Steps {

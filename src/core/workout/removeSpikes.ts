@@ -1,10 +1,11 @@
 import { getAt } from '../basics/interpolation';
 import { getDistanceM } from '../geo/LatLon';
 import type { Fix } from './Fix';
-import { isPlausibleStep, isWithinReach, measureSteps, type Steps } from './measureSteps';
+import { isPlausibleStep, isWithinReach, MIN_JUMP_M, type Steps } from './measureSteps';
 
 const MAX_SPIKE_COUNT = 120;
-const MAX_STRAY_END_COUNT = 15;
+const MAX_SPIKE_S = 180;
+const MAX_STRAY_END_S = 30;
 const MAX_STRAY_END_FRACTION = 0.25;
 const RETURN_SPEED_FACTOR = 1.5;
 
@@ -12,16 +13,17 @@ const RETURN_SPEED_FACTOR = 1.5;
  * Drops each run of fixes that leaps off the route and comes back, and a few fixes that a leap separates from either
  * end. A leap that never comes back is a jump, and stays.
  */
-export function removeSpikes(fixes: readonly Fix[], cruiseSpeedMps: number): Fix[] {
-  const steps = measureSteps(fixes, cruiseSpeedMps);
-  const maxStrayCount = Math.min(MAX_STRAY_END_COUNT, fixes.length * MAX_STRAY_END_FRACTION);
+export function removeSpikes(fixes: readonly Fix[], steps: Steps): Fix[] {
+  const isStray = (startIndex: number, endIndex: number) =>
+    endIndex - startIndex <= MAX_STRAY_END_FRACTION * fixes.length &&
+    getAt(fixes, endIndex - 1).timeS - getAt(fixes, startIndex).timeS <= MAX_STRAY_END_S;
   let kept: Fix[] = [];
   for (let index = 0; index < fixes.length; index++) {
     if (!isPlausibleStep(steps, index)) {
       const returnIndex = findReturnIndex(fixes, steps, index);
-      if (returnIndex !== null) index = returnIndex;
-      else if (fixes.length - index <= maxStrayCount) break;
-      else if (index <= maxStrayCount) kept = [];
+      if (isStray(0, index)) kept = [];
+      else if (returnIndex !== null) index = returnIndex;
+      else if (isStray(index, fixes.length)) break;
     }
     kept.push(getAt(fixes, index));
   }
@@ -33,9 +35,13 @@ function findReturnIndex(fixes: readonly Fix[], steps: Steps, leapIndex: number)
   const origin = getAt(fixes, leapIndex - 1);
   const speedMps = RETURN_SPEED_FACTOR * getAt(steps.expectedSpeedMps, leapIndex - 1);
   const endIndex = Math.min(fixes.length, leapIndex + MAX_SPIKE_COUNT + 1);
-  for (let index = leapIndex + 1; index < endIndex; index++) {
+  const endS = getAt(fixes, leapIndex).timeS + MAX_SPIKE_S;
+  for (let index = leapIndex + 1; index < endIndex && getAt(fixes, index - 1).timeS <= endS; index++) {
     const fix = getAt(fixes, index);
-    if (isWithinReach(getDistanceM(origin, fix), fix.timeS - origin.timeS, speedMps)) return index;
+    const distanceM = getDistanceM(origin, fix);
+    // Given time any position is within reach, so a long leap must also be taken back.
+    const isTakenBack = distanceM < Math.max(MIN_JUMP_M, getAt(steps.lengthM, leapIndex));
+    if (isTakenBack && isWithinReach(distanceM, fix.timeS - origin.timeS, speedMps)) return index;
   }
   return null;
 }

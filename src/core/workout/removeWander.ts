@@ -3,9 +3,11 @@ import { getDistanceM } from '../geo/LatLon';
 import { getPosition } from './buildPath';
 import { resampleColumn } from './columnMath';
 import { findStillRanges } from './findStillRanges';
-import { findRows, type Path } from './Series';
+import { findRows, getSpan, type Path } from './Series';
 
 const WANDER_RADIUS_M = 12;
+/** Whoever leaves the radius sooner is moving slowly, and their bends are real. */
+const MIN_WANDER_S = 60;
 
 /** Straightens the scribble that GPS draws around a standing athlete, which would otherwise count as distance. */
 export function removeWander(path: Path): Path {
@@ -13,18 +15,17 @@ export function removeWander(path: Path): Path {
   const lonDeg = path.lonDeg.slice();
   for (const range of findStillRanges(path)) {
     const { startIndex, endIndex } = findRows(path.timeS, range);
-    const anchorIndexes = [startIndex];
-    let anchor = getPosition(path, startIndex);
+    let anchorIndex = startIndex;
     for (let index = startIndex + 1; index < endIndex; index++) {
-      const position = getPosition(path, index);
-      if (index < endIndex - 1 && getDistanceM(anchor, position) < WANDER_RADIUS_M) continue;
-      anchorIndexes.push(index);
-      anchor = position;
-    }
-    const pickAnchors = (column: Float64Array) => anchorIndexes.map((index) => getAt(column, index));
-    const timeS = path.timeS.subarray(startIndex, endIndex);
-    for (const column of [latDeg, lonDeg]) {
-      column.set(resampleColumn(pickAnchors(path.timeS), pickAnchors(column), timeS), startIndex);
+      const isNear = getDistanceM(getPosition(path, anchorIndex), getPosition(path, index)) < WANDER_RADIUS_M;
+      if (isNear && index < endIndex - 1) continue;
+      const timeS = path.timeS.subarray(anchorIndex, index + 1);
+      const { startS, endS } = getSpan(timeS);
+      for (const column of endS - startS >= MIN_WANDER_S ? [latDeg, lonDeg] : []) {
+        const ends = [getAt(column, anchorIndex), getAt(column, index)];
+        column.set(resampleColumn([startS, endS], ends, timeS), anchorIndex);
+      }
+      anchorIndex = index;
     }
   }
   return { ...path, latDeg, lonDeg };

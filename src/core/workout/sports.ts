@@ -1,3 +1,4 @@
+import type { TypicalSpeeds } from './Fix';
 import type { LegSport } from './Workout';
 
 interface SportProfile {
@@ -5,14 +6,16 @@ interface SportProfile {
   readonly steadySpeedMps: number;
   /** A higher sustained speed is a GPS fault or a lift in a vehicle. */
   readonly maxSpeedMps: number;
+  /** A speed held for less than this is not sustained. GPS error takes longer to average out at a low speed. */
+  readonly maxBurstS: number;
   readonly isOnFoot: boolean;
 }
 
 export const SPORT_PROFILES: Readonly<Record<LegSport, SportProfile>> = {
-  run: { steadySpeedMps: 2.8, maxSpeedMps: 9, isOnFoot: true },
-  ride: { steadySpeedMps: 6.5, maxSpeedMps: 30, isOnFoot: false },
-  walk: { steadySpeedMps: 1.25, maxSpeedMps: 3.5, isOnFoot: true },
-  swim: { steadySpeedMps: 0.8, maxSpeedMps: 2.5, isOnFoot: false },
+  run: { steadySpeedMps: 2.8, maxSpeedMps: 9, maxBurstS: 10, isOnFoot: true },
+  ride: { steadySpeedMps: 6.5, maxSpeedMps: 30, maxBurstS: 5, isOnFoot: false },
+  walk: { steadySpeedMps: 1.25, maxSpeedMps: 3, maxBurstS: 40, isOnFoot: true },
+  swim: { steadySpeedMps: 0.8, maxSpeedMps: 2.5, maxBurstS: 30, isOnFoot: false },
 };
 
 /**
@@ -34,11 +37,14 @@ export function parseSportName(name: string | null | undefined): LegSport | 'tra
 }
 
 const MAX_WALK_CRUISE_MPS = 2.05;
-const MAX_RUN_CRUISE_MPS = 5;
+const MAX_RUN_CRUISE_MPS = 4.8;
 
-export function guessSportFromSpeed(cruiseSpeedMps: number): LegSport {
+/** A leisurely ride cruises at a runner's speed, but rolls downhill faster than one sprints. */
+const MAX_RUN_FAST_MPS = 6.5;
+
+export function guessSportFromSpeed({ cruiseSpeedMps, fastSpeedMps }: TypicalSpeeds): LegSport {
   if (cruiseSpeedMps <= MAX_WALK_CRUISE_MPS) return 'walk';
-  return cruiseSpeedMps <= MAX_RUN_CRUISE_MPS ? 'run' : 'ride';
+  return cruiseSpeedMps <= MAX_RUN_CRUISE_MPS && fastSpeedMps <= MAX_RUN_FAST_MPS ? 'run' : 'ride';
 }
 
 const MAX_PLANNED_WALK_M = 25_000;
