@@ -1,3 +1,5 @@
+import type { Lock } from './findLocks';
+
 export const PRODUCT_IDS = ['pro_monthly', 'pro_yearly', 'pro_lifetime', 'hd_single'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
@@ -39,4 +41,9 @@ export function getYearlySavingPercent(products: readonly Product[]): number | n
   if (!monthlyPrice || !yearlyPrice) return null;
   const percent = Math.floor(100 - (100 * yearlyPrice) / (12 * monthlyPrice));
   return percent > 0 ? percent : null;
+}
+
+/** The product that the paywall preselects: the single HD video when that is all the user lacks. */
+export function suggestProductId(locks: readonly Lock[]): ProductId {
+  return locks.length === 1 && locks[0]?.kind === 'resolution' ? 'hd_single' : 'pro_yearly';
 }
