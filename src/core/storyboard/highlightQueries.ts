@@ -16,7 +16,8 @@ export function hasHighlightData({ routes }: Storyboard, kind: HighlightKind): b
 }
 
 function showsHighlight(card: Card, kind: HighlightKind): boolean {
-  return [card, ...(card.merged ?? [])].some((content) => content.kind === kind);
+  const merged = 'merged' in card ? (card.merged ?? []) : [];
+  return [card, ...merged].some((content) => content.kind === kind);
 }
 
 /** The middle of the first callout that shows one of `kinds`; null when there is none. */
