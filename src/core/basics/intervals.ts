@@ -22,13 +22,17 @@ export function shiftInterval({ startS, endS }: Interval<number>, offsetS: numbe
 }
 
 /** The non-empty parts of `intervals` that lie inside `range`. */
-export function clipIntervals(
-  intervals: readonly Interval<number>[],
+export function clipIntervals<Part extends Interval<number>>(
+  intervals: readonly Part[],
   range: Interval<number>,
-): Interval<number>[] {
+): Part[] {
   return intervals
-    .map(({ startS, endS }) => ({ startS: Math.max(startS, range.startS), endS: Math.min(endS, range.endS) }))
-    .filter(({ startS, endS }) => endS > startS);
+    .filter(({ startS, endS }) => Math.max(startS, range.startS) < Math.min(endS, range.endS))
+    .map((part) => ({
+      ...part,
+      startS: Math.max(part.startS, range.startS),
+      endS: Math.min(part.endS, range.endS),
+    }));
 }
 
 /** The non-empty parts of `range`, in order, that none of `removed` covers. `removed` may be unsorted and overlap. */

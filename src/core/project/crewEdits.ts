@@ -1,33 +1,8 @@
-import { getAt } from '../basics/interpolation';
-import type { HexColor } from '../basics/units';
+import { pickLineColor } from '../route/lineColors';
 import type { CrewMember, Project, ProjectEdit } from './Project';
 
 export const MAX_CREW_SIZE = 20;
 export const MAX_NAME_LENGTH = 24;
-
-/** Bright enough for any map. The first ones differ most from each other and from the default route colour. */
-export const CREW_COLORS: readonly HexColor[] = [
-  '#2EC5FF',
-  '#FFD21F',
-  '#FF5CC8',
-  '#4BE37A',
-  '#A78BFF',
-  '#FFFFFF',
-  '#19E3CF',
-  '#FF9F9F',
-  '#4D7CFF',
-  '#C6F432',
-  '#FFA62B',
-  '#D94DFF',
-  '#A5E8FF',
-  '#FF3355',
-  '#FFF0A0',
-  '#14A877',
-  '#E5C2FF',
-  '#C98B4B',
-  '#B4FFCF',
-  '#9AA7B8',
-];
 
 /**
  * Does nothing when the crew is full or already has that workout. A choice to show passes was made without this
@@ -38,8 +13,7 @@ export function addCrewMember(member: Pick<CrewMember, 'id' | 'workoutId' | 'nam
     const { crew, routeColor, marker, privacyPasses } = project;
     if (crew.length >= MAX_CREW_SIZE || crew.some(({ workoutId }) => workoutId === member.workoutId))
       return project;
-    const usedColors = [routeColor, ...crew.map(({ color }) => color)];
-    const color = CREW_COLORS.find((candidate) => !usedColors.includes(candidate)) ?? getAt(CREW_COLORS, 0);
+    const color = pickLineColor([routeColor, ...crew.map(({ color }) => color)]);
     const name = member.name.slice(0, MAX_NAME_LENGTH);
     return {
       ...project,

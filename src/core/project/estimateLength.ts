@@ -21,8 +21,8 @@ export interface LengthEstimate {
 
 /** The only definition of a video's length: the screens, the limit check and the timeline all use it. */
 export function estimateLength(project: Project, workout: Workout, maxDurationS: number): LengthEstimate {
-  const { range, stops } = getEditedWorkout(project, workout);
-  const movingS = getDurationS(range) - sumDurationsS(stops);
+  const { range, analysis } = getEditedWorkout(project, workout);
+  const movingS = getDurationS(range) - sumDurationsS(analysis.stops);
 
   function createEstimate(travelS: number, adjustment: LengthEstimate['adjustment']): LengthEstimate {
     const durationS = Math.max(FIXED_LENGTH_RANGE_S.min, roundToDecimals(travelS + INTRO_AND_OUTRO_S, 3));

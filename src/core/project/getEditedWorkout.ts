@@ -1,11 +1,14 @@
-import { getAt } from '../basics/interpolation';
 import { clipIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { findDrawnIntervals } from '../route/findVisibleIntervals';
-import { getTrackInterval } from '../route/trackDistance';
+import type { Analysis } from '../workout/Analysis';
+import { analyzeRange, getWorkoutRange } from '../workout/analyzeRange';
+import { correctSegments } from '../workout/correctSegments';
+import { getSpan } from '../workout/Series';
 import type { Workout } from '../workout/Workout';
 import type { Project } from './Project';
+import { listSegments } from './segmentEdits';
 
 const MIN_DRAWN_S = 1;
 
@@ -14,16 +17,8 @@ export interface EditedWorkout {
   readonly workout: Workout;
   /** The trim. */
   readonly range: Interval<WorkoutS>;
-  /** Within the trim. */
-  readonly stops: readonly Interval<WorkoutS>[];
-}
-
-/** The whole workout, legs without GPS included. */
-export function getFullRange({ track, segments }: Workout): Interval<WorkoutS> {
-  return {
-    startS: 0,
-    endS: Math.max(getTrackInterval(track).endS, getAt(segments, segments.length - 1).endS),
-  };
+  /** Of the trim. */
+  readonly analysis: Analysis;
 }
 
 /** Whether `range` holds any of the line. A trim inside a leg without GPS does not. */
@@ -31,13 +26,30 @@ export function hasLineWithin({ track }: Workout, range: Interval<WorkoutS>): bo
   return sumDurationsS(clipIntervals(findDrawnIntervals(track), range)) >= MIN_DRAWN_S;
 }
 
+const applyLegs = memoizePerObject(
+  (workout: Workout, sport: Project['sport'], segments: Project['segments']) => {
+    const isRecorded = segments === null && sport === workout.sport;
+    return isRecorded ? workout : correctSegments(workout, listSegments({ sport, segments }, workout));
+  },
+);
+
+/** A trim that reaches an end of the track also keeps what was recorded beyond that end without GPS. */
+function getTrimRange(workout: Workout, trim: Project['trim']): Interval<WorkoutS> {
+  const fullRange = getWorkoutRange(workout);
+  if (!trim || !hasLineWithin(workout, trim)) return fullRange;
+  const trackRange = getSpan(workout.track.timeS);
+  return {
+    startS: trim.startS > trackRange.startS ? trim.startS : fullRange.startS,
+    endS: trim.endS < trackRange.endS ? trim.endS : fullRange.endS,
+  };
+}
+
 const applyTrim = memoizePerObject((workout: Workout, trim: Project['trim']): EditedWorkout => {
-  const fullRange = getFullRange(workout);
-  const range = trim && hasLineWithin(workout, trim) ? getAt(clipIntervals([trim], fullRange), 0) : fullRange;
-  return { workout, range, stops: clipIntervals(workout.analysis.stops, range) };
+  const range = getTrimRange(workout, trim);
+  return { workout, range, analysis: analyzeRange(workout, range) };
 });
 
 /** The result keeps its identity until the sport, the legs or the trim change. */
 export function getEditedWorkout(project: Project, workout: Workout): EditedWorkout {
-  return applyTrim(workout, project.trim);
+  return applyTrim(applyLegs(workout, project.sport, project.segments), project.trim);
 }

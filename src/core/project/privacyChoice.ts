@@ -3,7 +3,7 @@ import { clipIntervals } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { findVisibleIntervals } from '../route/findVisibleIntervals';
-import { sumDistancesM } from '../route/trackDistance';
+import { sumDistancesM } from '../route/sumDistancesM';
 import type { Track } from '../workout/Track';
 import { getEditedWorkout } from './getEditedWorkout';
 import type { Project } from './Project';
@@ -68,20 +68,19 @@ export function hasCostlyPasses(input: RouteInput): boolean {
   const withPasses = listOwnerIntervals(input, 'hideEnds');
   const withoutPasses = listOwnerIntervals(input, 'hidePasses');
 
-  function getHiddenShare(part: Interval<WorkoutS>): number {
-    const measureM = (intervals: readonly Interval<WorkoutS>[]) =>
-      sumDistancesM(workout.track, clipIntervals(intervals, part));
-    return (measureM(withPasses) - measureM(withoutPasses)) / Math.max(1, measureM([range]));
-  }
-
+  const measureM = (intervals: readonly Interval<WorkoutS>[], part: Interval<WorkoutS>) =>
+    sumDistancesM(workout.track, clipIntervals(intervals, part));
+  const measurePassesM = (part: Interval<WorkoutS>) =>
+    measureM(withPasses, part) - measureM(withoutPasses, part);
+  const legs = workout.segments.filter(({ kind }) => kind === 'leg');
   const gapCount = withPasses.reduce(
     (sum, interval) => sum + Math.max(0, clipIntervals(withoutPasses, interval).length - 1),
     0,
   );
   return (
     gapCount >= ASK_THRESHOLDS.gapCount ||
-    getHiddenShare(range) >= ASK_THRESHOLDS.routeShare ||
-    workout.segments.some((leg) => leg.kind === 'leg' && getHiddenShare(leg) >= ASK_THRESHOLDS.legShare)
+    measurePassesM(range) > ASK_THRESHOLDS.routeShare * measureM([range], range) ||
+    legs.some((leg) => measurePassesM(leg) > ASK_THRESHOLDS.legShare * measureM(withPasses, leg))
   );
 }
 

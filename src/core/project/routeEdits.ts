@@ -2,8 +2,9 @@ import { clamp } from '../basics/interpolation';
 import { clipIntervals } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { PRIVACY_RANGE_M } from '../route/privacyZone';
+import { getSpan } from '../workout/Series';
 import type { Workout } from '../workout/Workout';
-import { getFullRange, hasLineWithin } from './getEditedWorkout';
+import { hasLineWithin } from './getEditedWorkout';
 import type { PrivacyChoice } from './privacyChoice';
 import type { ProjectEdit } from './Project';
 
@@ -28,7 +29,7 @@ export function clearTrim(): ProjectEdit {
 
 /** A trim that would leave no line changes nothing. */
 export function setTrim(workout: Workout, requested: Interval<WorkoutS>): ProjectEdit {
-  const fullRange = getFullRange(workout);
+  const fullRange = getSpan(workout.track.timeS);
   const [trim] = clipIntervals([requested], fullRange);
   if (!trim || !hasLineWithin(workout, trim)) return (project) => project;
   if (trim.startS === fullRange.startS && trim.endS === fullRange.endS) return clearTrim();

@@ -3,7 +3,7 @@ import { clipIntervals, shiftInterval } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { createWorldSpace } from '../geo/WorldSpace';
 import type { Workout } from '../workout/Workout';
-import { buildPath } from './buildPath';
+import { tracePath } from './tracePath';
 import { extractStretches } from './extractStretches';
 import { getCrewOffsetS } from './getCrewOffsetS';
 import { rankCrew } from './rankCrew';
@@ -58,7 +58,7 @@ export function buildRouteSet(athletes: readonly RouteAthlete[], range: Interval
   );
   const origin = getBoundsCenter(drawnLines.flatMap(({ bounds }) => bounds ?? []));
   const space = createWorldSpace(origin);
-  const paths = lines.map((line) => buildPath(drawnLines.includes(line) ? line.stretches : [], space, line));
+  const paths = lines.map((line) => tracePath(drawnLines.includes(line) ? line.stretches : [], space, line));
 
   const series = sampleSeries(owner, range);
   const standingTimesS = series.timeS.filter((_timeS, index) => index % SERIES_SAMPLES_PER_STANDING === 0);

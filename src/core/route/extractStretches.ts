@@ -3,7 +3,7 @@ import type { Interval, WorkoutS } from '../basics/units';
 import { toMercator } from '../geo/mercator';
 import { LINK, type Track } from '../workout/Track';
 import type { Workout } from '../workout/Workout';
-import { thinTrack, type TrackPoint } from './thinTrack';
+import { sampleTrack, type TrackPoint } from './sampleTrack';
 
 /** Points stay this far apart in time, so that their times still increase once rounded to milliseconds. */
 const MIN_TIME_STEP_S = 0.002;
@@ -26,7 +26,7 @@ export function extractStretches(
   intervals: readonly Interval<WorkoutS>[],
   maxPointCount: number,
 ): Stretch[] {
-  const { points, timeS } = thinTrack(workout, maxPointCount);
+  const { points, timeS } = sampleTrack(workout, maxPointCount);
   return intervals.flatMap(({ startS, endS }) => {
     const lastS = endS - MIN_TIME_STEP_S;
     if (lastS - startS < MIN_TIME_STEP_S) return [];

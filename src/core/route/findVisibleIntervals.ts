@@ -1,11 +1,14 @@
-import { getAt } from '../basics/interpolation';
+import { getAt, lerp } from '../basics/interpolation';
 import { subtractIntervals } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
+import { getDistanceM } from '../geo/LatLon';
+import { getPosition } from '../workout/buildPath';
+import { getSpan } from '../workout/Series';
 import { LINK, type Track } from '../workout/Track';
 import { findPasses } from './findPasses';
 import { getEndCircles, type Circle, type PrivacyZone } from './privacyZone';
-import { getTimeAtDistanceS, getTrackInterval, sumDistancesM } from './trackDistance';
+import { sumDistancesM } from './sumDistancesM';
 
 /** A shorter stretch between two hidden ones is GPS wander at a circle's edge, and would show as a speck. */
 const MIN_STRETCH_M = 20;
@@ -19,17 +22,36 @@ export const findDrawnIntervals = memoizePerObject((track: Track): Intervals => 
   for (let index = link.indexOf(LINK.none, 1); index > 0; index = link.indexOf(LINK.none, index + 1)) {
     jumps.push({ startS: getAt(timeS, index - 1), endS: getAt(timeS, index) });
   }
-  const intervals = subtractIntervals(getTrackInterval(track), jumps);
-  return intervals.length > 0 ? intervals : [getTrackInterval(track)];
+  const intervals = subtractIntervals(getSpan(track.timeS), jumps);
+  return intervals.length > 0 ? intervals : [getSpan(track.timeS)];
 });
+
+/**
+ * The time at `privacyM` along the line from one end, or the other end if the line is shorter. It is measured on the
+ * positions, since a watch's odometer also counts without a fix, and rounded to within a metre, so that the cut does
+ * not carry the exact length of the hidden part.
+ */
+function findCutTimeS(track: Track, end: 'start' | 'finish', privacyM: number): WorkoutS {
+  const step = end === 'start' ? 1 : -1;
+  let index = end === 'start' ? 0 : track.timeS.length - 1;
+  for (let remainingM = privacyM; track.timeS[index + step] !== undefined; index += step) {
+    if (track.link[Math.max(index, index + step)] === LINK.none) continue;
+    const lengthM = getDistanceM(getPosition(track, index), getPosition(track, index + step));
+    if (lengthM >= remainingM) {
+      const divisionCount = 2 ** Math.ceil(Math.log2(Math.max(1, lengthM)));
+      const fraction = Math.round((divisionCount * remainingM) / lengthM) / divisionCount;
+      return lerp(getAt(track.timeS, index), getAt(track.timeS, index + step), fraction);
+    }
+    remainingM -= lengthM;
+  }
+  return getAt(track.timeS, index);
+}
 
 function cutTrack(track: Track, privacyM: number, circles: readonly Circle[]): Intervals {
   if (privacyM === 0) return findDrawnIntervals(track);
-  const firstM = getAt(track.distanceM, 0);
-  const lastM = getAt(track.distanceM, track.distanceM.length - 1);
   const hidden = [
-    { startS: -Infinity, endS: getTimeAtDistanceS(track, firstM + privacyM) },
-    { startS: getTimeAtDistanceS(track, lastM - privacyM), endS: Infinity },
+    { startS: -Infinity, endS: findCutTimeS(track, 'start', privacyM) },
+    { startS: findCutTimeS(track, 'finish', privacyM), endS: Infinity },
     ...circles.flatMap((circle) => findPasses(track, circle)),
   ];
   return findDrawnIntervals(track)

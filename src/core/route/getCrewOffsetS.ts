@@ -1,7 +1,7 @@
 import { shiftInterval } from '../basics/intervals';
 import { MILLISECONDS_PER_SECOND } from '../basics/units';
+import { getSpan } from '../workout/Series';
 import type { Workout } from '../workout/Workout';
-import { getTrackInterval } from './trackDistance';
 
 /**
  * The time on the owner's clock at which `member`'s recording starts. Recordings that overlap in clock time are
@@ -10,8 +10,8 @@ import { getTrackInterval } from './trackDistance';
 export function getCrewOffsetS(owner: Workout, member: Workout): number {
   if (!owner.startAt || !member.startAt) return 0;
   const offsetS = (member.startAt.epochMs - owner.startAt.epochMs) / MILLISECONDS_PER_SECOND;
-  const ownerInterval = getTrackInterval(owner.track);
-  const memberInterval = shiftInterval(getTrackInterval(member.track), offsetS);
+  const ownerInterval = getSpan(owner.track.timeS);
+  const memberInterval = shiftInterval(getSpan(member.track.timeS), offsetS);
   const isOverlapping =
     memberInterval.startS < ownerInterval.endS && memberInterval.endS > ownerInterval.startS;
   return isOverlapping ? offsetS : 0;

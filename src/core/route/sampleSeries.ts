@@ -1,8 +1,9 @@
-import { getAt, lerp } from '../basics/interpolation';
+import { getAt, getFraction, lerp } from '../basics/interpolation';
 import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import { resampleSeries } from '../basics/resampleSeries';
 import { roundToDecimals } from '../basics/roundToDecimals';
 import type { Interval, WorkoutS } from '../basics/units';
+import { getSpan } from '../workout/Series';
 import type { Workout } from '../workout/Workout';
 import type { RouteSeries } from './RouteSet';
 
@@ -32,18 +33,25 @@ export function sampleSeries({ track, analysis, isTimed }: Workout, range: Inter
     );
   }
 
-  function sampleCounter(column: ArrayLike<number>) {
-    const values = resampleSeries(track.timeS, column, timeS);
+  /** Before the first fix a counter rises from 0, and after the last fix it rises to `total`. */
+  function sampleCounter(column: ArrayLike<number>, total: number | null) {
+    const trackRange = getSpan(track.timeS);
+    const values = resampleSeries(track.timeS, column, timeS).map((value, index) => {
+      const sampleS = getAt(timeS, index);
+      if (sampleS < trackRange.startS) return value * getFraction(sampleS, range.startS, trackRange.startS);
+      if (sampleS <= trackRange.endS) return value;
+      return lerp(value, Math.max(value, total ?? 0), getFraction(sampleS, trackRange.endS, range.endS));
+    });
     const firstValue = getAt(values, 0);
     return values.map((value) => roundToDecimals(value - firstValue, 1));
   }
 
   return {
     timeS,
-    distanceM: sampleCounter(track.distanceM),
+    distanceM: sampleCounter(track.distanceM, analysis.totals.distanceM),
     speedMps: isTimed ? sampleSensor(track.speedMps, 2) : null,
     elevationM: sampleSensor(track.elevationM, 1),
-    ascentM: track.ascentM && sampleCounter(track.ascentM),
+    ascentM: track.ascentM && sampleCounter(track.ascentM, analysis.totals.ascentM),
     heartRateBpm: sampleSensor(track.heartRateBpm, 0),
     cadencePerMin: sampleSensor(track.cadencePerMin, 0),
     powerW: sampleSensor(track.powerW, 0),

@@ -7,6 +7,7 @@ import type { RouteSet } from '../route/RouteSet';
 import type { Summary } from '../stats/Summary';
 import type { FollowTarget } from '../timeline/planFollows';
 import { planTimeline } from '../timeline/planTimeline';
+import { rankHighlights } from '../timeline/rankHighlights';
 import type { Timeline } from '../timeline/Timeline';
 
 function getFollowTarget({ follow, crew }: Project): FollowTarget {
@@ -19,15 +20,18 @@ export function compileTimeline(
   compiled: { routes: RouteSet; summary: Summary; durationS: VideoS; beatsS: readonly VideoS[] },
 ): Timeline {
   const { routes, summary, durationS, beatsS } = compiled;
-  const { range, stops } = getEditedWorkout(project, workout);
+  const edited = getEditedWorkout(project, workout);
+  const { range } = edited;
   return planTimeline({
     durationS,
     range,
     routes,
-    stops,
+    stops: edited.analysis.stops,
     skipStops: project.skipStops,
     segments: summary.segments,
-    highlights: [],
+    highlights: rankHighlights(routes, edited.workout).filter(
+      ({ content }) => project.highlightToggles[content.kind],
+    ),
     highlightEmphasis: project.highlightEmphasis,
     // A photo outside the trim is parked: it stays in the project and returns when the trim widens.
     photos: project.photos

@@ -1,4 +1,4 @@
-import { getAt, interpolateSeries, clamp } from '../basics/interpolation';
+import { clamp, getAt, getFraction, interpolateSeries } from '../basics/interpolation';
 import type { VideoS } from '../basics/units';
 import type { LiveValues } from '../stats/LiveValues';
 import { toWorkoutTime } from '../timeline/Timeline';
@@ -24,12 +24,18 @@ export function computeLiveValues({ routes, timeline, overlay }: Storyboard, vid
     readingTimesS.reduce((sum, timeS) => sum + interpolateSeries(series.timeS, column, timeS), 0) /
       readingTimesS.length;
   const readCounter = (column: readonly number[]) => interpolateSeries(series.timeS, column, workoutS);
+  // The clock ends on the watch's own total, which can differ from the span of its samples by a few seconds.
+  const elapsedShare = getFraction(
+    workoutS,
+    getAt(series.timeS, 0),
+    getAt(series.timeS, series.timeS.length - 1),
+  );
   const singleSport = sport === 'multi' ? null : sport;
 
   return {
     sport: segment ? segment.sport : singleSport,
     distanceM: readCounter(series.distanceM),
-    elapsedS: totals.elapsedS === null ? null : clamp(workoutS - getAt(series.timeS, 0), 0, totals.elapsedS),
+    elapsedS: totals.elapsedS === null ? null : elapsedShare * totals.elapsedS,
     speedMps: readSensor(series.speedMps),
     elevationM: series.elevationM && readCounter(series.elevationM),
     ascentM: series.ascentM && readCounter(series.ascentM),

@@ -1,13 +1,9 @@
 import type { Interval, Units, VideoS, WorkoutS } from '../basics/units';
-import type { HighlightContent, PhotoContent } from '../overlay/Card';
+import type { PhotoContent } from '../overlay/Card';
 import type { RouteSet } from '../route/RouteSet';
 import type { SegmentSummary } from '../stats/Summary';
 import type { FollowTarget } from './planFollows';
-
-export interface Highlight {
-  readonly workoutS: WorkoutS;
-  readonly content: HighlightContent;
-}
+import type { TimedHighlight } from './rankHighlights';
 
 /** Every time lies within `range`. */
 export interface TimelineInput {
@@ -20,7 +16,7 @@ export interface TimelineInput {
   /** Empty unless the workout has several legs. */
   readonly segments: readonly SegmentSummary[];
   /** On the visible route, the most important first. */
-  readonly highlights: readonly Highlight[];
+  readonly highlights: readonly TimedHighlight[];
   /** 0..1. */
   readonly highlightEmphasis: number;
   readonly photos: readonly { readonly workoutS: WorkoutS; readonly content: PhotoContent }[];

@@ -31,6 +31,7 @@ const HIGHLIGHT_EASE_RANGE_S = { min: 2, max: 3 };
 const HIGHLIGHT_SPEED_RANGE = { min: 0.2, max: 0.7 };
 /** Highlights this close in video time share one callout. */
 const HIGHLIGHT_MERGE_S = 1.5;
+const VIDEO_S_PER_CLIMB = 40;
 const VIDEO_S_PER_REST_CARD = 15;
 const MIN_WAIT_S = 0.6;
 const WAIT_SHARE = 0.15;
@@ -107,9 +108,14 @@ function listStopCues(input: TimelineInput): Cue[] {
   }));
 }
 
-function listHighlightCues({ highlights, highlightEmphasis }: TimelineInput, base: BaseClock): Cue[] {
+function listHighlightCues(
+  { highlights, highlightEmphasis, durationS }: TimelineInput,
+  base: BaseClock,
+): Cue[] {
   const groups: { workoutS: WorkoutS; content: HighlightContent; merged: HighlightContent[] }[] = [];
-  for (const { workoutS, content } of highlights) {
+  const climbs = highlights.filter(({ content }) => content.kind === 'climb');
+  const lesserClimbs = climbs.slice(Math.ceil(durationS / VIDEO_S_PER_CLIMB));
+  for (const { workoutS, content } of highlights.filter((highlight) => !lesserClimbs.includes(highlight))) {
     const nearGroup = groups.find(
       (group) => Math.abs(toBaseTime(base, group.workoutS) - toBaseTime(base, workoutS)) < HIGHLIGHT_MERGE_S,
     );

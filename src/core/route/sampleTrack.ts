@@ -3,9 +3,9 @@ import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/interv
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { WorkoutS } from '../basics/units';
 import { toMercator, type MercatorPoint } from '../geo/mercator';
+import { getSpan } from '../workout/Series';
 import { LINK } from '../workout/Track';
 import type { Workout } from '../workout/Workout';
-import { getTrackInterval } from './trackDistance';
 
 export interface TrackPoint extends MercatorPoint {
   readonly timeS: WorkoutS;
@@ -18,8 +18,8 @@ export interface TrackPoint extends MercatorPoint {
  * About `maxPointCount` points of the track, projected. They are chosen by time alone, so the choice among visible
  * points never depends on where a hidden point lies.
  */
-export const thinTrack = memoizePerObject(({ track, analysis }: Workout, maxPointCount: number) => {
-  const interval = getTrackInterval(track);
+export const sampleTrack = memoizePerObject(({ track, analysis }: Workout, maxPointCount: number) => {
+  const interval = getSpan(track.timeS);
   const movingS = sumDurationsS(subtractIntervals(interval, analysis.stops)) || getDurationS(interval);
   const stepS = movingS / maxPointCount;
   const points: TrackPoint[] = [];

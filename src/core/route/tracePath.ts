@@ -89,7 +89,7 @@ function simplifyToBudget(lines: readonly Vertex[][], maxPointCount: number, tol
 }
 
 /** Smooths and simplifies `stretches` into one path, with `offsetS` added to its times. */
-export function buildPath(
+export function tracePath(
   stretches: readonly Stretch[],
   space: WorldSpace,
   { maxPointCount, offsetS }: { readonly maxPointCount: number; readonly offsetS: number },
