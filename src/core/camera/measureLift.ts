@@ -9,7 +9,8 @@ const EYE_CLEARANCE_M = 90 * RELIEF_EXAGGERATION;
 /** Ground that is nearer than this fraction of the subject's distance rushes past and looks blurred. */
 const EYE_CLEARANCE_RATIO = 0.1;
 /** The line of sight passes this far above any ridge, which also covers the frames between knots. */
-const SIGHT_MARGIN_DEG = 4;
+const SIGHT_MARGIN_DEG = 2.5;
+const SUBJECT_HEIGHT_M = 1.5;
 const NEAREST_SAMPLE_M = 8;
 
 function getElevationDeg(riseM: number, rangeM: number): number {
@@ -39,7 +40,7 @@ export function measureSightLiftDeg(
     const sampleRangeM = lerp(NEAREST_SAMPLE_M, rangeM, (index / (sampleCount - 1)) ** 3);
     const fraction = sampleRangeM / rangeM;
     const heightM = ground.getHeightM(lerp(subject.xM, eye.xM, fraction), lerp(subject.yM, eye.yM, fraction));
-    maxSlope = Math.max(maxSlope, (heightM - subject.zM) / sampleRangeM);
+    maxSlope = Math.max(maxSlope, (heightM - subject.zM - SUBJECT_HEIGHT_M) / sampleRangeM);
   }
   return getElevationDeg(maxSlope, 1) + SIGHT_MARGIN_DEG - getElevationDeg(eye.zM - subject.zM, rangeM);
 }

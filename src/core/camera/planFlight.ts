@@ -1,11 +1,11 @@
 import type { Ground } from '../geo/Ground';
 import { addIntroAndOutro } from './addIntroAndOutro';
-import { keepEyeAboveGround, keepSubjectInSight } from './clearTerrain';
 import { createOutline } from './createOutline';
 import type { CameraMode, Flight, FlightInput } from './Flight';
 import type { FlightContext } from './FlightContext';
 import { keepSubjectInFrame } from './keepSubjectInFrame';
 import type { Lens } from './Lens';
+import { liftOverTerrain } from './liftOverTerrain';
 import { planFollowShots } from './planFollowShots';
 import { planOrbitShots } from './planOrbitShots';
 import { planOverviewShots } from './planOverviewShots';
@@ -27,8 +27,8 @@ const MODE_PLANNERS: Readonly<Record<CameraMode, ModePlanner>> = {
   overview: { planShots: planOverviewShots, riseRadiusS: 6 },
 };
 
-/** Rising shifts the athlete on screen, and pulling back shifts the line of sight, so each is corrected twice. */
-const CORRECTION_PASS_COUNT = 2;
+/** The dive and the final rise are short, and so is their detour over a ridge. */
+const TRANSITION_RISE_RADIUS_S = 0.9;
 
 function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight {
   const eyes = shots.map(getEye);
@@ -57,10 +57,8 @@ export function planFlight({ routes, timeline, camera }: FlightInput, ground: Gr
   const context: FlightContext = { routes, timeline, camera, ground, subject, outline, ...scale };
 
   const { planShots, riseRadiusS } = MODE_PLANNERS[camera.mode];
-  let shots = planShots(context);
-  for (let pass = 0; pass < CORRECTION_PASS_COUNT; pass++) {
-    shots = keepSubjectInSight(context, keepSubjectInFrame(context, shots), riseRadiusS);
-  }
-  shots = addIntroAndOutro(context, keepSubjectInFrame(context, shots));
-  return createFlight(keepEyeAboveGround(context, shots), scale.lens);
+  const liftedShots = liftOverTerrain(context, keepSubjectInFrame(context, planShots(context)), riseRadiusS);
+  // Rising shifts the athlete on screen, so the framing is corrected again.
+  const shots = addIntroAndOutro(context, keepSubjectInFrame(context, liftedShots));
+  return createFlight(liftOverTerrain(context, shots, TRANSITION_RISE_RADIUS_S), scale.lens);
 }

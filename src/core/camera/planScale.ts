@@ -54,7 +54,7 @@ function getCruiseSpeedsMps(subject: readonly SubjectKnot[], speedsMps: readonly
  */
 export function planScale(subject: readonly SubjectKnot[], extentM: number, camera: CameraSpec): Scale {
   const speedsMps = removeJumps(subject.map(({ speedMps }) => speedMps));
-  const travelKnotCount = subject.filter(({ isTravel }) => isTravel).length;
+  const travelKnotCount = subject.filter((knot) => knot.isTravel && knot.isContinuous).length;
   const meanMps = speedsMps.reduce((sum, speedMps) => sum + speedMps, 0) / Math.max(1, travelKnotCount);
   const fastFraction = getFraction(meanMps, SLOW_TRAVEL.speedMps, FAST_TRAVEL.speedMps);
   const openRouteDistanceM = meanMps * lerp(SLOW_TRAVEL.distanceS, FAST_TRAVEL.distanceS, fastFraction);

@@ -9,15 +9,17 @@ import { easeBetween, KNOTS_PER_S } from './smoothing';
 import { getPlaneDistanceM } from './worldPoints';
 
 /** The camera starts to close in only once the clock has started to slow, and leaves after it has recovered. */
-const CLOSE_IN_S = 1.6;
+const CLOSE_IN_S = 2;
 const PULL_BACK_LEAD_S = 0.7;
-const PULL_BACK_S = 2.4;
+const PULL_BACK_S = 2.8;
 
 /** The followed athlete at one knot. */
 export interface SubjectKnot extends WorldPoint {
   readonly videoS: VideoS;
   readonly isTravel: boolean;
-  /** Metres per video second since the previous knot; 0 across a hidden stretch or a change of athlete. */
+  /** False across a hidden stretch, a jump or a change of athlete. */
+  readonly isContinuous: boolean;
+  /** Metres per video second since the previous knot; 0 unless `isContinuous`. */
   readonly speedMps: number;
   /** 0..1: how far the camera has closed in on a highlight. */
   readonly closeUpWeight: number;
@@ -58,6 +60,7 @@ export function sampleSubject({ routes, timeline }: FlightInput, ground: Ground)
       zM: ground.getHeightM(point.xM, point.yM),
       videoS,
       isTravel: videoS >= timeline.introS && videoS < getTravelEndS(timeline) + 1 / KNOTS_PER_S,
+      isContinuous,
       speedMps: isContinuous ? getPlaneDistanceM(previous.point, point) * KNOTS_PER_S : 0,
       closeUpWeight: getCloseUpWeight(timeline.closeUps, videoS),
     };
