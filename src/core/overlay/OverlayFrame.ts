@@ -33,6 +33,11 @@ export interface OverlayFrame {
   /** How far each athlete's marker extends above its ground point. */
   readonly markerHeightsU: readonly number[];
   readonly followedIndex: number;
+  /**
+   * The followed athlete's ground points at the start, middle and end of the card that is showing, so that the card
+   * can hold one position clear of the athlete. Empty when no card is showing.
+   */
+  readonly cardAthletePoints: readonly Point[];
   /** The leader first; empty without a crew. */
   readonly standings: readonly Standing[];
 }

@@ -1,5 +1,6 @@
 import type { AssetId } from '../basics/AssetId';
 import type { Box, Point } from '../basics/frameGeometry';
+import type { FontId } from './text/fonts';
 
 /** Colours are CSS colour strings. Strokes have round caps and joins. */
 export interface ShapeStyle {
@@ -13,10 +14,57 @@ export interface Transform {
   readonly origin: Point;
   readonly rotationDeg?: number;
   readonly scale?: number;
+  /** Flips the x axis along with the scaling. */
+  readonly isMirrored?: boolean;
 }
 
-/** The 2D drawing surface. It keeps no state between calls. */
-export interface Pen {
+/** Lengths in `Em` are fractions of the font size. */
+export interface TextShadow {
+  readonly color: string;
+  readonly blurEm: number;
+  readonly offsetYEm: number;
+}
+
+export interface TextStyle {
+  readonly font: FontId;
+  readonly sizeU: number;
+  readonly color: string;
+  /** Letter spacing. Scripts whose letters join or reorder ignore it. */
+  readonly trackingEm?: number;
+  /** Gives every digit the same width, so that a changing figure does not shake. */
+  readonly isTabular?: boolean;
+  readonly shadow?: TextShadow;
+  /** Drawn behind the fill. */
+  readonly outline?: { readonly color: string; readonly widthEm: number };
+}
+
+export interface BoxShadow {
+  readonly color: string;
+  readonly blurU: number;
+  readonly radiusU: number;
+}
+
+/** A wash of `color` that is solid for `solidU` from one edge of the frame and then fades out over `fadeU`. */
+export interface Scrim {
+  readonly edge: 'top' | 'bottom' | 'left';
+  readonly solidU: number;
+  readonly fadeU: number;
+  readonly color: string;
+}
+
+/** A `thumbnail` is a small copy that costs little memory. */
+export type ImageDetail = 'full' | 'thumbnail';
+
+export interface TextMeasurer {
+  /** The advance width of one line, in U. */
+  measureText(text: string, style: TextStyle): number;
+}
+
+/**
+ * The 2D drawing surface. It keeps no state between calls. Shadows and scrims are rasterized once for each distinct
+ * size, so animate them with `withTransform` and `withOpacity`, never by changing their size.
+ */
+export interface Pen extends TextMeasurer {
   withOpacity(opacity: number, paint: () => void): void;
   withTransform(transform: Transform, paint: () => void): void;
   withClip(box: Box, radiusU: number, paint: () => void): void;
@@ -26,5 +74,13 @@ export interface Pen {
   /** `pathData` is SVG path data in U. */
   drawPath(pathData: string, style: ShapeStyle): void;
   /** Scales the image to cover `box` and crops the overflow. */
-  drawImage(assetId: AssetId, box: Box): void;
+  drawImage(assetId: AssetId, box: Box, detail?: ImageDetail): void;
+  /** Draws one line. `origin` is the left end of its baseline. */
+  drawText(text: string, origin: Point, style: TextStyle): void;
+  drawShadow(box: Box, shadow: BoxShadow): void;
+  drawScrim(scrim: Scrim): void;
+  /** Draws into `box` a blurred copy of the frame's pixels at `box`. */
+  drawBlurredBackdrop(box: Box): void;
+  /** Copies the frame as drawn so far, and returns the function that draws the copy at the origin. */
+  captureFrame(): () => void;
 }

@@ -1,10 +1,13 @@
-import { getFrameSize } from '../basics/frameGeometry';
 import type { Framing } from '../overlay/Framing';
+import { layOutTravel } from '../overlay/layOutTravel';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
+import { THEMES } from './themes';
 
-// SKELETON
 export function getFraming(spec: OverlaySpec): Framing {
-  const { widthU, heightU } = getFrameSize(spec.aspect);
-  const box = { xU: 0.12 * widthU, yU: 0.33 * heightU, widthU: 0.76 * widthU, heightU: 0.3 * heightU };
-  return { introRoute: box, athlete: box, outroRoute: box };
+  const { intro, outro } = THEMES[spec.themeId];
+  return {
+    introRoute: intro.layOut(spec).route,
+    athlete: layOutTravel(spec).athlete,
+    outroRoute: outro.layOut(spec).route,
+  };
 }

@@ -1,21 +1,47 @@
+import { paintMarkers } from '../../core/athlete/paintMarkers';
+import { SHORT_SIDE_U } from '../../core/basics/frameGeometry';
+import { listVisiblePhotos } from '../../core/overlay/cards/photoPins';
 import type { Frame } from '../../core/storyboard/Frame';
+import { createOverlay } from '../../core/themes/createOverlay';
+import { listFontIds } from '../../core/themes/listFontAssets';
 import type { Content } from '../EngineContext';
+import { createImageStore } from './createImageStore';
+import { createTypesetter } from './createTypesetter';
+import { loadFonts } from './loadFonts';
+import { paintWithPen } from './paintWithPen';
 
 /** Combines the 3D picture, the 2D markers and the overlay into the finished frame. */
 export interface Compositor {
-  /** Decodes the images that `frame` shows. */
+  /** Decodes the images that `frame` shows, and releases the full-size ones that it does not. */
   prepareFrame(frame: Frame): Promise<void>;
   /** Covers the whole of `target`'s canvas, scaling `scene` to fit. An image that is not prepared is left out. */
   paintFrame(target: CanvasRenderingContext2D, scene: CanvasImageSource, frame: Frame): void;
   dispose(): void;
 }
 
-// SKELETON
 /** Resolves once the fonts are loaded. It is called after every edit, so it must be cheap. */
-export function createCompositor(_content: Content): Promise<Compositor> {
-  return Promise.resolve({
-    prepareFrame: () => Promise.resolve(),
-    paintFrame: (target, scene) => target.drawImage(scene, 0, 0, target.canvas.width, target.canvas.height),
-    dispose() {},
-  });
+export async function createCompositor({ storyboard, assets }: Content): Promise<Compositor> {
+  await loadFonts(listFontIds(storyboard.overlay), assets);
+  const typesetter = createTypesetter(storyboard.overlay.language);
+  const images = createImageStore(assets);
+  const overlay = createOverlay(storyboard.overlay, typesetter);
+  const badgeAssetIds = storyboard.athletes.flatMap(({ marker }) => marker.badgeAssetId ?? []);
+
+  return {
+    prepareFrame(frame) {
+      const photos = listVisiblePhotos(frame.overlay);
+      return images.prepareImages({ ...photos, full: [...badgeAssetIds, ...photos.full] });
+    },
+    paintFrame(target, scene, frame) {
+      const { width, height } = target.canvas;
+      target.drawImage(scene, 0, 0, width, height);
+      const surface = { context: target, pxPerU: Math.min(width, height) / SHORT_SIDE_U };
+      paintWithPen(surface, { typesetter, images }, (pen) => {
+        overlay.paintBelowMarkers(pen, frame.overlay);
+        paintMarkers(pen, frame.athletes, storyboard.athletes.length, frame.videoS);
+        overlay.paintAboveMarkers(pen, frame.overlay);
+      });
+    },
+    dispose: () => images.dispose(),
+  };
 }

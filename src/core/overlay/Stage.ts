@@ -1,0 +1,50 @@
+import type { Box } from '../basics/frameGeometry';
+import type { StatContext } from '../stats/Stat';
+import type { OverlaySpec } from './OverlaySpec';
+import type { Palette } from './palettes';
+import type { TextMeasurer, TextStyle } from './Pen';
+import { FONTS, type FontId } from './text/fonts';
+
+/** A theme's typefaces. The panel and the cards use them too. */
+export interface Typography {
+  readonly titleFont: FontId;
+  readonly figureFont: FontId;
+  readonly labelFont: FontId;
+  readonly isTitleUppercase: boolean;
+  readonly titleTrackingEm: number;
+}
+
+/** What every layout starts from. To lay out on a plate, pass a copy with that plate's palette. */
+export interface Stage extends StatContext {
+  readonly spec: OverlaySpec;
+  readonly frame: Box;
+  readonly measurer: TextMeasurer;
+  readonly typography: Typography;
+  readonly palette: Palette;
+}
+
+export function applyTitleCase({ typography }: Stage, text: string): string {
+  return typography.isTitleUppercase ? text.toUpperCase() : text;
+}
+
+/** Title and figure sizes are cap heights, so that one layout suits every typeface. */
+export function getTitleStyle({ typography, palette }: Stage, capHeightU: number): TextStyle {
+  const font = typography.titleFont;
+  const sizeU = capHeightU / FONTS[font].capHeightEm;
+  return { font, sizeU, color: palette.text, shadow: palette.shadow, trackingEm: typography.titleTrackingEm };
+}
+
+export function getFigureStyle({ typography, palette }: Stage, capHeightU: number): TextStyle {
+  const font = typography.figureFont;
+  return { font, sizeU: capHeightU / FONTS[font].capHeightEm, color: palette.text, shadow: palette.shadow };
+}
+
+/** For names and other small text in its own case. */
+export function getBodyStyle({ typography, palette }: Stage, sizeU: number): TextStyle {
+  return { font: typography.labelFont, sizeU, color: palette.text, shadow: palette.shadow };
+}
+
+/** For small text in capitals. */
+export function getLabelStyle(stage: Stage, sizeU: number): TextStyle {
+  return { ...getBodyStyle(stage, sizeU), color: stage.palette.mutedText, trackingEm: 0.08 };
+}

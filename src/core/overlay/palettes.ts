@@ -1,0 +1,86 @@
+import { getAt, lerp } from '../basics/interpolation';
+import type { HexColor } from '../basics/units';
+import type { TextShadow } from './Pen';
+
+export const WHITE = '#FFFFFF';
+export const NEAR_BLACK = '#0B0F16';
+export const PAPER = '#F8F4EA';
+
+/** The colours of text and charts on one kind of background. */
+export interface Palette {
+  readonly text: string;
+  readonly mutedText: string;
+  /** Rules, and the unfilled part of a chart. */
+  readonly faint: string;
+  readonly accent: HexColor;
+  readonly shadow?: TextShadow;
+}
+
+/** WCAG's minimum for large text and graphics. */
+const MIN_ACCENT_CONTRAST = 3;
+/** The picture under a scrim, which is lighter than a solid dark plate. */
+const SHADED_PICTURE = '#30363A';
+
+export const TEXT_SHADOW: TextShadow = { color: 'rgba(4, 8, 14, 0.6)', blurEm: 0.22, offsetYEm: 0.03 };
+
+function parseChannels(color: HexColor): number[] {
+  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
+}
+
+export function setAlpha(color: HexColor, alpha: number): string {
+  return `rgba(${parseChannels(color).join(', ')}, ${alpha})`;
+}
+
+export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
+  const toChannels = parseChannels(to);
+  const channels = parseChannels(from).map((channel, index) =>
+    lerp(channel, getAt(toChannels, index), fraction),
+  );
+  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+}
+
+function computeLuminance(color: HexColor): number {
+  const linear = parseChannels(color)
+    .map((channel) => channel / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * getAt(linear, 0) + 0.7152 * getAt(linear, 1) + 0.0722 * getAt(linear, 2);
+}
+
+/** The WCAG contrast ratio, from 1 to 21. */
+export function computeContrast(first: HexColor, second: HexColor): number {
+  const ratio = (computeLuminance(first) + 0.05) / (computeLuminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+export function pickTextColor(background: HexColor): HexColor {
+  return computeContrast(WHITE, background) >= MIN_ACCENT_CONTRAST ? WHITE : NEAR_BLACK;
+}
+
+/** Lightens or darkens `color` just enough to stand out on `background`. */
+export function ensureContrast(color: HexColor, background: HexColor): HexColor {
+  const textColor = pickTextColor(background);
+  const shades = Array.from({ length: 10 }, (_, step) => mixColors(color, textColor, step / 10));
+  return shades.find((shade) => computeContrast(shade, background) >= MIN_ACCENT_CONTRAST) ?? textColor;
+}
+
+/** For a plate of one solid colour. */
+export function createPlatePalette(background: HexColor, accentColor: HexColor): Palette {
+  const text = pickTextColor(background);
+  return {
+    text,
+    mutedText: setAlpha(text, 0.72),
+    faint: setAlpha(text, 0.2),
+    accent: ensureContrast(accentColor, background),
+  };
+}
+
+/** For text that lies on the picture, over a scrim. */
+export function createPicturePalette(accentColor: HexColor): Palette {
+  return {
+    text: WHITE,
+    mutedText: '#E9EDF1',
+    faint: setAlpha(WHITE, 0.32),
+    accent: ensureContrast(accentColor, SHADED_PICTURE),
+    shadow: TEXT_SHADOW,
+  };
+}

@@ -1,0 +1,76 @@
+import type { Box } from '../../basics/frameGeometry';
+import { getAt, getFraction } from '../../basics/interpolation';
+import type { LiveValues } from '../../stats/LiveValues';
+import { getShownProfile } from '../../stats/stats';
+import { createBox, getBottom, getRight, insetBox } from '../boxes';
+import { addSlide, addWipe, groupDrawings, staggerDrawings, type Drawing } from '../Drawing';
+import { createProfile } from '../createProfile';
+import { layOutFigureRow, paintFigure } from '../figures';
+import { createPlatePalette } from '../palettes';
+import { createSlantedPlate } from '../shapes';
+import type { Stage } from '../Stage';
+import { PLATE_PADDING_U, type PanelLayout } from './layOutPanel';
+import { listWidestValues } from './listWidestValues';
+import { getPlateStage, paintPlate, PANEL_THEMES } from './panelThemes';
+
+const MAX_FIGURE_GAP_U = 16;
+
+function layOutCells(stage: Stage, { rows }: PanelLayout) {
+  const { summary, units, accentColor, panelTheme } = stage.spec;
+  const widestValues = listWidestValues(summary, units);
+  const accentStage = { ...stage, palette: createPlatePalette(accentColor, accentColor) };
+  return rows.flatMap(({ box, stats }, rowIndex) => {
+    const rowStage = rowIndex === 0 && PANEL_THEMES[panelTheme].hasAccentBlock ? accentStage : stage;
+    const candidates = stats.map((stat) => widestValues.map((live) => stat.readLive(live, stage, summary)));
+    const cells = layOutFigureRow(rowStage, candidates, box, { isTabular: true, maxGapU: MAX_FIGURE_GAP_U });
+    return cells.map((cell, index) => ({ cell, stat: getAt(stats, index) }));
+  });
+}
+
+function createPlate(stage: Stage, panelBox: Box, heroBox: Box | undefined, contentRightU: number): Drawing {
+  const rightU = Math.min(getRight(panelBox), contentRightU + 2 * PLATE_PADDING_U);
+  const box = { ...panelBox, widthU: rightU - panelBox.xU };
+  const plate: Drawing = (pen) => paintPlate(pen, stage, box);
+  if (!heroBox || !PANEL_THEMES[stage.spec.panelTheme].hasAccentBlock) return addWipe(box, plate);
+
+  const isOnlyLine = getBottom(box) - getBottom(heroBox) < 2 * PLATE_PADDING_U;
+  const blockBottomU = isOnlyLine ? getBottom(box) : getBottom(heroBox) + 1.2;
+  const blockBox = createBox(box.xU - 3, box.yU, getRight(heroBox) + 2 * PLATE_PADDING_U, blockBottomU);
+  const block = createSlantedPlate(blockBox, stage.spec.accentColor);
+  return addWipe(
+    box,
+    groupDrawings([plate, (pen, progress) => pen.withClip(box, 0, () => block(pen, progress))]),
+  );
+}
+
+/** Returns the function that gives the stat panel for one frame's values. */
+export function createPanel(pictureStage: Stage, layout: PanelLayout): (live: LiveValues) => Drawing {
+  const { spec } = pictureStage;
+  const hasPlate = PANEL_THEMES[spec.panelTheme].backing === 'plate';
+  const stage = hasPlate ? getPlateStage(pictureStage) : pictureStage;
+  const cells = layOutCells(stage, layout);
+  const profileM = getShownProfile(spec);
+  const profile =
+    profileM &&
+    layout.profileBox &&
+    createProfile(profileM, insetBox(layout.profileBox, 0, 0.9), stage.palette);
+  const contentRightU = profile
+    ? getRight(layout.box)
+    : Math.max(...cells.map(({ cell }) => getRight(cell.box)));
+  const plate = hasPlate ? createPlate(stage, layout.box, cells[0]?.cell.box, contentRightU) : null;
+
+  return (live) => {
+    const fraction = getFraction(live.distanceM, 0, spec.summary.totals.distanceM);
+    const drawProfile: Drawing = (pen) => {
+      profile?.paintChart(pen, fraction);
+      profile?.paintHead(pen, fraction);
+    };
+    const figures = cells.map(({ cell, stat }): Drawing => {
+      return (pen) => paintFigure(pen, stat.readLive(live, stage, spec.summary), cell);
+    });
+    return staggerDrawings(
+      [plate, staggerDrawings([...figures, drawProfile].map((part) => addSlide(0, 2, part)))],
+      0.7,
+    );
+  };
+}

@@ -1,0 +1,19 @@
+import { createTranslator } from '../language/Translator';
+import type { OverlaySpec } from '../overlay/OverlaySpec';
+import { createPicturePalette } from '../overlay/palettes';
+import type { TextMeasurer } from '../overlay/Pen';
+import { getFrameBox } from '../overlay/safeArea';
+import type { Stage } from '../overlay/Stage';
+import { THEMES } from './themes';
+
+export function createStage(spec: OverlaySpec, measurer: TextMeasurer): Stage {
+  return {
+    spec,
+    measurer,
+    t: createTranslator(spec.language),
+    units: spec.units,
+    frame: getFrameBox(spec.aspect),
+    typography: THEMES[spec.themeId].typography,
+    palette: createPicturePalette(spec.accentColor),
+  };
+}
