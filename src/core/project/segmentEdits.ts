@@ -1,7 +1,10 @@
 import { clamp, getAt } from '../basics/interpolation';
+import { getDurationS } from '../basics/intervals';
 import type { WorkoutS } from '../basics/units';
+import { findPaceChange } from '../route/findPaceChange';
 import { getWorkoutRange } from '../workout/analyzeRange';
 import { getOverallSport } from '../workout/createWorkout';
+import { guessSportFromSpeed } from '../workout/sports';
 import type { Workout } from '../workout/Workout';
 import type { NamedSegment, Project, ProjectEdit } from './Project';
 
@@ -40,24 +43,37 @@ function editSegments(
   };
 }
 
-export function canSplitSegment(segments: readonly NamedSegment[], workoutS: WorkoutS): boolean {
-  return (
-    segments.length < MAX_SEGMENT_COUNT &&
-    segments.some(
-      ({ startS, endS }) => workoutS >= startS + MIN_SEGMENT_S && workoutS <= endS - MIN_SEGMENT_S,
-    )
+function findLongestSegment(segments: readonly NamedSegment[]): NamedSegment {
+  return segments.reduce((longest, segment) =>
+    getDurationS(segment) > getDurationS(longest) ? segment : longest,
   );
 }
 
-/** Starts a new segment, of the same sport, at `workoutS`. */
-export function splitSegment(workout: Workout, workoutS: WorkoutS): ProjectEdit {
-  return editSegments(workout, (segments) =>
-    segments.flatMap((segment) =>
-      canSplitSegment(segments, workoutS) && workoutS > segment.startS && workoutS < segment.endS
-        ? [segment, { ...segment, startS: workoutS, name: null }]
-        : segment,
-    ),
+export function canAddSegment(segments: readonly NamedSegment[]): boolean {
+  return (
+    segments.length < MAX_SEGMENT_COUNT && getDurationS(findLongestSegment(segments)) >= 2 * MIN_SEGMENT_S
   );
+}
+
+/** The index that `addSegment` gives its new segment. */
+export function getAddedSegmentIndex(segments: readonly NamedSegment[]): number {
+  return segments.indexOf(findLongestSegment(segments)) + 1;
+}
+
+/** Splits the longest segment where its pace changes most, and guesses the new leg's sport from its speed. */
+export function addSegment(workout: Workout): ProjectEdit {
+  return editSegments(workout, (segments) => {
+    if (!canAddSegment(segments)) return segments;
+    const longest = findLongestSegment(segments);
+    const { workoutS, laterSpeedMps } = findPaceChange(workout, longest);
+    const added = {
+      ...longest,
+      startS: clamp(Math.round(workoutS), longest.startS + MIN_SEGMENT_S, longest.endS - MIN_SEGMENT_S),
+      sport: guessSportFromSpeed({ cruiseSpeedMps: laterSpeedMps, fastSpeedMps: laterSpeedMps }),
+      name: null,
+    };
+    return segments.flatMap((segment) => (segment === longest ? [segment, added] : segment));
+  });
 }
 
 /** A null `sport` makes the segment a transition. */

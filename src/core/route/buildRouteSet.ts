@@ -6,15 +6,12 @@ import type { Workout } from '../workout/Workout';
 import { tracePath } from './tracePath';
 import { extractStretches } from './extractStretches';
 import { getCrewOffsetS } from './getCrewOffsetS';
+import { getPointBudget } from './getPointBudget';
 import { rankCrew } from './rankCrew';
 import type { RouteSet } from './RouteSet';
 import { sampleSeries } from './sampleSeries';
 import { getBoundsCenter, getBoundsSeparationM, getStretchBounds } from './stretchBounds';
 
-/** How many points of a track are read, and how many its path may keep. */
-const OWNER_BUDGET = { sourceCount: 8000, pathCount: 4000 };
-const SMALL_CREW = { maxMemberCount: 4, budget: { sourceCount: 3000, pathCount: 1500 } };
-const LARGE_CREW_BUDGET = { sourceCount: 900, pathCount: 500 };
 /** A member whose route is further than this from the owner's would shrink both to specks, and is not drawn. */
 const MAX_CREW_SEPARATION_M = 5000;
 const SERIES_SAMPLES_PER_STANDING = 4;
@@ -41,9 +38,8 @@ function hashColumns(columns: readonly (readonly number[] | null)[]): string {
 /** `athletes` starts with the owner, some of whose visible intervals must lie within `range`. */
 export function buildRouteSet(athletes: readonly RouteAthlete[], range: Interval<WorkoutS>): RouteSet {
   const owner = getAt(athletes, 0).workout;
-  const crewBudget = athletes.length - 1 <= SMALL_CREW.maxMemberCount ? SMALL_CREW.budget : LARGE_CREW_BUDGET;
   const lines = athletes.map(({ workout, visibleIntervals }, index) => {
-    const budget = index === 0 ? OWNER_BUDGET : crewBudget;
+    const budget = getPointBudget(index, athletes.length);
     const offsetS = getCrewOffsetS(owner, workout);
     const intervals = clipIntervals(visibleIntervals, shiftInterval(range, -offsetS));
     const stretches = extractStretches(workout, intervals, budget.sourceCount);
