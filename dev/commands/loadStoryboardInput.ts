@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { getAt } from '../../src/core/basics/interpolation';
 import type { Tier } from '../../src/core/entitlement/tiers';
 import { readWorkout } from '../../src/core/formats/readWorkout';
 import type { MapProvider } from '../../src/core/maps/MapProvider';
 import { createProject } from '../../src/core/project/createProject';
+import { addCrewMember } from '../../src/core/project/crewEdits';
 import { DEFAULT_PRIVACY_M } from '../../src/core/route/privacyZone';
 import type { StoryboardInput } from '../../src/core/storyboard/compileStoryboard';
 import type { Workout } from '../../src/core/workout/Workout';
@@ -31,7 +34,10 @@ export async function loadStoryboardInput(request: StoryboardRequest): Promise<S
   const workout = await loadWorkout(request.workoutPath);
   const crewWorkouts = await Promise.all(request.crewPaths.map(loadWorkout));
   const title = workout.name ?? 'Workout';
-  const edits = [...request.settings.map((setting) => parseSetting(setting, workout))];
+  const crewEdits = crewWorkouts.map(({ id }, index) =>
+    addCrewMember({ id, workoutId: id, name: path.parse(getAt(request.crewPaths, index)).name }),
+  );
+  const edits = [...crewEdits, ...request.settings.map((setting) => parseSetting(setting, workout))];
   const project = edits.reduce(
     (edited, edit) => edit(edited),
     createProject(workout, {

@@ -44,8 +44,10 @@ function assertExportAllowed(input: StoryboardInput, durationS: number): void {
   if (isRouteFullyHidden(input)) throw new Error(t('route.privacy.nothingVisible'));
   const review = reviewExport({ ...input, durationS, hdCreditCount: FRESH_INSTALL_HD_CREDITS });
   if (review.ok) return;
-  if (review.failure.kind === 'tooLong') throw new Error('TOO_LONG');
-  throw new Error(`NEEDS_PRO: ${review.failure.locks.map((lock) => describeLock(lock, t).name).join(', ')}`);
+  if (review.failure.kind === 'tooLong') throw new Error(t('export.blocked.tooLong'));
+  throw new Error(
+    `${t('export.blocked.locked')}: ${review.failure.locks.map((lock) => describeLock(lock, t).name).join(', ')}`,
+  );
 }
 
 function writeOutput(job: RenderJob, { out, frames }: CommandLine): Promise<void> {

@@ -13,7 +13,7 @@ const SOFTWARE_FLAGS = [
 ];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = String(process.env.PATH).split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
