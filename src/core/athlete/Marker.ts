@@ -14,11 +14,14 @@ export interface Marker {
   readonly avatar: Avatar;
 }
 
+/** The size at which avatars are drawn, whatever the camera's distance. */
+export const AVATAR_U_PER_M = 9;
+
 const MARKER_HEIGHTS_U: Readonly<Record<MarkerKind, number>> = {
   dot: 2.6,
-  icon: 10.6,
-  arrow: 4,
-  photo: 14.4,
+  icon: 12.4,
+  arrow: 4.6,
+  photo: 15.2,
   avatar3d: 16,
   avatar2d: 16,
 };

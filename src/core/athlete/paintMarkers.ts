@@ -1,8 +1,23 @@
 import type { VideoS } from '../basics/units';
 import type { Pen } from '../overlay/Pen';
 import type { AthleteFrame } from './AthleteFrame';
-import { getMarkerScale } from './Marker';
+import { getMarkerScale, type MarkerKind } from './Marker';
+import { paintArrow } from './markers/paintArrow';
+import { paintCartoonMarker } from './markers/paintCartoonMarker';
 import { paintDot } from './markers/paintDot';
+import { paintPhotoBadge, paintSportIcon } from './markers/paintPins';
+import { sortFarthestFirst } from './sortFarthestFirst';
+
+type MarkerPainter = (pen: Pen, athlete: AthleteFrame, videoS: VideoS) => void;
+
+const MARKER_PAINTERS: Readonly<Record<MarkerKind, MarkerPainter | null>> = {
+  dot: paintDot,
+  icon: paintSportIcon,
+  arrow: paintArrow,
+  photo: paintPhotoBadge,
+  avatar2d: paintCartoonMarker,
+  avatar3d: null,
+};
 
 /** Paints every marker except the 3D avatars, which the scene draws. `athleteCount` includes hidden athletes. */
 export function paintMarkers(
@@ -12,12 +27,11 @@ export function paintMarkers(
   videoS: VideoS,
 ): void {
   const scale = getMarkerScale(athleteCount);
-  const farthestFirst = athletes
-    .filter(({ point }) => point.depthM > 0)
-    .sort((first, second) => second.point.depthM - first.point.depthM);
-  for (const athlete of farthestFirst) {
+  for (const athlete of sortFarthestFirst(athletes)) {
+    const paintMarker = MARKER_PAINTERS[athlete.marker.kind];
+    if (!paintMarker) continue;
     pen.withOpacity(athlete.opacity, () => {
-      pen.withTransform({ origin: athlete.point, scale }, () => paintDot(pen, athlete, videoS));
+      pen.withTransform({ origin: athlete.point, scale }, () => paintMarker(pen, athlete, videoS));
     });
   }
 }

@@ -1,0 +1,130 @@
+import { lerp, smoothstep } from '../../basics/interpolation';
+import { parseHexColor } from '../../basics/Rgb';
+import type { HexColor } from '../../basics/units';
+import type { Vector } from '../../geo/CameraPose';
+import type { Outfit } from '../Outfit';
+import { CENTIMETRES_PER_METRE } from '../paintFace';
+import { BUILDS } from '../parts/bodies';
+import { WHITE } from '../parts/Part';
+import { BIND_POSE, HAND, mirrorToSide, type Side } from '../rig/bones';
+import { getJoint, transformPoint, type Skeleton } from '../rig/Skeleton';
+import { lerpVectors } from '../rig/vectors';
+import { BARE_FOOT_DRAWING, paintDrawing, SHOE_DRAWING } from './drawings';
+import { projectBone, projectPoint, traceLimb, type ShapePen } from './sideView';
+
+/** The left side is the far one. */
+const SIDE_BRIGHTNESS: Readonly<Record<Side, number>> = { left: 0.8, right: 1 };
+const SLEEVE_BRIGHTNESS = 0.88;
+const HEM_HEIGHT_M = 0.96;
+const COLLAR_HEIGHT_M = 1.455;
+const TORSO_STEP_M = 0.02;
+
+function darkenColor(color: HexColor, brightness: number): string {
+  return `rgb(${parseHexColor(color)
+    .map((component) => Math.round(255 * component * brightness))
+    .join(', ')})`;
+}
+
+function createLimbPainter(pen: ShapePen, scale: number) {
+  return (
+    start: Vector,
+    end: Vector,
+    radiiCm: readonly [number, number],
+    fill: string,
+    endShape: 'round' | 'flat' = 'round',
+  ) =>
+    pen.drawPolyline(
+      traceLimb(projectPoint(start), projectPoint(end), [radiiCm[0] * scale, radiiCm[1] * scale], endShape),
+      { fill },
+    );
+}
+
+export function paintArm(pen: ShapePen, { body, colors }: Outfit, skeleton: Skeleton, side: Side): void {
+  const paintLimb = createLimbPainter(pen, BUILDS[body].armScale);
+  const skin = darkenColor(colors.skin, SIDE_BRIGHTNESS[side]);
+  const shoulder = getJoint(skeleton, `${side}UpperArm`);
+  const elbow = getJoint(skeleton, `${side}Forearm`);
+  const hand = transformPoint(skeleton[`${side}Forearm`], mirrorToSide(HAND, side));
+  const sleeve = darkenColor(colors.top, SIDE_BRIGHTNESS[side] * SLEEVE_BRIGHTNESS);
+  paintLimb(shoulder, elbow, [5.4, 4.3], skin);
+  paintLimb(elbow, hand, [4.4, 3], skin);
+  pen.drawEllipse(projectPoint(hand), 4.7, 4.7, { fill: skin });
+  paintLimb(shoulder, lerpVectors(shoulder, elbow, 0.55), [6.2, 5.6], sleeve, 'flat');
+}
+
+export function paintLeg(
+  pen: ShapePen,
+  { body, colors, isBarefoot }: Outfit,
+  skeleton: Skeleton,
+  side: Side,
+): void {
+  const { legScale, hipRadiiM } = BUILDS[body];
+  const paintLimb = createLimbPainter(pen, legScale);
+  const shadeColor = (color: HexColor) => darkenColor(color, SIDE_BRIGHTNESS[side]);
+  const skin = shadeColor(colors.skin);
+  const hip = getJoint(skeleton, `${side}Thigh`);
+  const knee = getJoint(skeleton, `${side}Shin`);
+  const ankle = getJoint(skeleton, `${side}Foot`);
+  const calf = lerpVectors(knee, ankle, 0.3);
+  paintLimb(hip, knee, [9.4, 5.8], skin);
+  paintLimb(knee, calf, [5.8, 6], skin);
+  paintLimb(calf, ankle, [6, 3.5], skin);
+  paintLimb(
+    hip,
+    lerpVectors(hip, knee, 0.62),
+    [(hipRadiiM[1] * CENTIMETRES_PER_METRE + 0.6) / legScale, 7.9],
+    shadeColor(colors.bottom),
+    'flat',
+  );
+  if (!isBarefoot) paintLimb(ankle, lerpVectors(ankle, knee, 0.25), [3.7, 4.6], shadeColor(WHITE), 'flat');
+  pen.withTransform(projectBone(skeleton[`${side}Foot`], BIND_POSE[`${side}Foot`].joint), () => {
+    paintDrawing(pen, isBarefoot ? BARE_FOOT_DRAWING : SHOE_DRAWING, {
+      ...colors,
+      skin,
+      shoes: shadeColor(colors.shoes),
+    });
+  });
+}
+
+export function paintTorso(pen: ShapePen, { body, colors }: Outfit, skeleton: Skeleton): void {
+  const { hipRadiiM, waistRadiiM, chestRadiiM, bulges } = BUILDS[body];
+  const projectTorsoPoint = (point: Vector) =>
+    projectPoint(
+      lerpVectors(
+        transformPoint(skeleton.pelvis, point),
+        transformPoint(skeleton.chest, point),
+        smoothstep(0.97, 1.2, point[2]),
+      ),
+    );
+
+  function getHalfDepthM(heightM: number): number {
+    const lowerM = lerp(hipRadiiM[1], waistRadiiM[1], smoothstep(0.92, 1.08, heightM));
+    const shoulderRounding = Math.sqrt(1 - Math.max(0, (heightM - 1.3) / 0.17) ** 2);
+    return (lerp(lowerM, chestRadiiM[1], smoothstep(1.08, 1.3, heightM)) + 0.012) * shoulderRounding;
+  }
+
+  function getFrontM(heightM: number): number {
+    const bulgeFrontsM = bulges.map(
+      ({ center, radiusM }) =>
+        center[1] + Math.sqrt(Math.max(0, (radiusM + 0.012) ** 2 - (heightM - center[2]) ** 2)),
+    );
+    return Math.max(getHalfDepthM(heightM), ...bulgeFrontsM);
+  }
+
+  function paintSection(fromM: number, toM: number, fill: string): void {
+    const stepCount = Math.ceil((toM - fromM) / TORSO_STEP_M);
+    const heightsM = Array.from({ length: stepCount + 1 }, (_, index) => lerp(fromM, toM, index / stepCount));
+    const front = heightsM.map((heightM) => projectTorsoPoint([0, getFrontM(heightM), heightM]));
+    const back = heightsM.map((heightM) => projectTorsoPoint([0, -getHalfDepthM(heightM), heightM]));
+    pen.drawPolyline([...front, ...back.reverse()], { fill });
+  }
+
+  const neck = [
+    projectTorsoPoint([0, 0, 1.42]),
+    projectPoint(transformPoint(skeleton.head, [0, 0.01, 1.56])),
+  ];
+  pen.drawPolyline(neck, { stroke: darkenColor(colors.skin, SLEEVE_BRIGHTNESS), strokeWidthU: 9.5 });
+  paintSection(0.9, HEM_HEIGHT_M + TORSO_STEP_M, colors.bottom);
+  paintSection(HEM_HEIGHT_M, COLLAR_HEIGHT_M, colors.top);
+  paintSection(1.15, 1.19, WHITE);
+}
