@@ -1,6 +1,7 @@
 import { limitFunction } from 'p-limit';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import type { ExportDenial, ExportGrant } from '../../core/entitlement/reviewExport';
+import { createCaption } from '../../core/overlay/createCaption';
 import { needsPrivacyChoice } from '../../core/project/privacyChoice';
 import type { ExportSettings } from '../../core/project/Project';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
@@ -9,7 +10,6 @@ import type { TileDownload } from '../../protocol/StoryboardApi';
 import type { FlowContext } from '../FlowContext';
 import { compileProject } from '../library/compileProject';
 import type { LoadedProject } from '../library/LoadedProject';
-import { buildCaption } from './buildCaption';
 import type { ExportQueue } from './createExportQueue';
 import type { ExportRecords } from './createExportRecords';
 import { estimateRequiredBytes } from './estimateFileSize';
@@ -102,7 +102,7 @@ export function createExportLauncher(context: FlowContext, records: ExportRecord
         projectId: project.id,
         createdAtMs: ports.system.getNowMs(),
         title: project.title,
-        caption: buildCaption(storyboard.overlay),
+        caption: createCaption(storyboard.overlay),
         durationS: storyboard.timeline.durationS,
         grant,
         state: 'queued',
