@@ -3,6 +3,7 @@ export interface PickedFile {
   readonly name: string;
   /** Null when the source does not say. */
   readonly sizeBytes: number | null;
+  /** Call it once: a temporary copy is deleted afterwards. Rejects when the file cannot be read. */
   readBytes(): Promise<Uint8Array>;
 }
 

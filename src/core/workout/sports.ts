@@ -25,9 +25,9 @@ export const SPORT_PROFILES: Readonly<Record<LegSport, SportProfile>> = {
 const SPORT_NAME_PATTERNS: readonly (readonly [RegExp, LegSport | 'transition'])[] = [
   [/transition/, 'transition'],
   [/swim|snorkel/, 'swim'],
-  [/run|jog/, 'run'],
-  [/cycl|bik|ride|mtb|gravel|velo|alpine.?ski|snowboard|skat/, 'ride'],
-  [/walk|hik|trek|mountaineer|snowshoe|climb|golf/, 'walk'],
+  [/run(?!ch)|jog/, 'run'],
+  [/cycl|bik|ride|mtb|gravel|velo|(alpine|downhill).?ski|snowboard|skat/, 'ride'],
+  [/walk|hik|trek|mountaineer|snowshoe|rock.?climb|golf/, 'walk'],
 ];
 
 /** Maps a source's free-form sport name, such as "trail_running" or "EBikeRide". */

@@ -1,0 +1,2 @@
+<!doctype html>
+<title>The redirect target of the account sign-in</title>
