@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildEnginePage, REPOSITORY_ROOT } from './buildEnginePage';
+import { writeLicenses } from './writeLicenses';
 
 const OUTPUT_PATH = path.join(REPOSITORY_ROOT, 'src/generated/enginePage.json');
 
@@ -9,4 +10,5 @@ async function writeEnginePage(): Promise<void> {
   await writeFile(OUTPUT_PATH, JSON.stringify({ html: await buildEnginePage() }));
 }
 
+writeLicenses();
 void writeEnginePage();

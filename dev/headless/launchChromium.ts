@@ -6,11 +6,16 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const GPU_FLAGS = ['--enable-gpu', '--ignore-gpu-blocklist'];
 // On an emulated GPU, Canvas 2D and page compositing are faster on the CPU.
-const SOFTWARE_FLAGS = [
-  '--use-angle=swiftshader',
-  '--disable-accelerated-2d-canvas',
-  '--disable-gpu-compositing',
-];
+const SOFTWARE_FLAGS = ['--disable-accelerated-2d-canvas', '--disable-gpu-compositing'];
+const MESA_EGL_MANIFEST_PATH = '/usr/share/glvnd/egl_vendor.d/50_mesa.json';
+
+/** A GPU where there is one; else Mesa's llvmpipe, which is faster than Chromium's own SwiftShader. */
+function selectGraphicsFlags(): string[] {
+  if (process.platform !== 'linux' || existsSync('/dev/dri')) return GPU_FLAGS;
+  if (existsSync(MESA_EGL_MANIFEST_PATH))
+    return [...GPU_FLAGS, ...SOFTWARE_FLAGS, '--use-gl=angle', '--use-angle=gl-egl'];
+  return [...SOFTWARE_FLAGS, '--use-angle=swiftshader'];
+}
 
 function findChromium(): string {
   const directories = String(process.env.PATH).split(path.delimiter);
@@ -22,10 +27,9 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** Uses the machine's GPU where it has one. `CHROMIUM_GL_FLAGS` replaces the graphics flags. */
+/** `CHROMIUM_GL_FLAGS` replaces the graphics flags. */
 export function launchChromium(): Promise<Browser> {
-  const hasGpu = process.platform !== 'linux' || existsSync('/dev/dri');
-  const graphicsFlags = process.env.CHROMIUM_GL_FLAGS?.split(' ') ?? (hasGpu ? GPU_FLAGS : SOFTWARE_FLAGS);
+  const graphicsFlags = process.env.CHROMIUM_GL_FLAGS?.split(' ') ?? selectGraphicsFlags();
   return chromium.launch({
     executablePath: findChromium(),
     args: [...graphicsFlags, '--enable-unsafe-swiftshader', '--disable-quic'],
