@@ -39,7 +39,7 @@ function createSky(zenith: string, horizon: string, glow: string, haze: string) 
 
 // Photos have shadows of their own, so their light is gentler than that of the drawn maps.
 const PHOTO: Palette = {
-  ...createSky('#3D7FD0', '#C6DCEF', '#F1F0E8', '#6F9BD0'),
+  ...createSky('#2F78D6', '#B9D6F2', '#E4EEF4', '#6C9EE6'),
   sunlight: [1.3, 1.27, 1.18],
   shade: [0.84, 0.88, 0.96],
   saturation: 1.16,

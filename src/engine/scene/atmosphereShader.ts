@@ -11,7 +11,7 @@ export const SKY_COLOR_GLSL = /* glsl */ `
     float sunward = 0.5 + 0.5 * dot(direction.xy, normalize(sunDirection.xy));
     vec3 horizon = mix(horizonColor, glowColor, sunward * sunward * sunward);
     float altitude = max(direction.z, 0.0);
-    return mix(zenithColor, horizon, exp(-6.5 * altitude * altitude / (altitude + 0.015)));
+    return mix(zenithColor, horizon, exp(-9.0 * altitude * altitude / (altitude + 0.015)));
   }
 `;
 

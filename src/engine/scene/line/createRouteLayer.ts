@@ -1,6 +1,6 @@
 import { Group, Mesh, Vector2 } from 'three';
 import { getFrameSize, type Size } from '../../../core/basics/frameGeometry';
-import { clamp, getAt, getFraction } from '../../../core/basics/interpolation';
+import { clamp, getAt, getFraction, lerp, smoothstep } from '../../../core/basics/interpolation';
 import { mixRgb, type Rgb } from '../../../core/basics/Rgb';
 import type { WorkoutS } from '../../../core/basics/units';
 import type { Frame } from '../../../core/storyboard/Frame';
@@ -26,13 +26,15 @@ interface Line {
 
 const OWNER_RADIUS_U = 0.46;
 const CREW_RADIUS_U = 0.3;
-const AHEAD_RADIUS_U = 0.26;
-const CASING_U = 0.17;
+const CASING = { extraRadiusU: 0.16, brightness: 0.24 };
+const FILL = { extraRadiusU: 0, brightness: 1 };
 /** The line thins with distance, within these factors, which suggests depth and keeps it readable. */
 const WIDTH_FACTOR = { min: 0.55, max: 1.1 };
 const WHITE: Rgb = [1, 1, 1];
-/** White would vanish on the light standard map. */
-const STANDARD_MAP_AHEAD_COLOR: Rgb = [0.16, 0.19, 0.26];
+/** A pale tint of the line, since plain white would pass for a road. */
+const AHEAD = { radiusU: 0.24, whiteness: 0.55, opacity: 0.72, casingOpacity: 0.2 };
+/** The poster shows the whole route at full strength; it fades to the way ahead over this part of the intro. */
+const POSTER_FADE = { start: 0.35, end: 0.9 };
 /** The line brightens over the ground covered in this much video time. */
 const HEAD_DURATION_S = 0.6;
 const HEAD_WHITENESS = 0.7;
@@ -56,34 +58,35 @@ function traceCoveredLine(line: Line, frame: Frame, frameSize: Size, headStartS:
     (polyline) =>
       polyline.map((vertex) => {
         const color = line.getColor(vertex.workoutS);
-        const headFraction =
-          vertex.workoutS > headStartS ? getFraction(vertex.workoutS, headStartS, frame.workoutS) : 0;
-        return toStrokePoint(
-          vertex,
-          line.radiusU,
-          headFraction > 0 ? mixRgb(color, WHITE, HEAD_WHITENESS * headFraction ** 2) : color,
-          frame,
-        );
+        if (vertex.workoutS <= headStartS) return toStrokePoint(vertex, line.radiusU, color, frame);
+        const whiteness = HEAD_WHITENESS * getFraction(vertex.workoutS, headStartS, frame.workoutS) ** 2;
+        return toStrokePoint(vertex, line.radiusU, mixRgb(color, WHITE, whiteness), frame);
       }),
   );
 }
 
-function traceWayAhead(line: Line, frame: Frame, frameSize: Size, color: Rgb): StrokePoint[][] {
+function traceWayAhead(line: Line, frame: Frame, frameSize: Size, faintness: number): StrokePoint[][] {
+  const radiusU = lerp(line.radiusU, AHEAD.radiusU, faintness);
+  const getColor = (workoutS: WorkoutS) =>
+    mixRgb(line.getColor(workoutS), WHITE, AHEAD.whiteness * faintness);
   return projectLine(line.spans, { startS: frame.workoutS, endS: Infinity }, frame.pose, frameSize).map(
-    (polyline) => polyline.map((vertex) => toStrokePoint(vertex, AHEAD_RADIUS_U, color, frame)),
+    (polyline) => polyline.map((vertex) => toStrokePoint(vertex, radiusU, getColor(vertex.workoutS), frame)),
   );
 }
 
 export function createRouteLayer(): RouteLayer {
   const viewUniforms = { frameSize: { value: new Vector2() }, pixelSize: { value: 1 } };
+  const aheadOpacity = { value: 1 };
+  const aheadCasingOpacity = { value: 1 };
   const ahead = createSegmentBatch();
   const covered = createSegmentBatch();
   const passes = [
-    { batch: ahead, extraRadiusU: 0, brightness: 1, opacity: 0.16, isOccluded: true },
-    { batch: ahead, extraRadiusU: 0, brightness: 1, opacity: 0.6, isOccluded: false },
-    { batch: covered, extraRadiusU: 0, brightness: 1, opacity: 0.35, isOccluded: true },
-    { batch: covered, extraRadiusU: CASING_U, brightness: 0.2, opacity: 1, isOccluded: false },
-    { batch: covered, extraRadiusU: 0, brightness: 1, opacity: 1, isOccluded: false },
+    { batch: ahead, ...FILL, opacity: { value: 0.25 }, isOccluded: true },
+    { batch: ahead, ...CASING, opacity: aheadCasingOpacity, isOccluded: false },
+    { batch: ahead, ...FILL, opacity: aheadOpacity, isOccluded: false },
+    { batch: covered, ...FILL, opacity: { value: 0.35 }, isOccluded: true },
+    { batch: covered, ...CASING, opacity: { value: 1 }, isOccluded: false },
+    { batch: covered, ...FILL, opacity: { value: 1 }, isOccluded: false },
   ];
   const meshes = passes.map((pass, index) => {
     const mesh = new Mesh(pass.batch.geometry, createStrokeMaterial(pass, viewUniforms));
@@ -91,7 +94,7 @@ export function createRouteLayer(): RouteLayer {
     mesh.renderOrder = RENDER_ORDER.routeLine + index;
     return mesh;
   });
-  let routes: { lines: Line[]; timeline: Timeline; frameSize: Size; aheadColor: Rgb } | null = null;
+  let routes: { lines: Line[]; timeline: Timeline; frameSize: Size } | null = null;
 
   return {
     object: new Group().add(...meshes),
@@ -104,16 +107,20 @@ export function createRouteLayer(): RouteLayer {
         })),
         timeline: storyboard.timeline,
         frameSize: getFrameSize(storyboard.camera.aspect),
-        aheadColor: storyboard.map.style === 'standard' ? STANDARD_MAP_AHEAD_COLOR : WHITE,
       };
     },
     update(frame, { size }) {
       if (!routes) throw new Error('update was called before setRoutes');
-      const { lines, timeline, frameSize, aheadColor } = routes;
-      const headStartS = toWorkoutTime(timeline, frame.videoS - HEAD_DURATION_S);
+      const { lines, timeline, frameSize } = routes;
       viewUniforms.frameSize.value.set(frameSize.widthU, frameSize.heightU);
       viewUniforms.pixelSize.value = frameSize.heightU / size.heightPx;
-      ahead.setPolylines(traceWayAhead(getAt(lines, 0), frame, frameSize, aheadColor));
+
+      const faintness = smoothstep(POSTER_FADE.start, POSTER_FADE.end, frame.videoS / timeline.introS);
+      aheadOpacity.value = lerp(1, AHEAD.opacity, faintness);
+      aheadCasingOpacity.value = lerp(1, AHEAD.casingOpacity, faintness);
+      ahead.setPolylines(traceWayAhead(getAt(lines, 0), frame, frameSize, faintness));
+
+      const headStartS = toWorkoutTime(timeline, frame.videoS - HEAD_DURATION_S);
       // Reversed, so that the owner's line lies on top.
       covered.setPolylines(
         [...lines].reverse().flatMap((line) => traceCoveredLine(line, frame, frameSize, headStartS)),

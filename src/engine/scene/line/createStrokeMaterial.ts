@@ -13,7 +13,7 @@ export interface StrokePass {
   readonly extraRadiusU: number;
   /** Multiplies the line's colour. */
   readonly brightness: number;
-  readonly opacity: number;
+  readonly opacity: IUniform<number>;
   /** Draws the parts behind the terrain instead of the parts in front of it. */
   readonly isOccluded: boolean;
 }
@@ -79,7 +79,7 @@ export function createStrokeMaterial(
       ...viewUniforms,
       extraRadius: { value: pass.extraRadiusU },
       brightness: { value: pass.brightness },
-      opacity: { value: pass.opacity },
+      opacity: pass.opacity,
     },
     blending: CustomBlending,
     blendSrcAlpha: OneFactor,
