@@ -2,22 +2,25 @@ import type { UserAssetId } from '../basics/AssetId';
 
 export interface SongAnalysis {
   readonly durationS: number;
-  readonly tempoBpm: number;
+  /** Null for a song without a steady beat. */
+  readonly tempoBpm: number | null;
   /** Beat times from the start of the song. */
   readonly beatsS: readonly number[];
+  /** The loudness of each second. */
+  readonly levelsLufs: readonly number[];
+}
+
+export interface OwnSong {
+  readonly kind: 'own';
+  readonly assetId: UserAssetId;
+  readonly name: string;
+  readonly analysis: SongAnalysis;
+  readonly startS: number;
 }
 
 /** The music that a project stores. */
 export type MusicChoice =
-  | { readonly kind: 'none' }
-  | { readonly kind: 'bundled'; readonly trackId: BundledTrackId }
-  | {
-      readonly kind: 'own';
-      readonly assetId: UserAssetId;
-      readonly name: string;
-      readonly analysis: SongAnalysis;
-      readonly startS: number;
-    };
+  { readonly kind: 'none' } | { readonly kind: 'bundled'; readonly trackId: BundledTrackId } | OwnSong;
 
 /** Moods, in order: upbeat, cinematic, calm, electronic. */
 export const BUNDLED_TRACK_IDS = ['stride', 'summit', 'drift', 'pulse'] as const;

@@ -1,15 +1,33 @@
+import { mixSoundtrack } from '../../core/music/mixSoundtrack';
 import type { Content } from '../EngineContext';
+import { createSongReader } from './createSongReader';
+import { openSongFile } from './openSongFile';
 
-export const AUDIO_SAMPLE_RATE_HZ = 48_000;
+export { AUDIO_SAMPLE_RATE_HZ } from '../../core/music/StereoSamples';
 
 /** The finished stereo mix, with gain and fades applied. Its memory does not grow with the video's length. */
 export interface SoundtrackReader {
   /** Planar samples: `sampleCount` of the left channel, then `sampleCount` of the right. Any range, in any order. */
-  readSamples(firstSample: number, sampleCount: number): Float32Array<ArrayBuffer>;
+  readSamples(firstSample: number, sampleCount: number): Promise<Float32Array<ArrayBuffer>>;
 }
 
-// SKELETON
 /** Resolves to null for a video without music. */
-export function openSoundtrack(_content: Content): Promise<SoundtrackReader | null> {
-  return Promise.resolve(null);
+export async function openSoundtrack({
+  storyboard: { soundtrack },
+  assets,
+}: Content): Promise<SoundtrackReader | null> {
+  if (!soundtrack) return null;
+  const readMix = mixSoundtrack(
+    soundtrack,
+    createSongReader(await openSongFile(assets.getBlob(soundtrack.assetId))),
+  );
+  return {
+    async readSamples(firstSample, sampleCount) {
+      const { left, right } = await readMix(firstSample, sampleCount);
+      const planarSamples = new Float32Array(2 * sampleCount);
+      planarSamples.set(left);
+      planarSamples.set(right, sampleCount);
+      return planarSamples;
+    },
+  };
 }
