@@ -8,6 +8,7 @@ import { toBaseTime, type BaseClock } from './planBaseClock';
 import { INTRO_S, OUTRO_S, type Clock } from './Timeline';
 
 const KNOTS_PER_EASE = 20;
+const MIN_KNOT_STEP_S = 0.0001;
 
 /** Video time that is added to the base clock over the workout interval of `knotsS`. */
 interface Delay {
@@ -86,13 +87,15 @@ export function buildClock(
   const baseScale = 1 - getAt(delaysS, delaysS.length - 1) / travelS;
 
   const clock = { videoS: [0, INTRO_S], workoutS: [range.startS, range.startS] };
-  let previousVideoS = INTRO_S;
-  knotsS.forEach((workoutS, index) => {
-    const videoS = roundToDecimals(INTRO_S + getAt(baseS, index) * baseScale + getAt(delaysS, index), 4);
-    if (videoS <= previousVideoS || videoS >= travelEndS) return;
-    previousVideoS = videoS;
+  let previous = { videoS: INTRO_S, workoutS: range.startS };
+  knotsS.forEach((knotS, index) => {
+    const exactS = INTRO_S + getAt(baseS, index) * baseScale + getAt(delaysS, index);
+    const videoS = roundToDecimals(Math.max(exactS, previous.videoS + MIN_KNOT_STEP_S), 4);
+    const workoutS = Math.min(roundToDecimals(knotS, 3), range.endS);
+    if (workoutS <= previous.workoutS || videoS >= travelEndS) return;
+    previous = { videoS, workoutS };
     clock.videoS.push(videoS);
-    clock.workoutS.push(clamp(roundToDecimals(workoutS, 3), range.startS, range.endS));
+    clock.workoutS.push(workoutS);
   });
   clock.videoS.push(travelEndS, durationS);
   clock.workoutS.push(range.endS, range.endS);

@@ -1,4 +1,4 @@
-import { clamp, getAt, interpolateSeries } from '../basics/interpolation';
+import { getAt, interpolateSeries } from '../basics/interpolation';
 import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import { resampleSeries } from '../basics/resampleSeries';
@@ -9,7 +9,9 @@ import { getPathLengthsM } from '../route/getPathLengthsM';
 
 const KNOTS_PER_SECOND = 6;
 const SMOOTHING_RADIUS_KNOTS = 5;
-const SKIP_RANGE_S = { min: 0.005, max: 1.5 };
+/** A skip that would take less than the minimum is a cut instead: it falls between two frames. */
+const SKIP_RANGE_S = { min: 0.05, max: 1.5 };
+const CUT_S = 0.0002;
 const MAX_SKIP_SHARE = 0.4;
 /** Progress also grows a little with time alone, so that it can be inverted where nobody moves. */
 const TIME_WEIGHT = 0.02;
@@ -46,7 +48,8 @@ function planLinearClock(paths: readonly RoutePath[], stops: readonly Interval<W
 
   const skips = subtractIntervals(range, flown).map((interval) => {
     const furthestM = Math.max(...paths.map((path) => getTravelledM(path, interval)));
-    return { ...interval, videoS: clamp(furthestM / groundSpeedMps, SKIP_RANGE_S.min, SKIP_RANGE_S.max) };
+    const crossingS = Math.min(furthestM / groundSpeedMps, SKIP_RANGE_S.max);
+    return { ...interval, videoS: crossingS < SKIP_RANGE_S.min ? CUT_S : crossingS };
   });
   const requestedS = skips.reduce((sumS, { videoS }) => sumS + videoS, 0);
   const skippedS = Math.min(requestedS, MAX_SKIP_SHARE * travelS);
@@ -113,8 +116,7 @@ export const planBaseClock = memoizePerObject(
     const progress = measureProgress(paths, linear, timesS);
     const evenProgress = smoothProgress(resampleSeries(timesS, progress, evenWorkoutS));
 
-    const skipProgress = resampleSeries(timesS, progress, linear.workoutS.slice(1, -1));
-    const knotProgress = [...evenProgress, ...skipProgress].sort((a, b) => a - b);
+    const knotProgress = [...evenProgress, ...progress].sort((a, b) => a - b);
     return {
       baseS: resampleSeries(evenProgress, evenBaseS, knotProgress),
       workoutS: resampleSeries(progress, timesS, knotProgress),
