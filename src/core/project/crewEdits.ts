@@ -1,4 +1,5 @@
 import { pickLineColor } from '../route/lineColors';
+import type { FollowTarget } from '../timeline/planFollows';
 import type { CrewMember, Project, ProjectEdit } from './Project';
 
 export const MAX_CREW_SIZE = 20;
@@ -49,6 +50,15 @@ export function setOwnerName(ownerName: string): ProjectEdit {
   return (project) => ({ ...project, ownerName });
 }
 
-export function setFollow(follow: Project['follow']): ProjectEdit {
-  return (project) => ({ ...project, follow });
+export function getFollowTarget({ follow, crew }: Project): FollowTarget {
+  if (follow.kind === 'member') return crew.findIndex(({ id }) => id === follow.memberId) + 1;
+  return follow.kind === 'leader' ? 'leader' : 0;
+}
+
+export function setFollowTarget(target: FollowTarget): ProjectEdit {
+  return (project) => {
+    if (target === 'leader') return { ...project, follow: { kind: 'leader' } };
+    const member = project.crew[target - 1];
+    return { ...project, follow: member ? { kind: 'member', memberId: member.id } : { kind: 'owner' } };
+  };
 }

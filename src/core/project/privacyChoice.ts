@@ -1,5 +1,5 @@
 import { getAt } from '../basics/interpolation';
-import { clipIntervals } from '../basics/intervals';
+import { clipIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { findVisibleIntervals } from '../route/findVisibleIntervals';
@@ -62,8 +62,15 @@ export function isRouteFullyHidden(input: RouteInput): boolean {
   return !listPrivacyChoices(input).includes(getPrivacyChoice(input.project));
 }
 
+/** Whether hiding every pass hides more of anyone's line than the ends do. */
+export function hasPasses(input: RouteInput): boolean {
+  const measureVisibleS = (choice: PrivacyChoice) =>
+    sumDurationsS(listVisibleIntervals(input, choice).flat());
+  return measureVisibleS('hidePasses') < measureVisibleS('hideEnds');
+}
+
 /** Whether the route returns to its circles so often that hiding every pass would spoil the video, as laps do. */
-export function hasCostlyPasses(input: RouteInput): boolean {
+function hasCostlyPasses(input: RouteInput): boolean {
   const { workout, range } = getEditedWorkout(input.project, input.workout);
   const withPasses = listOwnerIntervals(input, 'hideEnds');
   const withoutPasses = listOwnerIntervals(input, 'hidePasses');

@@ -1,6 +1,6 @@
 import { clamp, getAt } from '../basics/interpolation';
 import { getDurationS } from '../basics/intervals';
-import type { WorkoutS } from '../basics/units';
+import type { Interval, WorkoutS } from '../basics/units';
 import { findPaceChange } from '../route/findPaceChange';
 import { getWorkoutRange } from '../workout/analyzeRange';
 import { getOverallSport } from '../workout/createWorkout';
@@ -87,13 +87,22 @@ export function updateSegment(
   );
 }
 
-/** `segmentIndex` must be at least 1. */
+/** Where a segment other than the first may start, in whole seconds. Between two tiny segments it is inverted. */
+export function getSegmentStartRange(
+  segments: readonly NamedSegment[],
+  segmentIndex: number,
+): Interval<WorkoutS> {
+  return {
+    startS: Math.ceil(getAt(segments, segmentIndex - 1).startS + MIN_SEGMENT_S),
+    endS: Math.floor(getAt(segments, segmentIndex).endS - MIN_SEGMENT_S),
+  };
+}
+
 export function moveSegmentStart(workout: Workout, segmentIndex: number, workoutS: WorkoutS): ProjectEdit {
   return editSegments(workout, (segments) => {
-    const earliestS = getAt(segments, segmentIndex - 1).startS + MIN_SEGMENT_S;
-    const latestS = getAt(segments, segmentIndex).endS - MIN_SEGMENT_S;
-    if (earliestS > latestS) return segments;
-    const startS = clamp(workoutS, earliestS, latestS);
+    const allowed = getSegmentStartRange(segments, segmentIndex);
+    if (getDurationS(allowed) < 0) return segments;
+    const startS = clamp(workoutS, allowed.startS, allowed.endS);
     return segments.map((segment, index) => (index === segmentIndex ? { ...segment, startS } : segment));
   });
 }

@@ -1,13 +1,12 @@
 import { findFloorIndex, getAt } from '../basics/interpolation';
 import { clipIntervals, shiftInterval } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
-import type { HexColor, Interval, WorkoutS } from '../basics/units';
+import type { Interval, WorkoutS } from '../basics/units';
 import { createWorldSpace, type PlanePoint, type WorldSpace } from '../geo/WorldSpace';
 import { extractStretches } from '../route/extractStretches';
 import { findDrawnIntervals } from '../route/findVisibleIntervals';
 import { getCrewOffsetS } from '../route/getCrewOffsetS';
 import { getPointBudget, type PointBudget } from '../route/getPointBudget';
-import { getPathInterval } from '../route/pathIntervals';
 import { getEndCircles } from '../route/privacyZone';
 import type { RoutePath } from '../route/RouteSet';
 import { samplePath } from '../route/samplePath';
@@ -21,7 +20,6 @@ import { listCrewWorkouts, type RouteInput } from './RouteInput';
 export type Polyline = readonly PlanePoint[];
 
 export interface SketchedLine {
-  readonly color: HexColor;
   /** The whole recording, hidden and trimmed parts included. */
   readonly recorded: readonly Polyline[];
   readonly shown: readonly Polyline[];
@@ -54,29 +52,42 @@ const traceRecording = memoizePerObject((workout: Workout, space: WorldSpace, bu
   return { path, recorded: intervals.map((interval) => slicePath(path, interval)) };
 });
 
+// `visibleIntervals` keeps its identity for as long as the tracks, the zone and the choice do.
+const sketchMemoized = memoizePerObject(
+  (
+    visibleIntervals: ReturnType<typeof listVisibleIntervals>,
+    range: Interval<WorkoutS>,
+    circlePrivacyM: number,
+    seed: number,
+    ...workouts: Workout[]
+  ): RouteSketch => {
+    const owner = getAt(workouts, 0);
+    const space = getSketchSpace(owner);
+    const lines = workouts.map((workout, index) => {
+      const { path, recorded } = traceRecording(workout, space, getPointBudget(index, workouts.length));
+      const ownRange = shiftInterval(range, -getCrewOffsetS(owner, workout));
+      const shown = clipIntervals(getAt(visibleIntervals, index), ownRange);
+      return { recorded, shown: shown.map((interval) => slicePath(path, interval)) };
+    });
+    const circles = circlePrivacyM > 0 ? getEndCircles(owner.track, { privacyM: circlePrivacyM, seed }) : [];
+    return {
+      lines,
+      start: space.toPlane(getPosition(owner.track, 0)),
+      finish: space.toPlane(getPosition(owner.track, owner.track.timeS.length - 1)),
+      circles: circles.map(({ center, radiusM }) => ({ ...space.toPlane(center), radiusM })),
+    };
+  },
+);
+
+/** The result keeps its identity across unrelated edits. */
 export function sketchRoute(input: RouteInput, choice: PrivacyChoice): RouteSketch {
   const { project, workout, privacySeed } = input;
-  const space = getSketchSpace(workout);
-  const { range } = getEditedWorkout(project, workout);
-  const visibleIntervals = listVisibleIntervals(input, choice);
-  const colors = [project.routeColor, ...project.crew.map(({ color }) => color)];
-
-  const traces = [workout, ...listCrewWorkouts(input)].map((athlete, index) => {
-    const { path, recorded } = traceRecording(athlete, space, getPointBudget(index, colors.length));
-    const ownRange = shiftInterval(range, -getCrewOffsetS(workout, athlete));
-    const shown = clipIntervals(getAt(visibleIntervals, index), ownRange).map((interval) =>
-      slicePath(path, interval),
-    );
-    return { path, line: { color: getAt(colors, index), recorded, shown } };
-  });
-
-  const ownerPath = getAt(traces, 0).path;
-  const zone = { privacyM: project.privacyM, hidesPasses: choice === 'hidePasses', seed: privacySeed };
-  const circles = zone.hidesPasses ? getEndCircles(workout.track, zone) : [];
-  return {
-    lines: traces.map(({ line }) => line),
-    start: samplePath(ownerPath, getPathInterval(ownerPath).startS),
-    finish: samplePath(ownerPath, getPathInterval(ownerPath).endS),
-    circles: circles.map(({ center, radiusM }) => ({ ...space.toPlane(center), radiusM })),
-  };
+  return sketchMemoized(
+    listVisibleIntervals(input, choice),
+    getEditedWorkout(project, workout).range,
+    choice === 'hidePasses' ? project.privacyM : 0,
+    privacySeed,
+    workout,
+    ...listCrewWorkouts(input),
+  );
 }

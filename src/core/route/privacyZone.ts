@@ -25,20 +25,22 @@ export interface PrivacyZone {
   readonly seed: number;
 }
 
+type CircleSettings = Pick<PrivacyZone, 'privacyM' | 'seed'>;
+
 export interface Circle {
   readonly center: LatLon;
   readonly radiusM: number;
 }
 
 /** The low 16 bits of `seed` give the bearing and the high 16 bits the distance. */
-function getCenterOffset({ privacyM, seed }: PrivacyZone) {
+function getCenterOffset({ privacyM, seed }: CircleSettings) {
   const bearingRad = (2 * Math.PI * (seed & 0xffff)) / 0x10000;
   const distanceM = privacyM * lerp(OFFSET_SHARE.min, OFFSET_SHARE.max, (seed >>> 16) / 0xffff);
   return { eastM: distanceM * Math.sin(bearingRad), northM: distanceM * Math.cos(bearingRad) };
 }
 
 /** The circles around the first and the last point of `track`. */
-export function getEndCircles(track: Track, zone: PrivacyZone): Circle[] {
+export function getEndCircles(track: Track, zone: CircleSettings): Circle[] {
   const { eastM, northM } = getCenterOffset(zone);
   return [0, track.timeS.length - 1].map((index) => {
     const latDeg = getAt(track.latDeg, index);

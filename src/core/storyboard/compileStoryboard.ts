@@ -12,6 +12,7 @@ import { estimateLength } from '../project/estimateLength';
 import { fitDecorations } from '../project/fitDecorations';
 import { getEditedWorkout } from '../project/getEditedWorkout';
 import { getRouteSet } from '../project/getRouteSet';
+import { listAthleteNames } from '../project/listAthleteNames';
 import type { Project } from '../project/Project';
 import { listCrewWorkouts, type RouteInput } from '../project/RouteInput';
 import { STAT_IDS } from '../stats/StatId';
@@ -41,20 +42,15 @@ function compileMap({ project, workout, mapProvider }: StoryboardInput): MapSpec
 }
 
 function compileCrew(input: StoryboardInput, summary: Summary): CrewEntry[] {
-  const { crew, ownerName, routeColor, videoLang } = input.project;
-  if (crew.length === 0) return [];
-  const t = createTranslator(videoLang);
-  return [
-    { name: ownerName.trim() || t('route.crew.me'), color: routeColor, totals: summary.totals },
-    ...listCrewWorkouts(input).map(({ analysis }, index) => {
-      const { name, color } = getAt(crew, index);
-      return {
-        name: name.trim() || t('route.crew.defaultName', { number: index + 1 }),
-        color,
-        totals: analysis.totals,
-      };
-    }),
-  ];
+  const { project } = input;
+  if (project.crew.length === 0) return [];
+  const colors = [project.routeColor, ...project.crew.map(({ color }) => color)];
+  const totals = [summary.totals, ...listCrewWorkouts(input).map(({ analysis }) => analysis.totals)];
+  return listAthleteNames(project, createTranslator(project.videoLang)).map((name, index) => ({
+    name,
+    color: getAt(colors, index),
+    totals: getAt(totals, index),
+  }));
 }
 
 function compileOverlay(

@@ -1,19 +1,13 @@
 import { containsTime } from '../basics/intervals';
 import type { VideoS } from '../basics/units';
+import { getFollowTarget } from '../project/crewEdits';
 import { getEditedWorkout } from '../project/getEditedWorkout';
-import type { Project } from '../project/Project';
 import type { RouteInput } from '../project/RouteInput';
 import type { RouteSet } from '../route/RouteSet';
 import type { Summary } from '../stats/Summary';
-import type { FollowTarget } from '../timeline/planFollows';
 import { planTimeline } from '../timeline/planTimeline';
 import { rankHighlights } from '../timeline/rankHighlights';
 import type { Timeline } from '../timeline/Timeline';
-
-function getFollowTarget({ follow, crew }: Project): FollowTarget {
-  if (follow.kind === 'member') return crew.findIndex(({ id }) => id === follow.memberId) + 1;
-  return follow.kind === 'leader' ? 'leader' : 0;
-}
 
 export function compileTimeline(
   { project, workout }: RouteInput,

@@ -13,6 +13,8 @@ const SMOOTHING_RADIUS_KNOTS = 5;
 const SKIP_RANGE_S = { min: 0.05, max: 1.5 };
 const CUT_S = 0.0002;
 const MAX_SKIP_SHARE = 0.4;
+/** In video seconds, and as a share of the mean speed. */
+const HALT = { minS: 0.05, maxSpeed: 0.2 };
 /** Progress also grows a little with time alone, so that it can be inverted where nobody moves. */
 const TIME_WEIGHT = 0.02;
 
@@ -28,6 +30,8 @@ export interface BaseClock {
 export function toBaseTime(clock: BaseClock, workoutS: WorkoutS): number {
   return interpolateSeries(clock.workoutS, clock.baseS, workoutS);
 }
+
+const getStep = (values: readonly number[], index: number) => getAt(values, index) - getAt(values, index - 1);
 
 function getTravelledM(path: RoutePath, { startS, endS }: Interval<WorkoutS>): number {
   const lengthsM = getPathLengthsM(path);
@@ -91,8 +95,7 @@ function measureProgress(
 ): number[] {
   const lengthsByPathM = paths.map((path) => resampleSeries(path.timeS, getPathLengthsM(path), timesS));
   const baseS = resampleSeries(linear.workoutS, linear.baseS, timesS);
-  const getStep = (values: readonly number[], index: number) =>
-    getAt(values, index) - getAt(values, index - 1);
+
   let progress = 0;
   return timesS.map((_timeS, index) => {
     if (index === 0) return 0;
@@ -101,6 +104,20 @@ function measureProgress(
     const stepS = getStep(baseS, index);
     return (progress += Math.min(stepM / linear.groundSpeedMps, 3 * stepS) + TIME_WEIGHT * stepS);
   });
+}
+
+/** The ends of each link on which the owner would be seen to stand, so that the clock can pass it at once. */
+function listHaltTimes(path: RoutePath, linear: BaseClock): WorkoutS[] {
+  const baseS = resampleSeries(linear.workoutS, linear.baseS, path.timeS);
+  const lengthsM = getPathLengthsM(path);
+  const timesS: WorkoutS[] = [];
+  for (let index = 1; index < baseS.length; index++) {
+    const stepS = getStep(baseS, index);
+    if (stepS < HALT.minS || getStep(lengthsM, index) > HALT.maxSpeed * linear.groundSpeedMps * stepS)
+      continue;
+    timesS.push(getAt(path.timeS, index - 1), getAt(path.timeS, index));
+  }
+  return timesS;
 }
 
 /** Spreads the visible route over `travelS`, with progress smoothed so that brief halts do not show as stutter. */
@@ -112,7 +129,8 @@ export const planBaseClock = memoizePerObject(
     const evenBaseS = Array.from({ length: stepCount + 1 }, (_value, index) => (travelS * index) / stepCount);
     const evenWorkoutS = resampleSeries(linear.baseS, linear.workoutS, evenBaseS);
 
-    const timesS = [...evenWorkoutS, ...linear.workoutS].sort((a, b) => a - b);
+    const haltTimesS = listHaltTimes(getAt(paths, 0), linear);
+    const timesS = [...evenWorkoutS, ...linear.workoutS, ...haltTimesS].sort((a, b) => a - b);
     const progress = measureProgress(paths, linear, timesS);
     const evenProgress = smoothProgress(resampleSeries(timesS, progress, evenWorkoutS));
 
