@@ -12,7 +12,7 @@ export interface PatchGrid {
 }
 
 const COARSE_CELL_COUNTS = [8, 16];
-const MAX_CELL_COUNT = 32;
+export const MAX_CELL_COUNT = 32;
 /** The height error that a coarser grid may have, as a fraction of the tile's side: about two pixels on screen. */
 const MAX_ERROR_RATIO = 1 / 250;
 

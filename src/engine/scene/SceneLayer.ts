@@ -26,4 +26,4 @@ export interface SceneLayer {
 }
 
 /** `Object3D.renderOrder` of each layer. No material is `transparent`, so three.js keeps to this order. */
-export const RENDER_ORDER = { terrain: 0, sky: 1000, routeLine: 2000, avatar: 3000 } as const;
+export const RENDER_ORDER = { terrain: 0, sky: 1000, crests: 1001, routeLine: 2000, avatar: 3000 } as const;

@@ -25,10 +25,8 @@ export interface SceneRenderer {
   dispose(): void;
 }
 
-export const RENDERER_PARAMETERS = { antialias: false, powerPreference: 'high-performance' } as const;
-
 export function createSceneRenderer(tiles: TileStore): SceneRenderer {
-  const renderer = new WebGLRenderer(RENDERER_PARAMETERS);
+  const renderer = new WebGLRenderer({ powerPreference: 'high-performance' });
   renderer.outputColorSpace = LinearSRGBColorSpace;
   const canvas = renderer.domElement;
   const camera = new PerspectiveCamera();

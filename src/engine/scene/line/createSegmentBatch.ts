@@ -1,13 +1,7 @@
-import {
-  BufferAttribute,
-  DynamicDrawUsage,
-  InstancedBufferGeometry,
-  InstancedInterleavedBuffer,
-  InterleavedBufferAttribute,
-  Sphere,
-} from 'three';
+import type { InstancedBufferGeometry } from 'three';
 import type { Rgb } from '../../../core/basics/Rgb';
 import type { ProjectedPoint } from '../../../core/geo/CameraPose';
+import { createQuadBatch } from '../createQuadBatch';
 
 export interface StrokePoint extends ProjectedPoint {
   readonly radiusU: number;
@@ -20,16 +14,8 @@ export interface SegmentBatch {
   setPolylines(polylines: readonly (readonly StrokePoint[])[]): void;
 }
 
-const INSTANCE_ATTRIBUTES = [
-  { name: 'start', size: 4, offset: 0 },
-  { name: 'startColor', size: 3, offset: 4 },
-  { name: 'startTangent', size: 2, offset: 7 },
-  { name: 'end', size: 4, offset: 9 },
-  { name: 'endColor', size: 3, offset: 13 },
-  { name: 'endTangent', size: 2, offset: 16 },
-];
+const ATTRIBUTE_SIZES = { start: 4, startColor: 3, startTangent: 2, end: 4, endColor: 3, endTangent: 2 };
 const ENDPOINT_STRIDE = 9;
-const SEGMENT_STRIDE = 2 * ENDPOINT_STRIDE;
 
 /** Writes position, radius, colour and the tangent that bisects the join, which is zero at either end of the line. */
 function writeEndpoint(
@@ -56,28 +42,12 @@ function writeEndpoint(
 }
 
 export function createSegmentBatch(): SegmentBatch {
-  const geometry = new InstancedBufferGeometry();
-  geometry.setIndex([0, 1, 2, 2, 1, 3]);
-  geometry.setAttribute('position', new BufferAttribute(new Float32Array([0, 1, 1, 1, 0, -1, 1, -1]), 2));
-  geometry.boundingSphere = new Sphere();
-  let values = new Float32Array(0);
-  let buffer = new InstancedInterleavedBuffer(values, SEGMENT_STRIDE);
-
-  function reserveSegments(segmentCount: number) {
-    if (segmentCount <= buffer.count) return;
-    // Frees the GL buffers; three.js uploads the geometry again on its next use.
-    geometry.dispose();
-    values = new Float32Array(2 * segmentCount * SEGMENT_STRIDE);
-    buffer = new InstancedInterleavedBuffer(values, SEGMENT_STRIDE).setUsage(DynamicDrawUsage);
-    for (const { name, size, offset } of INSTANCE_ATTRIBUTES)
-      geometry.setAttribute(name, new InterleavedBufferAttribute(buffer, size, offset));
-  }
+  const batch = createQuadBatch(ATTRIBUTE_SIZES);
 
   return {
-    geometry,
+    geometry: batch.geometry,
     setPolylines(polylines) {
-      geometry.instanceCount = polylines.reduce((count, points) => count + points.length - 1, 0);
-      reserveSegments(geometry.instanceCount + 1);
+      const values = batch.allocateQuads(polylines.reduce((count, points) => count + points.length - 1, 0));
       let offset = 0;
       for (const points of polylines) {
         points.forEach((point, index) => {
@@ -91,9 +61,6 @@ export function createSegmentBatch(): SegmentBatch {
           offset += ENDPOINT_STRIDE;
         });
       }
-      buffer.clearUpdateRanges();
-      buffer.addUpdateRange(0, offset);
-      buffer.needsUpdate = true;
     },
   };
 }

@@ -1,18 +1,24 @@
 import { LRUCache } from 'lru-cache';
 import type { BufferGeometry } from 'three';
 import { getAncestorTile, getTileKey, type TileId } from '../../../core/geo/TileId';
+import type { PatchSurface } from '../../../core/terrain/appendCrestEdges';
 import type { Terrain } from '../../../core/terrain/createTerrain';
 import { buildPatchGrid, resampleGrid, type PatchGrid } from '../../../core/terrain/PatchGrid';
+import { getTileSquare } from '../../../core/terrain/tileBounds';
 import { buildPatchGeometry } from './buildPatchGeometry';
+
+interface PatchShape extends PatchSurface {
+  readonly geometry: BufferGeometry;
+}
 
 export interface GeometryCache {
   readonly terrain: Terrain;
-  getGeometry(tile: TileId): BufferGeometry;
+  getShape(tile: TileId): PatchShape;
   dispose(): void;
 }
 
-/** More than one frame's patches; a patch takes at most 60 kB. */
-const MAX_PATCH_COUNT = 400;
+/** More than one frame's patches; a patch takes at most 100 kB. */
+const MAX_PATCH_COUNT = 300;
 
 export function createGeometryCache(terrain: Terrain): GeometryCache {
   const grids = new LRUCache<string, PatchGrid, TileId>({
@@ -21,25 +27,36 @@ export function createGeometryCache(terrain: Terrain): GeometryCache {
   });
   const getGrid = (tile: TileId) => grids.memo(getTileKey(tile), { context: tile });
 
-  function buildGeometry(tile: TileId): BufferGeometry {
-    const grid = getGrid(tile);
-    if (tile.zoom === 0) return buildPatchGeometry(grid, grid);
-    const parentGrid = getGrid(getAncestorTile(tile, tile.zoom - 1));
-    return buildPatchGeometry(
-      grid,
-      resampleGrid(parentGrid, grid.cellCount, (tile.x & 1) / 2, (tile.y & 1) / 2, 1 / 2),
+  function resampleParentGrid(tile: TileId, cellCount: number): PatchGrid {
+    return resampleGrid(
+      getGrid(getAncestorTile(tile, tile.zoom - 1)),
+      cellCount,
+      (tile.x & 1) / 2,
+      (tile.y & 1) / 2,
+      1 / 2,
     );
   }
 
-  const geometries = new LRUCache<string, BufferGeometry, TileId>({
+  function buildShape(tile: TileId): PatchShape {
+    const grid = getGrid(tile);
+    const parentGrid = tile.zoom === 0 ? grid : resampleParentGrid(tile, grid.cellCount);
+    return {
+      ...getTileSquare(tile, terrain.world),
+      grid,
+      parentGrid,
+      geometry: buildPatchGeometry(grid, parentGrid),
+    };
+  }
+
+  const shapes = new LRUCache<string, PatchShape, TileId>({
     max: MAX_PATCH_COUNT,
-    memoMethod: (_key, _stale, { context: tile }) => buildGeometry(tile),
-    dispose: (geometry) => geometry.dispose(),
+    memoMethod: (_key, _stale, { context: tile }) => buildShape(tile),
+    dispose: (shape) => shape.geometry.dispose(),
   });
 
   return {
     terrain,
-    getGeometry: (tile) => geometries.memo(getTileKey(tile), { context: tile }),
-    dispose: () => geometries.clear(),
+    getShape: (tile) => shapes.memo(getTileKey(tile), { context: tile }),
+    dispose: () => shapes.clear(),
   };
 }

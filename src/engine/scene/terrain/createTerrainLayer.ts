@@ -1,10 +1,11 @@
 import { Group, Mesh, Vector3, type IUniform, type Texture } from 'three';
 import type { TileId } from '../../../core/geo/TileId';
+import { appendCrestEdges } from '../../../core/terrain/appendCrestEdges';
 import type { Terrain } from '../../../core/terrain/createTerrain';
-import { getTileSquare } from '../../../core/terrain/tileBounds';
 import { getViewRange } from '../../../core/terrain/viewRange';
 import type { AtmosphereUniforms } from '../atmosphereShader';
 import { RENDER_ORDER, type SceneLayer } from '../SceneLayer';
+import { createCrestSmoother } from './createCrestSmoother';
 import { createGeometryCache, type GeometryCache } from './createGeometryCache';
 import type { ImageryCache } from './createImageryCache';
 import { createPatchMaterial, createPatchUniforms } from './createPatchMaterial';
@@ -30,7 +31,8 @@ function createSlot(sharedUniforms: Record<string, IUniform>, index: number) {
 }
 
 export function createTerrainLayer(imagery: ImageryCache, atmosphere: AtmosphereUniforms): TerrainLayer {
-  const group = new Group();
+  const crests = createCrestSmoother();
+  const group = new Group().add(crests.mesh);
   const hazeRange = { value: new Vector3() };
   const slots: ReturnType<typeof createSlot>[] = [];
   let geometries: GeometryCache | null = null;
@@ -61,28 +63,32 @@ export function createTerrainLayer(imagery: ImageryCache, atmosphere: Atmosphere
       geometries?.dispose();
       geometries = createGeometryCache(terrain);
     },
-    update({ pose }, { patches }) {
+    update({ pose }, { patches, size }) {
       if (!geometries) throw new Error('update was called before setTerrain');
       const { hazeStartM, hazeLengthM, farM } = getViewRange(pose);
       hazeRange.value.set(hazeStartM, hazeLengthM, farM);
 
+      const crestEdges: number[] = [];
       for (const [index, patch] of patches.entries()) {
         const { mesh, uniforms, plainMaterial, crossFadeMaterial } = slots[index] ?? addSlot();
-        const { westM, northM, sizeM } = getTileSquare(patch.tile, geometries.terrain.world);
+        const shape = geometries.getShape(patch.tile);
         const [fineTile, coarseTile] = patch.imagery;
-        mesh.geometry = geometries.getGeometry(patch.tile);
+        appendCrestEdges(crestEdges, shape, patch.detail, pose.eye);
+        mesh.geometry = shape.geometry;
         mesh.material = coarseTile ? crossFadeMaterial : plainMaterial;
         // Subtracting the eye in double precision keeps vertices steady far from the origin.
-        uniforms.cornerFromEye.value.set(westM - pose.eye.xM, northM - pose.eye.yM, -pose.eye.zM);
-        uniforms.patchSize.value = sizeM;
+        uniforms.cornerFromEye.value.set(shape.westM - pose.eye.xM, shape.northM - pose.eye.yM, -pose.eye.zM);
+        uniforms.patchSize.value = shape.sizeM;
         uniforms.detail.value = patch.detail;
         bindImagery(patch.tile, fineTile, uniforms.fineImage, uniforms.fineWindow);
         if (coarseTile) bindImagery(patch.tile, coarseTile, uniforms.coarseImage, uniforms.coarseWindow);
       }
       slots.forEach(({ mesh }, index) => (mesh.visible = index < patches.length));
+      crests.setEdges(crestEdges, size);
     },
     dispose() {
       geometries?.dispose();
+      crests.dispose();
       for (const slot of slots) {
         slot.plainMaterial.dispose();
         slot.crossFadeMaterial.dispose();
