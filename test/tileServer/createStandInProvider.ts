@@ -13,7 +13,7 @@ export function createStandInProvider(
     credit = MADE_UP_CREDIT,
   }: { readonly token?: string; readonly credit?: string } = {},
 ): MapProvider {
-  const { imagery, terrain } = createMapboxProvider({ token, baseUrl: url });
+  const { imagery, terrain, attributions } = createMapboxProvider({ token, baseUrl: url });
   return {
     imagery: {
       satellite: { ...imagery.satellite, credit },
@@ -22,5 +22,6 @@ export function createStandInProvider(
       dark: { ...imagery.dark, credit },
     },
     terrain,
+    attributions,
   };
 }

@@ -48,5 +48,11 @@ export function createMapboxProvider({
       ...createSource('/v4/mapbox.terrain-rgb/{z}/{x}/{y}@2x.pngraw', MAX_TERRAIN_ZOOM, 250_000),
       encoding: 'mapbox',
     },
+    attributions: [
+      { label: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' },
+      { label: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+      { label: '© Maxar', url: 'https://www.maxar.com/' },
+      { label: 'Improve this map', url: 'https://apps.mapbox.com/feedback/' },
+    ],
   };
 }

@@ -41,5 +41,17 @@ export function createOpenDataProvider(): MapProvider {
       typicalTileBytes: 90_000,
       encoding: 'terrarium',
     },
+    attributions: [
+      {
+        label:
+          'Sentinel-2 cloudless by EOX IT Services GmbH (contains modified Copernicus Sentinel data 2016)',
+        url: 'https://s2maps.eu/',
+      },
+      { label: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+      {
+        label: 'Terrain Tiles: Mapzen, USGS and others',
+        url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
+      },
+    ],
   };
 }

@@ -28,6 +28,8 @@ export interface TerrainSource extends TileSource {
 export interface MapProvider {
   readonly imagery: Readonly<Record<MapStyle, ImagerySource>>;
   readonly terrain: TerrainSource;
+  /** The links that the provider requires in the app, worded as it requires them. */
+  readonly attributions: readonly { readonly label: string; readonly url: string }[];
 }
 
 /** `offline`: a tile is neither cached nor reachable. `unavailable`: the token is missing or the provider refuses. */
