@@ -1,5 +1,5 @@
 import { findFloorIndex, getAt, interpolateSeries } from '../basics/interpolation';
-import type { TimeRange } from './intervals';
+import { clipRanges, type TimeRange } from './intervals';
 import type { Track } from './Track';
 
 /** Where the athlete was: the samples that have a trusted position. */
@@ -44,11 +44,11 @@ export function visitWeightedRows(
   ranges: readonly TimeRange[],
   visitRow: (index: number, weightS: number) => void,
 ): void {
-  for (const { startS, endS } of ranges) {
-    for (let index = findFloorIndex(timeS, startS); index + 1 < timeS.length; index++) {
-      const rowS = getAt(timeS, index);
-      if (rowS >= endS) break;
-      visitRow(index, Math.min(getAt(timeS, index + 1), endS) - Math.max(rowS, startS));
+  for (const { startS, endS } of clipRanges(ranges, getSpan(timeS))) {
+    for (let index = findFloorIndex(timeS, startS), fromS = startS; fromS < endS; index++) {
+      const nextS = timeS[index + 1] ?? endS;
+      visitRow(index, (nextS < endS ? nextS : endS) - fromS);
+      fromS = nextS;
     }
   }
 }

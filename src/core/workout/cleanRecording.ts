@@ -4,7 +4,9 @@ import { getDistanceM } from '../geo/LatLon';
 import { buildPath, classifyLinks } from './buildPath';
 import { cleanTimes, type TimedSamples } from './cleanTimes';
 import { accumulateSteps } from './columnMath';
+import { coverSessions } from './coverSessions';
 import { listFixes, measureTypicalSpeeds, type Fix } from './Fix';
+import { interpolateHeldFixes } from './interpolateHeldFixes';
 import { measureSteps, MIN_JUMP_M } from './measureSteps';
 import { hasPosition, type Recording, type Session } from './Recording';
 import { removeSpikes } from './removeSpikes';
@@ -29,10 +31,10 @@ const MIN_SYNTHETIC_STEP_M = 0.01;
 export function* cleanRecording(recording: Recording): Task<CleanRecording | null> {
   const positionCount = recording.samples.filter(hasPosition).length;
   if (positionCount < 2) return null;
-  const timed = cleanTimes(recording.samples);
+  const timed = cleanTimes(coverSessions(recording));
   yield 0.3;
   if (!timed || !hasMostTimes(timed)) return cleanUntimedRoute(recording);
-  const recordedFixes = listFixes(timed);
+  const recordedFixes = interpolateHeldFixes(listFixes(timed));
   const { cruiseSpeedMps } = measureTypicalSpeeds(recordedFixes);
   if (recordedFixes.length < 2 || cruiseSpeedMps > MAX_CRUISE_SPEED_MPS) return cleanUntimedRoute(recording);
   yield 0.4;
@@ -42,7 +44,7 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   yield 0.6;
   if (fixes.length < recordedFixes.length) steps = measureSteps(fixes, cruiseSpeedMps);
   if (isNoisy(steps)) {
-    fixes = smoothNoisyFixes(fixes);
+    fixes = smoothNoisyFixes(fixes, cruiseSpeedMps);
     steps = measureSteps(fixes, cruiseSpeedMps);
   }
   const path = buildPath(fixes, classifyLinks(fixes, steps));

@@ -8,6 +8,8 @@ import { getChange } from './Series';
 
 /** A shorter remainder has no meaningful pace, and joins the split before it. */
 const MIN_SPLIT_M = 10;
+/** Once around the Earth. Only a damaged file is longer, and its splits would fill the memory. */
+const MAX_TOTAL_M = 40_000_000;
 const LAP_TOLERANCE_FRACTION = 0.005;
 
 /** The device's `laps` are the splits of the unit at which it lapped automatically. Durations leave out pauses. */
@@ -16,8 +18,8 @@ export function computeSplits(
   range: TimeRange,
   laps: readonly Lap[] = [],
 ): Analysis['splits'] {
-  if (!input.isTimed) return { km: [], mi: [] };
   const totalM = getChange(input.series.timeS, input.series.distanceM, range);
+  if (!input.isTimed || totalM > MAX_TOTAL_M) return { km: [], mi: [] };
   const getSplits = (unitM: number) =>
     convertAutomaticLaps(laps, totalM, unitM) ?? measureSplits(input, range, totalM, unitM);
   return { km: getSplits(METRES_PER_UNIT.km), mi: getSplits(METRES_PER_UNIT.mi) };

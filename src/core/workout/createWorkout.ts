@@ -9,6 +9,7 @@ import { buildTrack, thinTrack } from './buildTrack';
 import { cleanRecording } from './cleanRecording';
 import { computeSplits } from './computeSplits';
 import { computeTotals } from './computeTotals';
+import { computeWorkoutId } from './computeWorkoutId';
 import { sumDeviceTotals, validateDeviceTotals } from './deviceTotals';
 import { findLegs, type RecordedSegment } from './findLegs';
 import { findPauses } from './findPauses';
@@ -53,7 +54,7 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
   const totals = computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
   const track = thinTrack(fullTrack, stops);
   return succeed({
-    id: hashWorkout(startEpochMs, track),
+    id: computeWorkoutId(startEpochMs, track, totals),
     source,
     sport: getOverallSport(segments),
     name: recording.name?.trim() || null,
@@ -89,15 +90,4 @@ function combineSegments(
       ascentM: hasAscent ? (device.ascentM ?? 0) : null,
     })),
   );
-}
-
-/** The start time and an FNV-1a hash of the positions. */
-function hashWorkout(startEpochMs: number | null, track: Track): string {
-  let hash = 0x811c9dc5;
-  for (const column of [track.latDeg, track.lonDeg]) {
-    column.forEach((degrees) => (hash = Math.imul(hash ^ Math.round(degrees * 1e7), 0x01000193)));
-  }
-  return [Math.abs(Math.round(startEpochMs ?? 0)), track.timeS.length, hash >>> 0]
-    .map((part) => part.toString(36))
-    .join('-');
 }

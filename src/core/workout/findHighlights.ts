@@ -38,20 +38,33 @@ function findPeak({ timeS, elevationM }: Track, ranges: readonly TimeRange[]): M
   return highest && deepest && highest.value + deepest.value >= MIN_PEAK_RELIEF_M ? highest : null;
 }
 
+/** Its heights are measured above the base grade. */
+interface Rise {
+  readonly footIndex: number;
+  readonly footM: number;
+  topIndex: number;
+  topM: number;
+}
+
 function findClimbs({ timeS, distanceM, elevationM, link }: Track, range: TimeRange): Highlight[] {
   if (!elevationM) return [];
-  const getExcessM = (index: number) => getAt(elevationM, index) - BASE_GRADE * getAt(distanceM, index);
   const { startIndex, endIndex } = findRows(timeS, range);
-  const rises: { footIndex: number; topIndex: number }[] = [];
+  const rises: Rise[] = [];
+  let rise: Rise | undefined;
   for (let index = startIndex; index < endIndex; index++) {
-    const rise = rises.at(-1);
-    const excessM = getExcessM(index);
-    const continuesRise =
-      rise &&
-      link[index] !== LINK.none &&
-      excessM > Math.max(getExcessM(rise.footIndex), getExcessM(rise.topIndex) - MAX_CLIMB_DIP_M);
-    if (!continuesRise) rises.push({ footIndex: index, topIndex: index });
-    else if (excessM > getExcessM(rise.topIndex)) rise.topIndex = index;
+    const excessM = getAt(elevationM, index) - BASE_GRADE * getAt(distanceM, index);
+    if (
+      !rise ||
+      link[index] === LINK.none ||
+      excessM <= rise.footM ||
+      excessM <= rise.topM - MAX_CLIMB_DIP_M
+    ) {
+      rise = { footIndex: index, footM: excessM, topIndex: index, topM: excessM };
+    } else if (excessM > rise.topM) {
+      if (rise.topIndex === rise.footIndex) rises.push(rise);
+      rise.topIndex = index;
+      rise.topM = excessM;
+    }
   }
   return rises.flatMap(({ footIndex, topIndex }) => {
     const gainM = getAt(elevationM, topIndex) - getAt(elevationM, footIndex);

@@ -7,7 +7,7 @@ import type { Track } from './Track';
 import type { Segment } from './Workout';
 
 const MIN_STOP_S = 120;
-const MIN_GAP_S = 30;
+export const MIN_GAP_S = 30;
 const CLIMB_WINDOW_S = 60;
 /** 150 m an hour. */
 const MIN_CLIMB_RATE_MPS = 0.042;

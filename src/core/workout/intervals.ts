@@ -1,3 +1,4 @@
+import { getAt } from '../basics/interpolation';
 import type { Interval, WorkoutS } from '../basics/units';
 
 export type TimeRange = Interval<WorkoutS>;
@@ -36,10 +37,23 @@ export function mergeRanges(ranges: readonly TimeRange[]): TimeRange[] {
 export function subtractRanges(bounds: TimeRange, ranges: readonly TimeRange[]): TimeRange[] {
   const remainders: TimeRange[] = [];
   let startS = bounds.startS;
-  for (const range of clipRanges(ranges, bounds)) {
+  for (let index = findFirstEndingAfter(ranges, startS); index < ranges.length; index++) {
+    const range = getAt(ranges, index);
+    if (range.startS >= bounds.endS) break;
     remainders.push({ startS, endS: range.startS });
     startS = range.endS;
   }
   remainders.push({ startS, endS: bounds.endS });
   return remainders.filter((range) => getDurationS(range) > 0);
+}
+
+function findFirstEndingAfter(sortedRanges: readonly TimeRange[], timeS: WorkoutS): number {
+  let low = 0;
+  let high = sortedRanges.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getAt(sortedRanges, middle).endS > timeS) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }

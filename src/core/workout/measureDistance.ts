@@ -8,7 +8,7 @@ import { getChange, getSpan, listGaps } from './Series';
 import { SPORT_PROFILES } from './sports';
 
 /** GPS noise lengthens a path, and cut corners shorten it, by less than these factors. */
-const MIN_PATH_RATIO = 0.5;
+const MIN_PATH_RATIO = 0.6;
 const MAX_PATH_RATIO = 1.5;
 const TOLERANCE_M = 100;
 const MIN_UNPOSITIONED_S = 30;

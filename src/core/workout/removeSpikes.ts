@@ -21,7 +21,8 @@ export function removeSpikes(fixes: readonly Fix[], steps: Steps): Fix[] {
   for (let index = 0; index < fixes.length; index++) {
     if (!isPlausibleStep(steps, index)) {
       const returnIndex = findReturnIndex(fixes, steps, index);
-      if (isStray(0, index)) kept = [];
+      const spikeCount = (returnIndex ?? fixes.length) - index;
+      if (index < spikeCount && isStray(0, index)) kept = [];
       else if (returnIndex !== null) index = returnIndex;
       else if (isStray(index, fixes.length)) break;
     }

@@ -51,7 +51,11 @@ async function readRoute(sessionId: string, session: ExerciseSession): Promise<R
 }
 
 /** The totals that the recording app wrote itself. An aggregate without records is 0. */
-async function readTotals({ startTime, endTime, metadata }: ExerciseSession): Promise<DeviceTotals> {
+async function readTotals({
+  startTime,
+  endTime,
+  metadata,
+}: ExerciseSession): Promise<Pick<DeviceTotals, 'distanceM' | 'ascentM'>> {
   const filters = {
     timeRangeFilter: { operator: 'between', startTime, endTime } as const,
     dataOriginFilter: [metadata?.dataOrigin ?? ''],

@@ -41,7 +41,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
     if (state.phase === 'running') return <ProgressView {...state} />;
     if (onlyOutcome?.result.ok)
       return <ProgressView name={onlyOutcome.name} itemIndex={0} itemCount={1} progress={1} />;
-    if (onlyOutcome)
+    if (onlyOutcome && !onlyOutcome.result.ok)
       return (
         <FailureView failure={onlyOutcome.result.failure} name={onlyOutcome.name} source={list?.source} />
       );
