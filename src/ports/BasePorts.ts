@@ -2,11 +2,16 @@ import type { MapProvider } from '../core/maps/MapProvider';
 import type { BundledAssets } from './BundledAssets';
 import type { FileStore } from './FileStore';
 import type { Monitor } from './Monitor';
+import type { Network } from './Network';
+import type { Storage } from './Storage';
+import type { System } from './System';
 
-// SKELETON: storage, network and system (clock, random ids, locale, app state, settings link) are still to come.
 /** The ports that every flow may use. */
 export interface BasePorts {
+  readonly storage: Storage;
   readonly files: FileStore;
+  readonly network: Network;
+  readonly system: System;
   readonly bundledAssets: BundledAssets;
   readonly mapProvider: MapProvider;
   readonly monitor: Monitor;

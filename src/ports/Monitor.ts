@@ -1,4 +1,4 @@
-export type MonitoredOperation = 'import' | 'export' | 'storage' | 'engine' | 'purchase';
+export type MonitoredOperation = 'import' | 'export' | 'storage' | 'engine' | 'purchase' | 'screen';
 
 /** Crash and performance reports. Implementations send no user data, whatever an error's message holds. */
 export interface Monitor {

@@ -13,3 +13,13 @@ declare module '*.mp3' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.gpx' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.txt' {
+  const assetModule: number;
+  export default assetModule;
+}

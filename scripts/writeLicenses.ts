@@ -1,0 +1,58 @@
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { PackageLicense } from '../src/flows/settings/PackageLicense';
+import { REPOSITORY_ROOT } from './buildEnginePage';
+
+interface Manifest {
+  readonly name: string;
+  readonly license?: string;
+  readonly homepage?: string;
+  readonly dependencies?: Readonly<Record<string, string>>;
+}
+
+// JSON under another extension, so that Metro ships it as an asset and not inside the JavaScript bundle.
+const OUTPUT_PATH = path.join(REPOSITORY_ROOT, 'src/generated/licenses.txt');
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
+/** Dependencies of Expo and React Native that run only at build time. */
+const BUILD_TOOL_PATTERN =
+  /metro|^babel-|^@babel\/(?!runtime)|^@types\/|\/cli$|^@expo\/(config|fingerprint|prebuild|image-utils|plist|local-build)|codegen|cli-plugin|autolinking|bundler-plugin/;
+
+function readManifest(directory: string): Manifest {
+  return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as Manifest;
+}
+
+function findPackageDirectory(name: string, fromDirectory: string): string {
+  const directory = path.join(fromDirectory, 'node_modules', name);
+  if (existsSync(directory) || fromDirectory === REPOSITORY_ROOT) return directory;
+  return findPackageDirectory(name, path.dirname(fromDirectory));
+}
+
+function readLicenseFiles(directory: string): string {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter((entry) => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
+    .map((entry) => readFileSync(path.join(directory, entry.name), 'utf8').trim())
+    .join('\n\n');
+}
+
+function collectLicenses(parentDirectory: string, licensesByName: Map<string, PackageLicense>): void {
+  for (const name of Object.keys(readManifest(parentDirectory).dependencies ?? {})) {
+    if (licensesByName.has(name) || BUILD_TOOL_PATTERN.test(name)) continue;
+    const directory = findPackageDirectory(name, parentDirectory);
+    const { license = 'See text', homepage = '' } = readManifest(directory);
+    licensesByName.set(name, { name, license, text: readLicenseFiles(directory) || homepage });
+    collectLicenses(directory, licensesByName);
+  }
+}
+
+/** Writes the licences of the app's dependencies, direct and indirect, for the credits screen. */
+export function writeLicenses(): void {
+  const licensesByName = new Map<string, PackageLicense>();
+  collectLicenses(REPOSITORY_ROOT, licensesByName);
+  const json = JSON.stringify(
+    [...licensesByName.values()].sort((first, second) => first.name.localeCompare(second.name, 'en')),
+  );
+  // An unchanged file is left alone, because another Metro process may be reading it.
+  if (existsSync(OUTPUT_PATH) && readFileSync(OUTPUT_PATH, 'utf8') === json) return;
+  mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
+  writeFileSync(OUTPUT_PATH, json);
+}

@@ -1,0 +1,67 @@
+import { toByteArray } from 'base64-js';
+import pLimit from 'p-limit';
+import type { ProjectSummary } from '../../ports/Storage';
+import { compileProject } from './compileProject';
+import type { LibraryContext } from './createLibraryFlow';
+import { getProjectDirectory } from './filePaths';
+import type { LoadedProject } from './LoadedProject';
+import { renderThumbnail } from './renderThumbnail';
+
+const THUMBNAIL_PATH_PATTERN = /^projects\/([^/]+)\/thumbnail-\d+\.jpg$/;
+
+/** The path holds the time of the last edit, so it tells whether a stored thumbnail is current. */
+function getThumbnailPath({ id, updatedAtMs }: ProjectSummary): string {
+  return `${getProjectDirectory(id)}/thumbnail-${updatedAtMs}.jpg`;
+}
+
+/** The Library's pictures: each project's first frame, rendered when its row is shown and kept as a file. */
+export function createProjectThumbnails(
+  context: LibraryContext,
+  loadProject: (projectId: string) => Promise<LoadedProject | null>,
+) {
+  const { ports, store } = context;
+  const pathsByProjectId = new Map<string, string>();
+  const runExclusively = pLimit(1);
+
+  function indexFiles(paths: readonly string[]): void {
+    pathsByProjectId.clear();
+    for (const path of paths) {
+      const projectId = THUMBNAIL_PATH_PATTERN.exec(path)?.[1];
+      if (projectId) pathsByProjectId.set(projectId, path);
+    }
+  }
+
+  /** The stored thumbnail, which may predate the last edit. */
+  async function getThumbnailUri(projectId: string): Promise<string | null> {
+    const path = pathsByProjectId.get(projectId);
+    return path ? ports.files.getUri(path) : null;
+  }
+
+  async function writeThumbnail(summary: ProjectSummary): Promise<void> {
+    const path = getThumbnailPath(summary);
+    const previousPath = pathsByProjectId.get(summary.id);
+    const loaded = path === previousPath ? null : await loadProject(summary.id);
+    if (!loaded) return;
+    const project = { ...loaded.project, aspect: '4:5' } as const;
+    const base64 = await renderThumbnail(
+      context,
+      compileProject({ ...loaded, project }, context, store.get),
+      0,
+    );
+    const isDeleted = (await ports.storage.readProject(summary.id)) === null;
+    if (base64 === null || isDeleted) return;
+    const result = await ports.files.writeFile(path, toByteArray(base64));
+    if (!result.ok) return;
+    pathsByProjectId.set(summary.id, path);
+    if (previousPath) await ports.files.deleteFile(previousPath);
+  }
+
+  /** Renders the thumbnail unless it is current. A request that is still queued is dropped when `signal` aborts. */
+  function refreshThumbnail(summary: ProjectSummary, signal: AbortSignal): Promise<void> {
+    return runExclusively(async () => {
+      if (!signal.aborted) await writeThumbnail(summary);
+    });
+  }
+
+  return { indexFiles, getThumbnailUri, refreshThumbnail };
+}
