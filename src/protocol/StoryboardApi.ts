@@ -11,6 +11,8 @@ export interface StillRequest {
   readonly videoS: VideoS;
   readonly shortSidePx: number;
   readonly mimeType: 'image/jpeg' | 'image/png';
+  /** Crops the still to a square with this side around the owner's marker. */
+  readonly markerCropU?: number;
 }
 
 export interface TileDownload {

@@ -3,8 +3,13 @@ import { getFraction, lerp } from '../basics/interpolation';
 import type { HexColor } from '../basics/units';
 import type { Avatar } from './Avatar';
 
-export const MARKER_KINDS = ['dot', 'icon', 'arrow', 'photo', 'avatar3d', 'avatar2d'] as const;
+export const MARKER_KINDS = ['dot', 'avatar3d', 'photo', 'avatar2d', 'icon', 'arrow'] as const;
 export type MarkerKind = (typeof MARKER_KINDS)[number];
+export type AvatarKind = 'avatar3d' | 'avatar2d';
+
+export function isAvatarKind(kind: MarkerKind): kind is AvatarKind {
+  return kind === 'avatar3d' || kind === 'avatar2d';
+}
 
 /** How one athlete is drawn. */
 export interface Marker {

@@ -13,7 +13,7 @@ interface HeadStyle {
 export const HEAD_STYLES: Readonly<Record<Head, HeadStyle>> = {
   human: { eyeOutwardM: 0.05, eyeHeightM: -0.012 },
   rabbit: { skinColor: '#EFE9E4', eyeOutwardM: 0.054, eyeHeightM: -0.004 },
-  shark: { skinColor: '#5C8FBF', eyeOutwardM: 0.09, eyeHeightM: 0.012 },
+  shark: { skinColor: '#5C8FBF', eyeOutwardM: 0.08, eyeHeightM: 0.018 },
   cat: { skinColor: '#9AA1AE', eyeOutwardM: 0.055, eyeHeightM: -0.004 },
   bear: { skinColor: '#93603A', eyeOutwardM: 0.055, eyeHeightM: 0.004 },
   fox: { skinColor: '#F2782A', eyeOutwardM: 0.057, eyeHeightM: 0.004 },

@@ -3,7 +3,7 @@ import type { Pen } from '../overlay/Pen';
 import type { Head } from './Avatar';
 import { HEAD_STYLES } from './headStyles';
 import type { Outfit } from './Outfit';
-import { paintRoundPhoto } from './paintRoundPhoto';
+import { paintPhotoFace } from './paintRoundPhoto';
 
 // A face is seen from the front, in centimetres about the head's centre, with y down.
 
@@ -102,7 +102,7 @@ export function paintFace(pen: Pen, outfit: Outfit): void {
   const { paintEye, paintMouth, hasSideEyes } = FACE_MODELS[outfit.head];
   const eye = { xU: eyeOutwardM * CENTIMETRES_PER_METRE, yU: -eyeHeightM * CENTIMETRES_PER_METRE };
   const { faceAssetId } = outfit;
-  if (faceAssetId) paintRoundPhoto(pen, faceAssetId, { xU: 0, yU: 3 }, PHOTO_RADIUS_CM);
+  if (faceAssetId) paintPhotoFace(pen, faceAssetId, { xU: 0, yU: 3 }, PHOTO_RADIUS_CM);
   for (const isMirrored of [false, true]) {
     pen.withTransform({ origin: CENTER, isMirrored }, () => {
       if (!faceAssetId && !hasSideEyes) {

@@ -1,8 +1,27 @@
 import type { UserAssetId } from '../basics/AssetId';
-import type { Point } from '../basics/frameGeometry';
+import type { Box, Point } from '../basics/frameGeometry';
 import type { Pen } from '../overlay/Pen';
 
-export function paintRoundPhoto(pen: Pen, assetId: UserAssetId, center: Point, radiusU: number): void {
-  const box = { xU: center.xU - radiusU, yU: center.yU - radiusU, widthU: 2 * radiusU, heightU: 2 * radiusU };
-  pen.withClip(box, radiusU, () => pen.drawImage(assetId, box));
+const FACE_ZOOM = 1.25;
+
+function createSquare({ xU, yU }: Point, halfSideU: number): Box {
+  return { xU: xU - halfSideU, yU: yU - halfSideU, widthU: 2 * halfSideU, heightU: 2 * halfSideU };
+}
+
+export function paintRoundPhoto(
+  pen: Pen,
+  assetId: UserAssetId,
+  center: Point,
+  radiusU: number,
+  zoom = 1,
+): void {
+  pen.withClip(createSquare(center, radiusU), radiusU, () =>
+    pen.drawImage(assetId, createSquare(center, radiusU * zoom)),
+  );
+}
+
+/** The badge as an avatar's face: enlarged, which crops most of its background, and with a rim. */
+export function paintPhotoFace(pen: Pen, assetId: UserAssetId, center: Point, radiusU: number): void {
+  paintRoundPhoto(pen, assetId, center, radiusU, FACE_ZOOM);
+  pen.drawEllipse(center, radiusU, radiusU, { stroke: '#FFFFFF', strokeWidthU: radiusU / 16 });
 }

@@ -1,7 +1,9 @@
+import { PORTRAIT_YAW_DEG } from '../../core/athlete/poses/computeYawDeg';
 import type { AvatarApi } from '../../protocol/AvatarApi';
 import { createContext, releaseCanvas } from '../canvas/createContext';
 import type { EngineContext } from '../EngineContext';
-import { createLiveFigure, PORTRAIT_YAW_DEG } from './createLiveFigure';
+import { encodeCanvas } from '../render/createStillRenderer';
+import { createLiveFigure } from './createLiveFigure';
 import { createPortraitRenderer } from './createPortraitRenderer';
 
 export function createAvatarApi(engine: EngineContext): AvatarApi {
@@ -26,10 +28,10 @@ export function createAvatarApi(engine: EngineContext): AvatarApi {
         yawDeg: PORTRAIT_YAW_DEG,
         closeness: framing === 'head' ? 1 : 0,
       });
-      const dataUrl = context.canvas.toDataURL('image/png');
+      const base64 = encodeCanvas(context.canvas, 'image/png');
       loaded.dispose();
       releaseCanvas(context.canvas);
-      return dataUrl.slice(dataUrl.indexOf(',') + 1);
+      return base64;
     },
   };
 }

@@ -3,31 +3,25 @@ import type { AthleteFrame } from '../../core/athlete/AthleteFrame';
 import { AVATAR_U_PER_M, getMarkerScale } from '../../core/athlete/Marker';
 import { computeLean } from '../../core/athlete/poses/computeLean';
 import { computeMotion } from '../../core/athlete/poses/computeMotion';
+import { computeYawDeg } from '../../core/athlete/poses/computeYawDeg';
 import { sortFarthestFirst } from '../../core/athlete/sortFarthestFirst';
 import { SHORT_SIDE_U, type PixelSize } from '../../core/basics/frameGeometry';
 import { getAt, lerp } from '../../core/basics/interpolation';
-import { RADIANS_PER_DEGREE, type VideoS } from '../../core/basics/units';
+import type { VideoS } from '../../core/basics/units';
 import type { Content } from '../EngineContext';
 import { RENDER_ORDER, type SceneLayer } from '../scene/SceneLayer';
 import { createFigure } from './createFigure';
 import { createSpriteMesh } from './createSpriteMesh';
 
-/** Figures are always seen from this pitch, since from straight above a runner is only a head. */
-const VIEW_PITCH_DEG = 64;
+/** The pitch does not follow the camera's, since from straight above a runner is only a head. */
+const VIEW_PITCH_DEG = { land: 64, water: 42 };
 /** At 2, bilinear sampling averages exactly four texels for each pixel. */
 const SUPERSAMPLING = 2;
 /** The side of an atlas cell, which holds any pose at any yaw. */
 const CELL_SIZE_M = 2.75;
 /** The height of the ground point above the cell's lower edge. */
-const GROUND_HEIGHT_M = { land: 0.55, water: 0.8 };
+const GROUND_HEIGHT_M = { land: 0.55, water: 1.2 };
 const DEPTH_RANGE_M = 4;
-
-/** The yaw at which the figure's forward axis projects onto `screenHeadingDeg`. */
-function computeYawDeg(screenHeadingDeg: number): number {
-  const headingRad = screenHeadingDeg * RADIANS_PER_DEGREE;
-  const foreshortening = Math.cos(VIEW_PITCH_DEG * RADIANS_PER_DEGREE);
-  return Math.atan2(Math.sin(headingRad) * foreshortening, Math.cos(headingRad)) / RADIANS_PER_DEGREE;
-}
 
 /**
  * Draws each 3D avatar into its own cell of a supersampled atlas, then over the scene as a sprite. A figure thus has
@@ -76,8 +70,9 @@ export async function createAvatarLayer({ storyboard, assets }: Content): Promis
     const row = Math.floor(index / columnCount);
 
     const figure = getAt(figures, index);
-    const yawDeg = computeYawDeg(athlete.screenHeadingDeg);
-    figure.setPose(motion, { pitchDeg: VIEW_PITCH_DEG, yawDeg, ...computeLean(athlete, motion) }, videoS);
+    const pitchDeg = lerp(VIEW_PITCH_DEG.land, VIEW_PITCH_DEG.water, motion.swimWeight);
+    const yawDeg = computeYawDeg(athlete.screenHeadingDeg, motion);
+    figure.setPose(motion, { pitchDeg, yawDeg, ...computeLean(athlete, motion) }, videoS);
     figure.object.position.set(
       (column * cellPx + xPx - leftPx) / pxPerM,
       (row * cellPx + yPx - bottomPx) / pxPerM,

@@ -1,7 +1,7 @@
 import { quat2 } from 'gl-matrix';
 import { ShaderMaterial, type Texture } from 'three';
 import { COLOR_SLOTS, type Avatar } from '../../core/athlete/Avatar';
-import { BONES, HEAD_CENTER } from '../../core/athlete/rig/bones';
+import { BONES, HEAD_CENTER, HEAD_SCALE } from '../../core/athlete/rig/bones';
 import type { BoneTransform } from '../../core/athlete/rig/Skeleton';
 import { parseHexColor } from '../../core/basics/Rgb';
 import { FACE_SIZE_M } from './createFaceTexture';
@@ -47,7 +47,7 @@ const VERTEX_SHADER = /* glsl */ `
     vec3 translation = 2.0 * (real.w * dual.xyz - dual.w * real.xyz + cross(real.xyz, dual.xyz));
     vec3 posed = rotateVector(real, position) + translation;
 
-    vec3 fromHead = (position - vec3(${HEAD_CENTER.join(', ')})) / ${FACE_SIZE_M};
+    vec3 fromHead = (position - vec3(${HEAD_CENTER.join(', ')})) / ${FACE_SIZE_M * HEAD_SCALE};
     facePosition = vec3(0.5 - fromHead.x, 0.5 + fromHead.z, finish.z * fromHead.y);
     albedo = tint.a < 0.0 ? tint.rgb : palette[int(tint.a)];
     viewNormal = normalMatrix * rotateVector(real, normal);
@@ -69,7 +69,7 @@ const FRAGMENT_SHADER = /* glsl */ `
   const vec3 HALF_DIRECTION = normalize(KEY_DIRECTION + vec3(0.0, 0.0, 1.0));
   const vec3 SHADE = vec3(0.6, 0.56, 0.64);
   const vec3 LIGHT = vec3(1.07, 1.05, 1.01);
-  const vec3 RIM = vec3(0.5, 0.56, 0.62);
+  const vec3 RIM = vec3(0.66, 0.7, 0.76);
   const vec3 WATER = vec3(0.1, 0.56, 0.84);
 
   void main() {
@@ -85,7 +85,7 @@ const FRAGMENT_SHADER = /* glsl */ `
     float highlight = smoothstep(0.88, 1.02, dot(normal, HALF_DIRECTION));
 
     color = (color + 0.03) * mix(SHADE, LIGHT, diffuse) * mix(0.68, 0.97, openness);
-    color += (1.0 - color) * RIM * edge * edge * openness * (0.7 + 0.45 * normal.x + 0.25 * normal.y);
+    color += (1.0 - color) * RIM * edge * edge * openness * (0.9 - 0.25 * normal.x + 0.3 * normal.y);
     color += 0.34 * opennessAndGloss.y * highlight * highlight;
     gl_FragColor = vec4(mix(color, WATER, waterDepth > 0.0 ? 0.4 + waterDepth : 0.0), 1.0);
   }

@@ -1,14 +1,12 @@
 import type { ActivityClip } from '../../core/athlete/AthleteFrame';
 import type { AvatarPortrait } from '../../core/athlete/AvatarPortrait';
 import { BLEND_S } from '../../core/athlete/poses/computeMotion';
+import { PORTRAIT_YAW_DEG } from '../../core/athlete/poses/computeYawDeg';
 import { lerp } from '../../core/basics/interpolation';
 import { MILLISECONDS_PER_SECOND } from '../../core/basics/units';
 import type { LegSport } from '../../core/workout/Workout';
 import { createContext } from '../canvas/createContext';
 import type { LoadedPortrait } from './createPortraitRenderer';
-
-/** A three-quarter view from the front. */
-export const PORTRAIT_YAW_DEG = 145;
 
 const TURN_TIME_CONSTANT_S = 0.05;
 const ZOOM_TIME_CONSTANT_S = 0.14;

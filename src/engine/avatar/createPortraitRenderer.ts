@@ -36,7 +36,7 @@ const CARTOON_SCALE = 0.96;
 const FRAMINGS = {
   figure: { sizeM: 2.4, centerHeightM: 0.95 },
   swimmer: { centerHeightM: 0.25 },
-  head: { sizeM: 0.7, centerHeightM: 1.68 },
+  head: { sizeM: 0.76, centerHeightM: 1.705 },
 };
 
 /** Draws 2D and 3D avatars on their own, without a map. Its GL context is created by the first 3D one. */

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { getPixelSize } from '../../core/basics/frameGeometry';
 import { succeed, type Result } from '../../core/basics/Result';
 import type { RenderFailure, StillRequest } from '../../protocol/StoryboardApi';
+import { cropToMarker } from '../avatar/cropToMarker';
 import type { Content } from '../EngineContext';
 import type { TileStore } from '../tiles/TileStore';
 import { createFrameRenderer, type FrameRenderer } from './createFrameRenderer';
@@ -34,7 +35,8 @@ export function createStillRenderer(tiles: TileStore) {
     const prepared = await renderer.prepareView(view);
     const drawn = prepared.ok ? renderer.drawView(view) : prepared;
     renderer.evictImagery([], SPARE_TEXTURE_BYTES);
-    return drawn.ok ? succeed(encodeCanvas(canvas, options.mimeType)) : drawn;
+    const picture = options.markerCropU ? cropToMarker(canvas, view.frame, options.markerCropU) : canvas;
+    return drawn.ok ? succeed(encodeCanvas(picture, options.mimeType)) : drawn;
   }
 
   return (content: Content, options: StillOptions) =>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BadgeDraft } from '../../flows/athlete/createAthleteFlow';
 
 /** Each route's parameters. */
 export type Routes = {
   Library: undefined;
   Import: { source: 'sample' | 'sync' } | undefined;
   Editor: { projectId: string };
-  CropEditor: undefined;
+  CropEditor: BadgeDraft;
   AvatarBuilder: undefined;
   PrivacyChoice: undefined;
   MakeVideo: undefined;

@@ -1,3 +1,4 @@
+import { lerp } from '../../basics/interpolation';
 import type { VideoS } from '../../basics/units';
 import type { Pen } from '../../overlay/Pen';
 import { ORIGIN, paintSoftShadow, RIM_COLOR } from '../markers/markerStyle';
@@ -9,15 +10,18 @@ import type { Motion } from '../poses/computeMotion';
 import { WATER_LEVEL_M } from '../poses/computeSwimPose';
 import { sampleWave } from '../poses/cycles';
 import { PELVIS } from '../rig/bones';
-import { transformPoint } from '../rig/Skeleton';
+import { createRotation } from '../rig/Rotation';
+import { rotateSkeleton, transformPoint } from '../rig/Skeleton';
 import { HEAD_DRAWINGS, paintDrawing } from './drawings';
 import { paintArm, paintLeg, paintTorso } from './paintCartoonBody';
 import { paintCartoonFace, paintCartoonHead } from './paintCartoonHead';
 import { createOutlinePen, projectBone, projectPoint, type ShapePen } from './sideView';
 
+/** At rest the figure turns towards the viewer, since from the side its limbs would hide each other. */
+const REST_TURN_DEG = 58;
 const OUTLINE_CM = 2;
 const WATER_HALF_WIDTH_CM = 116;
-const WATER_DEPTH_CM = 54;
+const WATER_DEPTH_CM = 46;
 const WAVELENGTH_CM = 46;
 const WATER_POINT_COUNT = 48;
 
@@ -47,15 +51,17 @@ function paintBike(pen: ShapePen, { colors }: Outfit, { bike, bikeWeight }: Moti
 }
 
 function paintFigure(pen: ShapePen, outfit: Outfit, motion: Motion, paintFace?: () => void): void {
-  const { skeleton } = motion;
+  const { bikeWeight, moveWeight, celebrateWeight } = motion;
+  const turnDeg = REST_TURN_DEG * lerp(1 - moveWeight, celebrateWeight, bikeWeight);
+  const skeleton = rotateSkeleton(motion.skeleton, createRotation({ twistDeg: -turnDeg }));
   paintArm(pen, outfit, skeleton, 'left');
   paintLeg(pen, outfit, skeleton, 'left');
-  if (motion.bikeWeight > 0) paintBike(pen, outfit, motion);
+  if (bikeWeight > 0) paintBike(pen, outfit, motion);
   pen.withTransform(projectBone(skeleton.pelvis, PELVIS), () =>
     paintDrawing(pen, HEAD_DRAWINGS[outfit.head].tail, outfit.colors),
   );
   paintLeg(pen, outfit, skeleton, 'right');
-  paintTorso(pen, outfit, skeleton);
+  paintTorso(pen, outfit, skeleton, turnDeg);
   paintCartoonHead(pen, outfit, skeleton, paintFace);
   paintArm(pen, outfit, skeleton, 'right');
 }

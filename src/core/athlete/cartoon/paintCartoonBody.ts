@@ -1,12 +1,13 @@
-import { lerp, smoothstep } from '../../basics/interpolation';
-import { parseHexColor } from '../../basics/Rgb';
-import type { HexColor } from '../../basics/units';
+import { getFraction, lerp, smoothstep } from '../../basics/interpolation';
+import { RADIANS_PER_DEGREE, type HexColor } from '../../basics/units';
 import type { Vector } from '../../geo/CameraPose';
+import { mixColors } from '../../overlay/palettes';
 import type { Outfit } from '../Outfit';
 import { CENTIMETRES_PER_METRE } from '../paintFace';
 import { BUILDS } from '../parts/bodies';
 import { WHITE } from '../parts/Part';
-import { BIND_POSE, HAND, mirrorToSide, type Side } from '../rig/bones';
+import { BIND_POSE, HAND, HEAD_CENTER, mirrorToSide, type Side } from '../rig/bones';
+import { getChestWeight } from '../rig/computeSkinWeights';
 import { getJoint, transformPoint, type Skeleton } from '../rig/Skeleton';
 import { lerpVectors } from '../rig/vectors';
 import { BARE_FOOT_DRAWING, paintDrawing, SHOE_DRAWING } from './drawings';
@@ -14,15 +15,14 @@ import { projectBone, projectPoint, traceLimb, type ShapePen } from './sideView'
 
 /** The left side is the far one. */
 const SIDE_BRIGHTNESS: Readonly<Record<Side, number>> = { left: 0.8, right: 1 };
-const SLEEVE_BRIGHTNESS = 0.88;
+const SHADED_BRIGHTNESS = 0.88;
 const HEM_HEIGHT_M = 0.96;
 const COLLAR_HEIGHT_M = 1.455;
+const FABRIC_M = 0.014;
 const TORSO_STEP_M = 0.02;
 
-function darkenColor(color: HexColor, brightness: number): string {
-  return `rgb(${parseHexColor(color)
-    .map((component) => Math.round(255 * component * brightness))
-    .join(', ')})`;
+function darkenColor(color: HexColor, brightness: number): HexColor {
+  return mixColors('#000000', color, brightness);
 }
 
 function createLimbPainter(pen: ShapePen, scale: number) {
@@ -45,7 +45,7 @@ export function paintArm(pen: ShapePen, { body, colors }: Outfit, skeleton: Skel
   const shoulder = getJoint(skeleton, `${side}UpperArm`);
   const elbow = getJoint(skeleton, `${side}Forearm`);
   const hand = transformPoint(skeleton[`${side}Forearm`], mirrorToSide(HAND, side));
-  const sleeve = darkenColor(colors.top, SIDE_BRIGHTNESS[side] * SLEEVE_BRIGHTNESS);
+  const sleeve = darkenColor(colors.top, SIDE_BRIGHTNESS[side] * SHADED_BRIGHTNESS);
   paintLimb(shoulder, elbow, [5.4, 4.3], skin);
   paintLimb(elbow, hand, [4.4, 3], skin);
   pen.drawEllipse(projectPoint(hand), 4.7, 4.7, { fill: skin });
@@ -86,45 +86,61 @@ export function paintLeg(
   });
 }
 
-export function paintTorso(pen: ShapePen, { body, colors }: Outfit, skeleton: Skeleton): void {
+/** `turnDeg` is how far `skeleton` has been turned from the side view towards the viewer. */
+export function paintTorso(
+  pen: ShapePen,
+  { body, colors }: Outfit,
+  skeleton: Skeleton,
+  turnDeg: number,
+): void {
   const { hipRadiiM, waistRadiiM, chestRadiiM, bulges } = BUILDS[body];
-  const projectTorsoPoint = (point: Vector) =>
-    projectPoint(
+  const turnSine = Math.sin(turnDeg * RADIANS_PER_DEGREE);
+  const turnCosine = Math.cos(turnDeg * RADIANS_PER_DEGREE);
+  const getVisibleRadiusM = ([radiusX, radiusY]: Vector) =>
+    Math.hypot(radiusX * turnSine, radiusY * turnCosine);
+
+  function projectTorsoPoint(offsetM: number, heightM: number) {
+    const point: Vector = [-offsetM * turnSine, offsetM * turnCosine, heightM];
+    return projectPoint(
       lerpVectors(
         transformPoint(skeleton.pelvis, point),
         transformPoint(skeleton.chest, point),
-        smoothstep(0.97, 1.2, point[2]),
+        getChestWeight(heightM),
       ),
     );
+  }
 
-  function getHalfDepthM(heightM: number): number {
-    const lowerM = lerp(hipRadiiM[1], waistRadiiM[1], smoothstep(0.92, 1.08, heightM));
-    const shoulderRounding = Math.sqrt(1 - Math.max(0, (heightM - 1.3) / 0.17) ** 2);
-    return (lerp(lowerM, chestRadiiM[1], smoothstep(1.08, 1.3, heightM)) + 0.012) * shoulderRounding;
+  function getBackM(heightM: number): number {
+    const lowerRadiiM = lerpVectors(hipRadiiM, waistRadiiM, smoothstep(0.92, 1.08, heightM));
+    const radiiM = lerpVectors(lowerRadiiM, chestRadiiM, smoothstep(1.08, 1.3, heightM));
+    const shoulderRounding = Math.sqrt(1 - getFraction(heightM, 1.33, COLLAR_HEIGHT_M + 0.006) ** 2);
+    return (getVisibleRadiusM(radiiM) + FABRIC_M) * shoulderRounding;
   }
 
   function getFrontM(heightM: number): number {
     const bulgeFrontsM = bulges.map(
-      ({ center, radiusM }) =>
-        center[1] + Math.sqrt(Math.max(0, (radiusM + 0.012) ** 2 - (heightM - center[2]) ** 2)),
+      ({ center: [x, y, z], radiusM }) =>
+        x * turnSine +
+        y * turnCosine +
+        Math.sqrt(Math.max(0, (radiusM + FABRIC_M) ** 2 - (heightM - z) ** 2)),
     );
-    return Math.max(getHalfDepthM(heightM), ...bulgeFrontsM);
+    return Math.max(getBackM(heightM), ...bulgeFrontsM);
   }
 
   function paintSection(fromM: number, toM: number, fill: string): void {
     const stepCount = Math.ceil((toM - fromM) / TORSO_STEP_M);
     const heightsM = Array.from({ length: stepCount + 1 }, (_, index) => lerp(fromM, toM, index / stepCount));
-    const front = heightsM.map((heightM) => projectTorsoPoint([0, getFrontM(heightM), heightM]));
-    const back = heightsM.map((heightM) => projectTorsoPoint([0, -getHalfDepthM(heightM), heightM]));
+    const front = heightsM.map((heightM) => projectTorsoPoint(getFrontM(heightM), heightM));
+    const back = heightsM.map((heightM) => projectTorsoPoint(-getBackM(heightM), heightM));
     pen.drawPolyline([...front, ...back.reverse()], { fill });
   }
 
   const neck = [
-    projectTorsoPoint([0, 0, 1.42]),
-    projectPoint(transformPoint(skeleton.head, [0, 0.01, 1.56])),
+    projectTorsoPoint(0, COLLAR_HEIGHT_M),
+    projectPoint(transformPoint(skeleton.head, HEAD_CENTER)),
   ];
-  pen.drawPolyline(neck, { stroke: darkenColor(colors.skin, SLEEVE_BRIGHTNESS), strokeWidthU: 9.5 });
-  paintSection(0.9, HEM_HEIGHT_M + TORSO_STEP_M, colors.bottom);
+  pen.drawPolyline(neck, { stroke: darkenColor(colors.skin, SHADED_BRIGHTNESS), strokeWidthU: 9.5 });
+  paintSection(0.86, HEM_HEIGHT_M + TORSO_STEP_M, colors.bottom);
   paintSection(HEM_HEIGHT_M, COLLAR_HEIGHT_M, colors.top);
   paintSection(1.15, 1.19, WHITE);
 }

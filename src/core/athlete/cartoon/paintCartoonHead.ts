@@ -2,7 +2,7 @@ import type { Pen, Transform } from '../../overlay/Pen';
 import { HEAD_STYLES } from '../headStyles';
 import type { Outfit } from '../Outfit';
 import { CENTIMETRES_PER_METRE, FACE_MODELS, paintCheekStripes } from '../paintFace';
-import { paintRoundPhoto } from '../paintRoundPhoto';
+import { paintPhotoFace } from '../paintRoundPhoto';
 import { HAT_MODELS } from '../parts/hats';
 import { CHARCOAL } from '../parts/Part';
 import { HEAD_CENTER } from '../rig/bones';
@@ -11,7 +11,7 @@ import { addVectors } from '../rig/vectors';
 import { HAIR_DRAWINGS, HAT_DRAWINGS, HEAD_DRAWINGS, paintDrawing, type Drawing } from './drawings';
 import { projectBone, type ShapePen } from './sideView';
 
-const HEAD_SCALE = 1.25;
+const CARTOON_HEAD_SCALE = 1.25;
 const NEAR_EYE = { xU: 1, scale: 0.9, isMirrored: true };
 const FAR_EYE = { xU: 9, scale: 0.82, isMirrored: false };
 
@@ -23,10 +23,10 @@ const SUNGLASSES: Drawing = [
 ];
 
 function placeHead(skeleton: Skeleton): Transform {
-  return { ...projectBone(skeleton.head, addVectors(HEAD_CENTER, [0, 0, 0.015])), scale: HEAD_SCALE };
+  return { ...projectBone(skeleton.head, addVectors(HEAD_CENTER, [0, 0, 0.015])), scale: CARTOON_HEAD_SCALE };
 }
 
-/** `paintFace` is called between the skull and the hair. */
+/** `paintFace` is called between the hair and the hat. */
 export function paintCartoonHead(
   pen: ShapePen,
   outfit: Outfit,
@@ -47,8 +47,8 @@ export function paintCartoonHead(
       paintDrawing(pen, drawing, colors);
     }
     if (!outfit.faceAssetId) paintDrawing(pen, head.face, colors);
-    paintFace?.();
     paintDrawing(pen, hair.front, colors);
+    paintFace?.();
     if (hat) paintDrawing(pen, HAT_DRAWINGS[hat], colors);
   });
 }
@@ -57,7 +57,7 @@ export function paintCartoonHead(
 export function paintCartoonFace(pen: Pen, outfit: Outfit): void {
   const eyeYU = -HEAD_STYLES[outfit.head].eyeHeightM * CENTIMETRES_PER_METRE;
   if (outfit.faceAssetId) {
-    paintRoundPhoto(pen, outfit.faceAssetId, { xU: 3.6, yU: 3 }, 11.4);
+    paintPhotoFace(pen, outfit.faceAssetId, { xU: 3.6, yU: 3 }, 11.4);
   } else {
     for (const { xU, ...eye } of [NEAR_EYE, FAR_EYE]) {
       pen.withTransform({ origin: { xU, yU: eyeYU }, ...eye }, () =>

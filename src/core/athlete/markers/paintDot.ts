@@ -12,11 +12,11 @@ const PULSE_PERIOD_S = 1.6;
 export function paintDot(pen: Pen, { marker }: AthleteFrame, videoS: VideoS): void {
   const remaining = 1 - ((videoS / PULSE_PERIOD_S) % 1);
   const pulseRadiusU = lerp(PULSE_RADIUS_U, CORE_RADIUS_U, remaining ** 2);
-  pen.withOpacity(0.55 * remaining ** 1.5, () => {
+  pen.withOpacity(0.8 * remaining ** 1.5, () => {
     pen.drawEllipse(ORIGIN, pulseRadiusU, pulseRadiusU, {
-      fill: marker.color,
+      fill: 'rgba(255, 255, 255, 0.4)',
       stroke: RIM_COLOR,
-      strokeWidthU: 0.2,
+      strokeWidthU: 0.25,
     });
   });
   paintSoftShadow(pen, { xU: 0, yU: 0.3 }, 3.1, 3.1);

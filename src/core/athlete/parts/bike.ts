@@ -75,9 +75,11 @@ function listSideTubes(side: Side): BikeTube[] {
     createTube(CHARCOAL, 0.016, [
       STEM,
       [gripX - 0.04, 0.388, 0.9],
-      [gripX, 0.46, 0.895],
-      [gripX, 0.52, 0.84],
-      [gripX, 0.48, 0.775],
+      [gripX, 0.45, 0.9],
+      [gripX, 0.5, 0.88],
+      [gripX, 0.52, 0.835],
+      [gripX, 0.5, 0.79],
+      [gripX, 0.455, 0.768],
       [gripX, 0.39, 0.765],
     ]),
     createTube(CHARCOAL, 0.026, [

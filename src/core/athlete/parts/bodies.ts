@@ -39,20 +39,20 @@ export const BUILDS: Readonly<Record<BodyShape, Build>> = {
     bulges: [],
   },
   slim: {
-    chestRadiiM: [0.13, 0.094, 0.16],
-    waistRadiiM: [0.104, 0.078, 0.2],
+    chestRadiiM: [0.138, 0.096, 0.16],
+    waistRadiiM: [0.11, 0.08, 0.2],
     hipRadiiM: [0.126, 0.09, 0.115],
     armScale: 0.86,
     legScale: 0.88,
     bulges: [],
   },
   curvy: {
-    chestRadiiM: [0.128, 0.096, 0.15],
-    waistRadiiM: [0.098, 0.078, 0.2],
+    chestRadiiM: [0.134, 0.096, 0.15],
+    waistRadiiM: [0.106, 0.082, 0.2],
     hipRadiiM: [0.168, 0.122, 0.135],
     armScale: 0.88,
     legScale: 1.06,
-    bulges: [{ center: [0.055, 0.07, 1.265], radiusM: 0.06 }],
+    bulges: [{ center: [0.046, 0.052, 1.265], radiusM: 0.064 }],
   },
   sturdy: {
     chestRadiiM: [0.172, 0.13, 0.17],
@@ -60,12 +60,12 @@ export const BUILDS: Readonly<Record<BodyShape, Build>> = {
     hipRadiiM: [0.168, 0.124, 0.125],
     armScale: 1.22,
     legScale: 1.17,
-    bulges: [{ center: [0, 0.04, 1.09], radiusM: 0.125 }],
+    bulges: [{ center: [0, 0.02, 1.1], radiusM: 0.125 }],
   },
 };
 
-const ARM_RADII_M = [0.048, 0.053, 0.05, 0.044, 0.039, 0.046, 0.037, 0.029, 0.028];
-const LEG_RADII_M = [0.085, 0.089, 0.082, 0.072, 0.06, 0.054, 0.054, 0.053, 0.044, 0.035, 0.035];
+const ARM_RADII_M = [0.042, 0.053, 0.05, 0.044, 0.039, 0.046, 0.037, 0.029, 0.028];
+const LEG_RADII_M = [0.068, 0.085, 0.081, 0.072, 0.06, 0.054, 0.054, 0.053, 0.044, 0.035, 0.035];
 
 const getArmPoint = (alongM: number) => addVectors(SHOULDER, scaleVector(ARM.direction, alongM));
 const createRegionAbove = (heightM: number) => createHalfSpace([0, 0, heightM], [0, 0, 1]);
@@ -138,7 +138,7 @@ export function createBodyPart(shape: BodyShape, isBarefoot: boolean): Part {
       createEllipsoid([0, 0.004, 1.27], chestRadiiM),
       createEllipsoid([0, 0.004, 1.08], waistRadiiM),
       createEllipsoid([0, -0.012, 0.915], hipRadiiM),
-      createLathe([0, -0.012, 1.395], SHOULDER, [0.05, 0.047 * armScale]),
+      createLathe([0, -0.012, 1.405], [0.16, 0, 1.35], [0.048, 0.04 * armScale]),
       ...bulges.map(({ center, radiusM }) => createSphere(center, radiusM)),
     ],
     0.045,

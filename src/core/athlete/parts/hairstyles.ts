@@ -29,7 +29,7 @@ interface HairModel {
 
 const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
 /** How fast hair regains its volume with the distance from headwear. */
-const FLARE_SLOPE = 0.6;
+const FLARE_SLOPE = 1.1;
 const HIGH_KNOT_ROOT: Vector = [0, -0.112, 0.112];
 /** Below the hat line. */
 const LOW_KNOT_ROOT: Vector = [0, -0.142, -0.06];
@@ -70,13 +70,23 @@ const HAIR_MODELS: Readonly<Record<Exclude<Hairstyle, 'bald'>, HairModel>> = {
     volume: uniteSolids(
       [
         SCALP,
-        createCurve([-0.07, 0.085, 0.095], [0, 0.15, 0.125], [0.092, 0.1, 0.092], [0.024, 0.042, 0.012]),
-        createCurve([-0.068, 0.04, 0.12], [0.01, 0.085, 0.17], [0.108, 0.05, 0.115], [0.024, 0.042, 0.012]),
         createCurve(
-          [-0.066, -0.02, 0.122],
-          [0.02, 0.005, 0.17],
-          [0.112, -0.012, 0.108],
-          [0.022, 0.038, 0.012],
+          [-0.02, -0.06, 0.11],
+          [-0.02, 0.12, 0.1],
+          [0.025, 0.148, 0.155],
+          [0.036, 0.058, 0.046, 0.009],
+        ),
+        createCurve(
+          [0.04, -0.04, 0.1],
+          [0.045, 0.11, 0.085],
+          [0.09, 0.124, 0.13],
+          [0.036, 0.052, 0.04, 0.009],
+        ),
+        createCurve(
+          [-0.075, -0.03, 0.088],
+          [-0.085, 0.1, 0.08],
+          [-0.04, 0.136, 0.125],
+          [0.03, 0.044, 0.034, 0.009],
         ),
       ],
       0.012,

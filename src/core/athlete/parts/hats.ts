@@ -2,7 +2,7 @@ import type { Head } from '../Avatar';
 import type { Hat } from '../Outfit';
 import { ABOVE_HAT_LINE, BAND_HEIGHT_M } from './cranium';
 import { HEAD_MODELS } from './heads';
-import { CHARCOAL, type Part } from './Part';
+import { CHARCOAL, type Part, type Patch } from './Part';
 import {
   createBox,
   createEllipsoid,
@@ -22,6 +22,8 @@ export type HatCoverage = 'band' | 'crown';
 interface HatModel {
   readonly coverage: HatCoverage;
   readonly fitTo: (cranium: Solid) => Pick<Part, 'solid' | 'patches' | 'gloss'>;
+  /** A button or a pompom, left out where ears need the room. */
+  readonly ornament?: Solid;
 }
 
 const FABRIC_OFFSET_M = 0.021;
@@ -58,16 +60,13 @@ const HELMET_VENTS = mirrorSolid(
     createBox([0.094, -0.01, 0.2], [0.011, 0.075, 0.13], 0.011),
   ]),
 );
-const POMPOM = createSphere([0, -0.045, 0.215], 0.04);
 
 export const HAT_MODELS: Readonly<Record<Hat, HatModel>> = {
   cap: {
+    ornament: createSphere([0, -0.015, 0.155], 0.013),
     coverage: 'crown',
     fitTo: (cranium) => ({
-      solid: uniteSolids(
-        [createCrown(inflateSolid(cranium, FABRIC_OFFSET_M)), BILL, createSphere([0, -0.015, 0.155], 0.013)],
-        0.006,
-      ),
+      solid: uniteSolids([createCrown(inflateSolid(cranium, FABRIC_OFFSET_M)), BILL], 0.006),
       patches: [{ region: (x, y, z) => FABRIC_OFFSET_M + 0.004 - cranium(x, y, z), tint: 'top' }],
     }),
   },
@@ -76,7 +75,7 @@ export const HAT_MODELS: Readonly<Record<Hat, HatModel>> = {
     fitTo: (cranium) => ({
       solid: createCrown(
         uniteSolids(
-          [inflateSolid(cranium, 0.028), createEllipsoid([0, -0.022, 0.066], [0.145, 0.195, 0.1])],
+          [inflateSolid(cranium, 0.028), createEllipsoid([0, -0.022, 0.066], [0.138, 0.19, 0.1])],
           0.025,
         ),
       ),
@@ -102,21 +101,18 @@ export const HAT_MODELS: Readonly<Record<Hat, HatModel>> = {
   beanie: {
     coverage: 'crown',
     fitTo: (cranium) => ({
-      solid: uniteSolids([
-        createCrown(
-          uniteSolids(
-            [inflateSolid(cranium, FABRIC_OFFSET_M), translateSolid(cranium, [0, -0.012, 0.045])],
-            0.02,
-          ),
+      solid: createCrown(
+        uniteSolids(
+          [inflateSolid(cranium, FABRIC_OFFSET_M), translateSolid(cranium, [0, -0.012, 0.04])],
+          0.02,
         ),
-        POMPOM,
-      ]),
+      ),
       patches: [
         { region: createStripe(0.002, 0.048), tint: 'headwear', reliefM: 0.008 },
         { region: createStripe(0.074, 0.096), tint: 'top' },
-        { region: inflateSolid(POMPOM, 0.003), tint: 'top' },
       ],
     }),
+    ornament: createSphere([0, -0.045, 0.208], 0.04),
   },
   sunHat: {
     coverage: 'crown',
@@ -146,13 +142,17 @@ export const HAT_MODELS: Readonly<Record<Hat, HatModel>> = {
 
 export function createHatPart(hat: Hat, head: Head): Part {
   const { cranium, ears } = HEAD_MODELS[head];
-  const { patches = [], ...shape } = HAT_MODELS[hat].fitTo(cranium);
-  const earOpenings = { region: inflateSolid(ears.solid, 0.007), tint: CHARCOAL, reliefM: 0.003 } as const;
-  const isOverEars = HAT_MODELS[hat].coverage === 'crown';
+  const { fitTo, coverage, ornament } = HAT_MODELS[hat];
+  const { solid, patches = [], gloss } = fitTo(cranium);
+  const part: Part = { attachment: 'head', tint: 'headwear', solid, patches, gloss };
+  if (head !== 'human' && coverage === 'crown') {
+    const earOpenings: Patch = { region: inflateSolid(ears.solid, 0.007), tint: CHARCOAL, reliefM: 0.003 };
+    return { ...part, patches: [...patches, earOpenings] };
+  }
+  if (!ornament) return part;
   return {
-    attachment: 'head',
-    tint: 'headwear',
-    ...shape,
-    patches: isOverEars ? [...patches, earOpenings] : patches,
+    ...part,
+    solid: uniteSolids([solid, ornament]),
+    patches: [...patches, { region: inflateSolid(ornament, 0.003), tint: 'top' }],
   };
 }

@@ -96,11 +96,11 @@ const sharkTeeth: Solid = (x, y, z) => {
 /** On the sides of the head, where the face's projection from the front would smear them. */
 const SHARK_EYES = (
   [
-    [0.02, WHITE],
-    [0.014, '#101014'],
+    [0.023, WHITE],
+    [0.016, '#101014'],
   ] as const
 ).map(([radiusM, tint]) => ({
-  region: mirrorSolid(createLathe([0.06, 0.084, -0.004], [0.16, 0.148, 0.034], [radiusM, radiusM])),
+  region: mirrorSolid(createLathe([0.055, 0.08, 0.004], [0.135, 0.18, 0.04], [radiusM, radiusM])),
   tint,
   reliefM: 0.003,
 }));
@@ -202,7 +202,7 @@ export const HEAD_MODELS: Readonly<Record<Head, HeadModel>> = {
       createEllipsoid([0, 0.172, -0.046], [0.025, 0.016, 0.016]),
       DARK_BROWN,
     ),
-    ears: createEars(createSphere([0.112, 0, 0.128], 0.054), CREAM),
+    ears: createEars(createLathe([0.098, 0, 0.11], [0.122, 0, 0.142], [0.044, 0.054]), CREAM),
     tail: { solid: createSphere([0, -0.145, 0.95], 0.05) },
   },
   fox: {

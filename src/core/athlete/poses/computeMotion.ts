@@ -18,6 +18,7 @@ export interface Motion {
   readonly bikeWeight: number;
   readonly swimWeight: number;
   readonly moveWeight: number;
+  readonly celebrateWeight: number;
 }
 
 export const BLEND_S = 0.5;
@@ -81,5 +82,6 @@ export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS): M
     bikeWeight: sumWeights(({ sport }) => sport === 'ride'),
     swimWeight: sumWeights(({ action, sport }) => action === 'move' && sport === 'swim'),
     moveWeight: sumWeights(({ action }) => action === 'move'),
+    celebrateWeight: sumWeights(({ action }) => action === 'celebrate'),
   };
 }

@@ -35,6 +35,14 @@ export function getSoleDepthM(footRotation: Rotation): number {
   return -Math.min(rotateVector(footRotation, HEEL_OFFSET)[2], rotateVector(footRotation, TOE_OFFSET)[2]);
 }
 
+/** Rotates the whole figure about its ground point. */
+export function rotateSkeleton(skeleton: Skeleton, rotation: Rotation): Skeleton {
+  return mapBones((bone) => ({
+    rotation: multiplyRotations(rotation, skeleton[bone].rotation),
+    translation: rotateVector(rotation, skeleton[bone].translation),
+  }));
+}
+
 function getLocalRotation(skeleton: Skeleton, bone: Bone): Rotation {
   const { parent } = BIND_POSE[bone];
   const { rotation } = skeleton[bone];

@@ -57,7 +57,9 @@ export const HAND = addVectors(ELBOW, scaleVector(ARM.direction, ARM.lowerLength
 export const HIP: Vector = [0.085, 0, 0.89];
 export const KNEE = addVectors(HIP, scaleVector(LEG.direction, LEG.upperLengthM));
 export const ANKLE = addVectors(KNEE, scaleVector(LEG.direction, LEG.lowerLengthM));
-export const HEAD_CENTER: Vector = [0, 0.016, 1.628];
+export const HEAD_CENTER: Vector = [0, 0.016, 1.64];
+/** Head parts are enlarged by this factor, so that a face reads at video size. */
+export const HEAD_SCALE = 1.08;
 
 /** The ends of the sole, relative to the ankle. */
 export const HEEL_OFFSET: Vector = [0, -0.07, -0.085];

@@ -2,6 +2,11 @@ import { smoothstep } from '../../basics/interpolation';
 import type { Vector } from '../../geo/CameraPose';
 import { ANKLE, ARM, HIP, KNEE, SHOULDER, type Bone } from './bones';
 
+/** How far the trunk at `heightM` follows the chest rather than the pelvis. */
+export function getChestWeight(heightM: number): number {
+  return smoothstep(0.97, 1.2, heightM);
+}
+
 /** The influence of each bone on a point of the body in the bind pose. The weights sum to 1. */
 export function computeSkinWeights([signedX, y, z]: Vector): [Bone, number][] {
   const side = signedX < 0 ? 'left' : 'right';
@@ -21,7 +26,7 @@ export function computeSkinWeights([signedX, y, z]: Vector): [Bone, number][] {
   const shin = smoothstep(-0.055, 0.055, KNEE[2] - z);
   const foot = smoothstep(-0.06, -0.005, ANKLE[2] - z);
   const trunk = 1 - arm - leg;
-  const chest = smoothstep(0.97, 1.2, z);
+  const chest = getChestWeight(z);
   const head = smoothstep(1.45, 1.54, z);
 
   return [

@@ -1,7 +1,7 @@
 import { MeshoptSimplifier } from 'meshoptimizer/simplifier';
 import type { Part } from '../../../core/athlete/parts/Part';
 import type { Solid } from '../../../core/athlete/parts/solids';
-import { BONES, HEAD_CENTER } from '../../../core/athlete/rig/bones';
+import { BONES, HEAD_CENTER, HEAD_SCALE } from '../../../core/athlete/rig/bones';
 import { computeSkinWeights } from '../../../core/athlete/rig/computeSkinWeights';
 import { addVectors, normalizeVector, scaleVector } from '../../../core/athlete/rig/vectors';
 import { clamp, getAt, smoothstep } from '../../../core/basics/interpolation';
@@ -53,7 +53,7 @@ function bindToBones(
   point: Vector,
 ): Pick<PartVertex, 'position' | 'boneIndices' | 'boneWeights'> {
   if (attachment !== 'body') {
-    const position = attachment === 'head' ? addVectors(point, HEAD_CENTER) : point;
+    const position = attachment === 'head' ? addVectors(scaleVector(point, HEAD_SCALE), HEAD_CENTER) : point;
     return { position, boneIndices: [BONES.indexOf(attachment), 0, 0], boneWeights: [1, 0, 0] };
   }
   const strongestFirst = computeSkinWeights(point).sort((first, second) => second[1] - first[1]);
