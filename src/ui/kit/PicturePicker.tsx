@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChoiceProps, Option } from './Option';
+import { ProBadge } from './ProBadge';
+import { ScrollRow } from './ScrollRow';
+import { Text } from './Text';
+import { COLORS, RADIUS, SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+export interface PictureOption<Value> extends Omit<Option<Value>, 'icon'> {
+  /** Centred in the picture's frame and clipped to it. */
+  readonly picture: ReactNode;
+}
+
+interface PicturePickerProps<Value> extends ChoiceProps<Value, PictureOption<Value>> {
+  /** Each picture's width divided by its height. */
+  readonly aspectRatio?: number;
+}
+
+/** Every aspect ratio gets the area of a square with this side. */
+const PICTURE_SIZE = 76;
+
+export function PicturePicker<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  aspectRatio = 1,
+}: PicturePickerProps<Value>) {
+  const width = Math.round(PICTURE_SIZE * Math.sqrt(aspectRatio));
+  const size = { width, height: Math.round(width / aspectRatio) };
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollRow>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={option.isDisabled}
+              onPress={() => onChange(option.value)}
+              style={styles.option}
+            >
+              <View aria-hidden style={[styles.picture, size]}>
+                {option.picture}
+                {isSelected && <View style={styles.outline} />}
+              </View>
+              <Text variant="tiny" color={isSelected ? 'accent' : 'muted'}>
+                {option.label}
+              </Text>
+              {option.isLocked && <ProBadge style={[styles.badge, { top: size.height - 21 }]} />}
+            </Touchable>
+          );
+        })}
+      </ScrollRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { alignItems: 'center', gap: SPACE.xs },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: COLORS.raised,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: COLORS.accent,
+  },
+  badge: { position: 'absolute' },
+});

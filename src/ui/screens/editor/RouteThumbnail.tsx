@@ -1,0 +1,44 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import type { Project } from '../../../core/project/Project';
+import type { Moment } from '../../../flows/editor/createPickerThumbnails';
+import { Icon } from '../../kit/Icon';
+import { useFlows } from '../../shell/useFlows';
+
+interface RouteThumbnailProps {
+  /** The open project with the choice that the picture stands for. */
+  readonly variant: Project;
+  readonly moment: Moment;
+}
+
+/** Keeps a drag or a run of taps from rendering pictures that are out of date at once. */
+const DEBOUNCE_MS = 350;
+
+/** A picture of the user's own route, for `PicturePicker`. It keeps its last picture until the next is ready. */
+export function RouteThumbnail({ variant, moment }: RouteThumbnailProps) {
+  const { thumbnails } = useFlows().editor;
+  const key = thumbnails.getThumbnailKey(variant, moment);
+  const [lastUri, setLastUri] = useState<string | null>(null);
+  const uri = thumbnails.getCachedThumbnail(key) ?? lastUri;
+
+  const loadThumbnail = useEffectEvent(async (signal: AbortSignal) => {
+    const nextUri = await thumbnails.requestThumbnail(variant, moment, signal);
+    if (nextUri) setLastUri(nextUri);
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const timeout = setTimeout(() => void loadThumbnail(controller.signal), DEBOUNCE_MS);
+    return () => {
+      clearTimeout(timeout);
+      controller.abort();
+    };
+  }, [key]);
+
+  return uri ? (
+    <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+  ) : (
+    <Icon icon={Mountain} color="line" />
+  );
+}
