@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Flyover</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone.css" />
+  </head>
+  <body>
+    <main id="phone"><iframe src="/" title="Flyover" allow="autoplay; clipboard-write"></iframe></main>
+    <aside id="panel" aria-label="The rest of the phone"></aside>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import { startEnvironment } from './startEnvironment';
+
+export function setup() {
+  return startEnvironment();
+}
