@@ -9,7 +9,7 @@ import type { Decoration } from './Decoration';
 export const THEME_IDS = ['basic', 'minimal', 'year', 'finisher', 'cinema', 'magazine', 'polaroid'] as const;
 export type ThemeId = (typeof THEME_IDS)[number];
 
-export const PANEL_THEME_IDS = ['clean', 'broadcast', 'glass', 'paper'] as const;
+export const PANEL_THEME_IDS = ['broadcast', 'clean', 'glass', 'paper'] as const;
 export type PanelThemeId = (typeof PANEL_THEME_IDS)[number];
 
 export interface CrewEntry {

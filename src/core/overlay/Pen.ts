@@ -44,10 +44,11 @@ export interface BoxShadow {
   readonly radiusU: number;
 }
 
-/** A wash of `color` that is solid for `solidU` from one edge of the frame and then fades out over `fadeU`. */
+/** A band of `color` across the whole frame. It is solid from `fromU` to `toU` on `axis`, and fades on both sides. */
 export interface Scrim {
-  readonly edge: 'top' | 'bottom' | 'left';
-  readonly solidU: number;
+  readonly axis: 'x' | 'y';
+  readonly fromU: number;
+  readonly toU: number;
   readonly fadeU: number;
   readonly color: string;
 }

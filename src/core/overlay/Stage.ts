@@ -1,7 +1,8 @@
 import type { Box } from '../basics/frameGeometry';
+import type { MapStyle } from '../maps/MapProvider';
 import type { StatContext } from '../stats/Stat';
 import type { OverlaySpec } from './OverlaySpec';
-import type { Palette } from './palettes';
+import { createPlatePalette, type Palette } from './palettes';
 import type { TextMeasurer, TextStyle } from './Pen';
 import { FONTS, type FontId } from './text/fonts';
 
@@ -17,10 +18,17 @@ export interface Typography {
 /** What every layout starts from. To lay out on a plate, pass a copy with that plate's palette. */
 export interface Stage extends StatContext {
   readonly spec: OverlaySpec;
+  readonly mapStyle: MapStyle;
   readonly frame: Box;
   readonly measurer: TextMeasurer;
   readonly typography: Typography;
   readonly palette: Palette;
+}
+
+/** `stage` for text on a block of the accent colour, where muted text would lack contrast. */
+export function getAccentStage(stage: Stage): Stage {
+  const palette = createPlatePalette(stage.spec.accentColor, stage.spec.accentColor);
+  return { ...stage, palette: { ...palette, mutedText: palette.text } };
 }
 
 export function applyTitleCase({ typography }: Stage, text: string): string {

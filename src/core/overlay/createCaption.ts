@@ -12,7 +12,7 @@ export function createCaption(spec: OverlaySpec): string {
   const finishTimeS = isRace ? spec.race.finishTimeS : null;
   const statIds = spec.statIds.filter((statId) => statId !== 'time' || finishTimeS === null);
   const figures = listTotals({ ...spec, statIds }, { t, units: spec.units });
-  if (finishTimeS !== null)
+  if (finishTimeS)
     figures.unshift({ label: t('video.finishTime'), value: formatDuration(finishTimeS), unit: '' });
 
   const paragraphs = [

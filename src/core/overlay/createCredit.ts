@@ -18,5 +18,5 @@ export function createCredit(stage: Stage): Drawing {
     { maxLineCount: Infinity, alignY: 'end' },
   );
   const plate = insetBox(text.box, -PADDING_X_U, -PADDING_Y_U);
-  return groupDrawings([createBoxDrawing(plate, { fill: setAlpha(NEAR_BLACK, 0.5) }, 0.5), text.draw]);
+  return groupDrawings([createBoxDrawing(plate, { fill: setAlpha(NEAR_BLACK, 0.6) }, 0.5), text.draw]);
 }

@@ -11,7 +11,7 @@ import { createHeader } from './panel/createHeader';
 import { createPanel } from './panel/createPanel';
 import { PANEL_THEMES } from './panel/panelThemes';
 import type { Pen } from './Pen';
-import { createScrim } from './shapes';
+import { createScrim } from './createScrim';
 import type { Stage } from './Stage';
 
 /** The 2D graphics of a video, in the two layers between which the athletes' markers are painted. */
@@ -22,7 +22,6 @@ export interface Overlay {
 
 /** The panel enters over this long before the travel phase, and leaves over this long after it. */
 export const TRAVEL_TRANSITION_S = 0.5;
-const PANEL_SCRIM_ALPHA = 0.48;
 
 function getTravelProgress({ videoS, phases }: OverlayFrame): number {
   const endS = phases.durationS - phases.outroS;
@@ -38,8 +37,7 @@ function getTravelProgress({ videoS, phases }: OverlayFrame): number {
 export function createTravelOverlay(stage: Stage): Overlay {
   const layout = layOutTravel(stage.spec);
   const hasScrim = PANEL_THEMES[stage.spec.panelTheme].backing === 'scrim';
-  const scrim =
-    hasScrim && layout.panel ? createScrim(stage.frame, 'bottom', layout.panel.box, PANEL_SCRIM_ALPHA) : null;
+  const scrim = hasScrim && layout.panel ? createScrim(stage, 'bottom', layout.panel.box) : null;
   const getPanel = layout.panel && createPanel(stage, layout.panel);
   const header = createHeader(stage, layout.header);
   const getStandings = layout.standings && createStandings(stage, layout.standings);

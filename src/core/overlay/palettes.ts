@@ -1,9 +1,11 @@
-import { getAt, lerp } from '../basics/interpolation';
+import { getAt } from '../basics/interpolation';
+import { mixRgb, parseHexColor, type Rgb } from '../basics/Rgb';
 import type { HexColor } from '../basics/units';
 import type { TextShadow } from './Pen';
 
 export const WHITE = '#FFFFFF';
 export const NEAR_BLACK = '#0B0F16';
+export const NAVY = '#0C1A38';
 export const PAPER = '#F8F4EA';
 
 /** The colours of text and charts on one kind of background. */
@@ -19,30 +21,25 @@ export interface Palette {
 /** WCAG's minimum for large text and graphics. */
 const MIN_ACCENT_CONTRAST = 3;
 /** The picture under a scrim, which is lighter than a solid dark plate. */
-const SHADED_PICTURE = '#30363A';
+const SHADED_PICTURE = '#444B50';
 
-export const TEXT_SHADOW: TextShadow = { color: 'rgba(4, 8, 14, 0.6)', blurEm: 0.22, offsetYEm: 0.03 };
+export const TEXT_SHADOW: TextShadow = { color: 'rgba(4, 8, 14, 0.7)', blurEm: 0.2, offsetYEm: 0.03 };
 
-function parseChannels(color: HexColor): number[] {
-  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
-}
+const toBytes = (rgb: Rgb) => rgb.map((channel) => Math.round(255 * channel));
 
 export function setAlpha(color: HexColor, alpha: number): string {
-  return `rgba(${parseChannels(color).join(', ')}, ${alpha})`;
+  return `rgba(${toBytes(parseHexColor(color)).join(', ')}, ${alpha})`;
 }
 
 export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
-  const toChannels = parseChannels(to);
-  const channels = parseChannels(from).map((channel, index) =>
-    lerp(channel, getAt(toChannels, index), fraction),
-  );
-  return `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+  const bytes = toBytes(mixRgb(parseHexColor(from), parseHexColor(to), fraction));
+  return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
 function computeLuminance(color: HexColor): number {
-  const linear = parseChannels(color)
-    .map((channel) => channel / 255)
-    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  const linear = parseHexColor(color).map((value) =>
+    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * getAt(linear, 0) + 0.7152 * getAt(linear, 1) + 0.0722 * getAt(linear, 2);
 }
 

@@ -1,64 +1,139 @@
 import type { Aspect, Box } from '../basics/frameGeometry';
-import { insetBox, splitBottom, splitTop } from '../overlay/boxes';
-import { addSlide, addWipe, groupDrawings, staggerDrawings, type Drawing } from '../overlay/Drawing';
+import { getRight, insetBox, splitBottom, splitLeft, splitTop } from '../overlay/boxes';
+import { createSlantedPlate } from '../overlay/createSlantedPlate';
+import {
+  addMove,
+  addWipe,
+  createBoxDrawing,
+  groupDrawings,
+  staggerDrawings,
+  type Drawing,
+} from '../overlay/Drawing';
+import { createFigureRow } from '../overlay/figures';
 import { getKicker } from '../overlay/headings';
-import { pickTextColor } from '../overlay/palettes';
+import { createPlatePalette, NAVY, pickTextColor } from '../overlay/palettes';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
-import { createSlantedPlate } from '../overlay/shapes';
-import type { Stage } from '../overlay/Stage';
+import { getAccentStage, type Stage } from '../overlay/Stage';
 import { createProfileChart } from '../overlay/summary/createBreakdown';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
-import {
-  createSummary,
-  createTotals,
-  getDefaultDensity,
-  getSummaryHeight,
-} from '../overlay/summary/createSummary';
+import { createSummary, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText } from '../overlay/text/fitText';
+import { listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
-import { createRegionScrims, divideArea, getPosterArrangement, getSummaryArrangement } from './regions';
+import { divideArea, getPosterArrangement, getSummaryArrangement, type Regions } from './regions';
 import type { Theme } from './Theme';
 
 const INTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
-  '9:16': 38,
-  '4:5': 30,
-  '1:1': 23,
-  '16:9': 48,
+  '9:16': 35,
+  '4:5': 31,
+  '1:1': 21,
+  '16:9': 46,
 };
 const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
-  '9:16': 16,
-  '4:5': 16,
-  '1:1': 13,
+  '9:16': 14,
+  '4:5': 15,
+  '1:1': 12,
   '16:9': 22,
 };
-const TOTALS_HEIGHT_U = 11;
-const PROFILE_HEIGHT_U = 14;
-const CHART_STYLE: ChartStyle = { paintBar: (pen, box, color) => createSlantedPlate(box, color)(pen, 1) };
+const PROFILE_HEIGHTS_U: Readonly<Record<Aspect, number>> = { '9:16': 8, '4:5': 7, '1:1': 5, '16:9': 13 };
+const STRIP_HEIGHT_U = 12.5;
+const CARD_PADDING_U = 2.4;
+const CHART_STYLE: ChartStyle = {
+  paintBar: (pen, box, color) => createSlantedPlate(insetBox(box, 0.1 * box.widthU, 0), color)(pen, 1),
+};
 
-/** The sport and date on a slanted tag, over the title. */
-function createHeadline(stage: Stage, box: Box, tagHeightU: number): Drawing[] {
-  const { accentColor, aspect } = stage.spec;
-  const [, titleArea] = splitTop(box, tagHeightU, 0.2 * tagHeightU);
-  const title = fitTitle(stage, titleArea, 13, {
-    leadingEm: 0.19,
-    alignY: aspect === '16:9' ? 'end' : 'start',
-  });
-  const tagRow = { ...box, yU: title.box.yU - 1.2 * tagHeightU, heightU: tagHeightU };
+function getNavyStage(stage: Stage): Stage {
+  return { ...stage, palette: createPlatePalette(NAVY, stage.spec.accentColor) };
+}
+
+/** The sport and date on a slanted tag, over the title with a plate behind each line. */
+function createHeadline(stage: Stage, { head, arrangement }: Regions, tagHeightU: number): Drawing[] {
+  const { accentColor } = stage.spec;
+  const paddingU = 0.55 * tagHeightU;
+  const titleArea = insetBox(splitTop(head, tagHeightU)[1], paddingU + 0.3, 0.7);
+  const alignY = arrangement === 'split' ? 'start' : 'end';
+  const title = fitTitle(getNavyStage(stage), titleArea, 12, { leadingEm: 0.24, alignY });
+  const tagRow = { ...head, yU: title.box.yU - tagHeightU - 0.7, heightU: tagHeightU };
   const tagStyle = {
     font: 'sportTitle',
     sizeU: 0.7 * tagHeightU,
     color: pickTextColor(accentColor),
     trackingEm: 0.05,
   } as const;
-  const tag = fitText(stage, getKicker(stage), insetBox(tagRow, 0.45 * tagHeightU, 0), tagStyle);
-  const tagBox = { ...tagRow, widthU: tag.box.widthU + 0.9 * tagHeightU };
+  const tag = fitText(stage, getKicker(stage), insetBox(tagRow, paddingU, 0), tagStyle);
+  const tagBox = { ...tagRow, xU: head.xU + 1, widthU: tag.box.widthU + 2 * paddingU - 1.6 };
+
+  const lines = title.lines.map(({ box, draw }) => ({
+    draw,
+    plateBox: insetBox(box, -paddingU - 0.3, -0.7),
+  }));
   return [
     addWipe(tagBox, groupDrawings([createSlantedPlate(tagBox, accentColor), tag.draw])),
-    ...title.lines.map((line) => addSlide(-22, 0, line.draw)),
+    groupDrawings([
+      staggerDrawings(
+        lines.map(({ plateBox }) => addWipe(plateBox, createSlantedPlate(plateBox, NAVY))),
+        0.8,
+      ),
+      staggerDrawings(
+        lines.map(({ plateBox, draw }) => addWipe(plateBox, addMove(8, 0, draw))),
+        0.8,
+      ),
+    ]),
   ];
 }
 
-/** Bold and sporty: condensed italics that slide in from the left, like a stage preview. */
+/** A lower third with the totals, on which the elevation profile stands. */
+function createTotalsStrip(stage: Stage, box: Box): Drawing | null {
+  const figures = listTotals(stage.spec, stage);
+  if (figures.length === 0) return null;
+  const [profileRow, stripRow] = splitBottom(box, STRIP_HEIGHT_U);
+  const content = insetBox(stripRow, 3, 1.4);
+  const heroes = createFigureRow(
+    getAccentStage(stage),
+    figures.slice(0, 1),
+    splitLeft(content, 0.3 * content.widthU)[0],
+  );
+  const heroWidthU = heroes[0]?.box.widthU ?? 0;
+  const others = createFigureRow(
+    getNavyStage(stage),
+    figures.slice(1, 4),
+    insetBox(splitLeft(content, heroWidthU, 5.6)[1], 0, 1),
+    { maxGapU: 12 },
+  );
+  const strip = {
+    ...stripRow,
+    widthU: Math.max(...[...heroes, ...others].map((block) => getRight(block.box))) + 3 - box.xU,
+  };
+  const profileBox = {
+    ...profileRow,
+    xU: box.xU + 1.7,
+    widthU: strip.widthU - 1.8,
+    heightU: profileRow.heightU - 0.5,
+  };
+
+  return addWipe(
+    box,
+    groupDrawings([
+      createProfileChart(stage, profileBox),
+      createSlantedPlate(strip, NAVY),
+      createSlantedPlate({ ...strip, widthU: heroWidthU + 6 }, stage.spec.accentColor),
+      ...[...heroes, ...others].map((block) => block.draw),
+    ]),
+  );
+}
+
+function createSummaryCard(stage: Stage, box: Box): Drawing | null {
+  const { spec } = stage;
+  if (getSummaryHeight(spec) === 0) return null;
+  const plate = groupDrawings([
+    createBoxDrawing(box, { fill: NAVY }),
+    createBoxDrawing(splitBottom(box, 0.5)[1], { fill: spec.accentColor }),
+  ]);
+  const summary = createSummary(getNavyStage(stage), insetBox(box, 3, CARD_PADDING_U), CHART_STYLE);
+  return addWipe(box, staggerDrawings([plate, summary], 0.85));
+}
+
+/** Bold and sporty: condensed italics on slanted plates that wipe in, like a stage preview on television. */
 export const basic: Theme = {
   typography: {
     titleFont: 'sportTitle',
@@ -70,7 +145,7 @@ export const basic: Theme = {
   intro: {
     layOut(spec) {
       const { aspect } = spec;
-      const footHeightU = TOTALS_HEIGHT_U + (aspect === '16:9' ? PROFILE_HEIGHT_U + 4 : 0);
+      const footHeightU = STRIP_HEIGHT_U + PROFILE_HEIGHTS_U[aspect];
       return divideArea(
         aspect,
         getContentArea(spec),
@@ -79,20 +154,13 @@ export const basic: Theme = {
         footHeightU,
       );
     },
-    createDrawing(stage, regions) {
-      const { head, foot, arrangement } = regions;
-      const parts = [
-        ...createHeadline(stage, head, 5.6),
-        createTotals(stage, splitTop(foot, TOTALS_HEIGHT_U)[0], 'compact'),
-        arrangement === 'column' ? createProfileChart(stage, splitBottom(foot, PROFILE_HEIGHT_U)[1]) : null,
-      ];
-      return groupDrawings([createRegionScrims(stage.frame, regions), staggerDrawings(parts, 0.7)]);
-    },
+    createDrawing: (stage, regions) =>
+      staggerDrawings([...createHeadline(stage, regions, 5.4), createTotalsStrip(stage, regions.foot)], 0.7),
   },
   outro: {
     layOut(spec) {
       const { aspect } = spec;
-      const footHeightU = getSummaryHeight(spec, getDefaultDensity(spec));
+      const footHeightU = getSummaryHeight(spec) + 2 * CARD_PADDING_U;
       return divideArea(
         aspect,
         getOutroArea(spec),
@@ -101,13 +169,10 @@ export const basic: Theme = {
         footHeightU,
       );
     },
-    createDrawing(stage, regions) {
-      const headline = staggerDrawings(createHeadline(stage, regions.head, 4.2));
-      const summary = createSummary(stage, regions.foot, getDefaultDensity(stage.spec), CHART_STYLE);
-      return groupDrawings([
-        createRegionScrims(stage.frame, regions),
-        staggerDrawings([headline, summary], 0.75),
-      ]);
-    },
+    createDrawing: (stage, regions) =>
+      staggerDrawings(
+        [staggerDrawings(createHeadline(stage, regions, 4)), createSummaryCard(stage, regions.foot)],
+        0.8,
+      ),
   },
 };

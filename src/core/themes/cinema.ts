@@ -148,7 +148,7 @@ export const cinema: Theme = {
       const stage = getCinemaStage(pictureStage);
       const [creditsBox, breakdownBox] = splitBottom(regions.foot, getBreakdownHeight(stage.spec));
       const backdrop = groupDrawings([
-        regions.arrangement === 'column' ? createRegionScrims(stage.frame, regions) : null,
+        regions.arrangement === 'column' ? createRegionScrims(stage, regions) : null,
         createLetterbox(stage.frame, regions),
       ]);
       const credits = staggerDrawings([

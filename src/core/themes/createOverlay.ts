@@ -1,5 +1,6 @@
 import memoizeOne from 'memoize-one';
 import { getFraction } from '../basics/interpolation';
+import type { MapStyle } from '../maps/MapProvider';
 import { createBrandingCard } from '../overlay/createBrandingCard';
 import { createCredit } from '../overlay/createCredit';
 import { createDecorationPainter } from '../overlay/createDecorationPainter';
@@ -15,8 +16,8 @@ const OUTRO_ENTRANCE = { startS: 0.4, endS: 2.1 };
 const BRANDING_ENTRANCE = { startS: 2, endS: 2.5 };
 
 /** All the 2D graphics of one video. Each part is laid out once, when it first shows. */
-export function createOverlay(spec: OverlaySpec, measurer: TextMeasurer): Overlay {
-  const stage = createStage(spec, measurer);
+export function createOverlay(spec: OverlaySpec, mapStyle: MapStyle, measurer: TextMeasurer): Overlay {
+  const stage = createStage(spec, mapStyle, measurer);
   const { intro, outro } = THEMES[spec.themeId];
   const getIntro = memoizeOne(() => intro.createDrawing(stage, intro.layOut(spec)));
   const getOutro = memoizeOne(() => outro.createDrawing(stage, outro.layOut(spec)));

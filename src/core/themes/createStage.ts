@@ -1,4 +1,5 @@
 import { createTranslator } from '../language/Translator';
+import type { MapStyle } from '../maps/MapProvider';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { createPicturePalette } from '../overlay/palettes';
 import type { TextMeasurer } from '../overlay/Pen';
@@ -6,9 +7,10 @@ import { getFrameBox } from '../overlay/safeArea';
 import type { Stage } from '../overlay/Stage';
 import { THEMES } from './themes';
 
-export function createStage(spec: OverlaySpec, measurer: TextMeasurer): Stage {
+export function createStage(spec: OverlaySpec, mapStyle: MapStyle, measurer: TextMeasurer): Stage {
   return {
     spec,
+    mapStyle,
     measurer,
     t: createTranslator(spec.language),
     units: spec.units,

@@ -28,7 +28,7 @@ import { createPlatePalette, NEAR_BLACK, PAPER, WHITE } from '../overlay/palette
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, getLabelStyle, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
-import { createSummary, getSummaryHeight, type SummaryDensity } from '../overlay/summary/createSummary';
+import { createSummary, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText } from '../overlay/text/fitText';
 import { listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
@@ -63,8 +63,6 @@ const BARCODE_SIZE = { widthU: 13, heightU: 8 };
 const CHART_STYLE: ChartStyle = {
   paintBar: (pen, box, fill) => pen.drawBox(insetBox(box, 0.16 * box.widthU, 0), { fill }),
 };
-
-const getDensity = (spec: OverlaySpec): SummaryDensity => (spec.aspect === '16:9' ? 'roomy' : 'compact');
 
 /** A rule with a section name under its left end and the date under its right end. */
 function createFolio(stage: Stage, section: string, box: Box): Drawing {
@@ -112,7 +110,11 @@ function createPage(frame: Box, { arrangement, foot }: Regions): Drawing {
   const [rightU, bottomU] = [frame.widthU + 1, frame.heightU + 1];
   const { page, directionX, directionY } = {
     split: { page: createBox(-1, foot.yU - 3, rightU, bottomU), directionX: 0, directionY: 1 },
-    stacked: { page: createBox(-1, -1, rightU, getBottom(foot) + 3), directionX: 0, directionY: -1 },
+    stacked: {
+      page: createBox(-1, foot.yU - 4.5, rightU, getBottom(foot) + 3),
+      directionX: -1,
+      directionY: 0,
+    },
     column: { page: createBox(-1, -1, getRight(foot) + 6, bottomU), directionX: -1, directionY: 0 },
   }[arrangement];
   return addMove(
@@ -167,14 +169,13 @@ export const magazine: Theme = {
       ];
       const border: Drawing = (pen, progress) =>
         pen.drawBox(frame, { stroke: spec.accentColor, strokeWidthU: 2 * BORDER_U * easeOut(progress) });
-      return groupDrawings([createRegionScrims(frame, regions), border, staggerDrawings(parts, 0.7)]);
+      return groupDrawings([createRegionScrims(stage, regions, 0.8), border, staggerDrawings(parts, 0.7)]);
     },
   },
   outro: {
     layOut(spec) {
       const { aspect } = spec;
-      const pageHeightU =
-        FOLIO_HEIGHT_U + PAGE_TITLE_HEIGHTS_U[aspect] + getSummaryHeight(spec, getDensity(spec));
+      const pageHeightU = FOLIO_HEIGHT_U + PAGE_TITLE_HEIGHTS_U[aspect] + getSummaryHeight(spec);
       return divideArea(aspect, getOutroArea(spec), getSummaryArrangement(aspect), 0, pageHeightU);
     },
     createDrawing(pictureStage, regions) {
@@ -184,8 +185,8 @@ export const magazine: Theme = {
       const article = staggerDrawings(
         [
           createFolio(stage, stage.t('video.magazineSection'), folioBox),
-          addSlide(0, 3, fitTitle(stage, insetBox(titleBox, 0, 0.6), 7, { leadingEm: 0.4 }).draw),
-          createSummary(stage, summaryBox, getDensity(stage.spec), CHART_STYLE),
+          addSlide(0, 3, fitTitle(stage, splitBottom(titleBox, 1.6)[0], 7, { leadingEm: 0.4 }).draw),
+          createSummary(stage, summaryBox, CHART_STYLE),
         ],
         0.75,
       );

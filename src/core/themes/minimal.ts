@@ -69,7 +69,7 @@ export const minimal: Theme = {
         detailStyle,
       );
       const parts = [...createHeading(stage, headingBox, 12), addFade(detail.draw)];
-      return groupDrawings([createRegionScrims(stage.frame, regions), staggerDrawings(parts, 0.8)]);
+      return groupDrawings([createRegionScrims(stage, regions), staggerDrawings(parts, 0.8)]);
     },
   },
   outro: {
@@ -98,7 +98,7 @@ export const minimal: Theme = {
         ...figures.map((figure) => addFade(figure.draw)),
         createBreakdown(stage, splitBottom(breakdownArea, getBreakdownHeight(stage.spec))[1], CHART_STYLE),
       ];
-      return groupDrawings([createRegionScrims(stage.frame, regions), staggerDrawings(parts)]);
+      return groupDrawings([createRegionScrims(stage, regions), staggerDrawings(parts)]);
     },
   },
 };

@@ -29,7 +29,7 @@ import type { Pen } from '../overlay/Pen';
 import { getContentArea, getFrameBox, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
-import { createSummary, getSummaryHeight, type SummaryDensity } from '../overlay/summary/createSummary';
+import { createSummary, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText } from '../overlay/text/fitText';
 import { listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
@@ -48,7 +48,7 @@ const PRINT_TILT_DEG = -3.5;
 const NOTE_TILT_DEG = 1.5;
 /** Of the transition, the part before the handwriting starts. */
 const WRITING_START = 0.6;
-const TABLE_TINT = 'rgba(58, 40, 26, 0.5)';
+const TABLE_TINT = 'rgba(214, 176, 132, 0.66)';
 const SHADOW = { color: setAlpha(NEAR_BLACK, 0.5), blurU: 3, radiusU: 0.6 };
 const INK: Palette = {
   text: '#1F2F5C',
@@ -69,8 +69,6 @@ const CHART_STYLE: ChartStyle = {
     pen.drawBox(box, { stroke, strokeWidthU: 0.28 }, 0.35);
   },
 };
-
-const getDensity = (spec: OverlaySpec): SummaryDensity => (spec.aspect === '16:9' ? 'roomy' : 'compact');
 
 function splitPrint(print: Box): [photo: Box, caption: Box] {
   const inner = createBox(
@@ -156,7 +154,7 @@ function createPrint(stage: Stage, print: Box, detail: string): Drawing {
 }
 
 function createNote(stage: Stage, note: Box): Drawing {
-  const summary = createSummary(stage, insetBox(note, NOTE_PADDING_U), getDensity(stage.spec), CHART_STYLE);
+  const summary = createSummary(stage, insetBox(note, NOTE_PADDING_U), CHART_STYLE);
   return addSlide(0, 20, (pen, progress) =>
     paintAboutPivot(pen, { origin: getCenter(note), rotationDeg: NOTE_TILT_DEG }, () => {
       pen.drawShadow({ ...note, yU: note.yU + 0.6 }, SHADOW);
@@ -190,7 +188,7 @@ export const polaroid: Theme = {
   outro: {
     layOut(spec) {
       const area = centerArea(getOutroArea(spec), spec.aspect);
-      const noteSize = { widthU: 76, heightU: getSummaryHeight(spec, getDensity(spec)) + 2 * NOTE_PADDING_U };
+      const noteSize = { widthU: 76, heightU: getSummaryHeight(spec) + 2 * NOTE_PADDING_U };
       if (spec.aspect === '16:9') {
         const [printArea, noteArea] = splitRight(area, noteSize.widthU, 3);
         return createRegions(
@@ -206,10 +204,10 @@ export const polaroid: Theme = {
     },
     createDrawing(pictureStage, { head, foot }) {
       const stage = { ...pictureStage, palette: INK };
-      const note = createNote(stage, foot);
+      const note = getSummaryHeight(stage.spec) > 0 ? createNote(stage, foot) : null;
       return groupDrawings([
         createPrint(stage, head, getShownDate(stage.spec)),
-        (pen, progress) => note(pen, getFraction(progress, 0.45, 1)),
+        (pen, progress) => note?.(pen, getFraction(progress, 0.45, 1)),
       ]);
     },
   },

@@ -11,11 +11,12 @@ import {
 } from '../overlay/boxes';
 import { groupDrawings, type Drawing } from '../overlay/Drawing';
 import { getFrameBox } from '../overlay/safeArea';
-import { createScrim } from '../overlay/shapes';
+import type { Stage } from '../overlay/Stage';
+import { createScrim } from '../overlay/createScrim';
 
 /**
- * `split`: head, route and foot from top to bottom. `stacked`: head, foot and route, which suits 9:16 because the
- * route may run below the safe area. `column`: head over foot on the left, the route on the right.
+ * `split`: head, route and foot from top to bottom. `stacked`: head, foot and route, which sets the text
+ * against the sky. `column`: head over foot on the left, the route on the right.
  */
 export type Arrangement = 'split' | 'stacked' | 'column';
 
@@ -33,7 +34,6 @@ const ROUTE_SIDE_MARGIN_U = 9;
 /** Markers stand above their ground point, so the route keeps further from what is above it. */
 const ROUTE_TOP_MARGIN_U = 7;
 const ROUTE_BOTTOM_MARGIN_U = 4;
-const STACKED_ROUTE_BOTTOM_FRACTION = 0.87;
 
 export const getPosterArrangement = (aspect: Aspect): Arrangement => (aspect === '16:9' ? 'column' : 'split');
 
@@ -72,7 +72,7 @@ export function divideArea(
     }
     case 'stacked': {
       const [head, foot] = splitTop({ ...area, heightU: stackHeightU }, headHeightU, SECTION_GAP_U);
-      const route = getRouteBetween(getBottom(foot), STACKED_ROUTE_BOTTOM_FRACTION * frame.heightU);
+      const route = getRouteBetween(getBottom(foot), getBottom(area) + ROUTE_BOTTOM_MARGIN_U - 1);
       return { arrangement, head, foot, route };
     }
     case 'column': {
@@ -85,10 +85,15 @@ export function divideArea(
 }
 
 /** Shades the picture behind the head and the foot. */
-export function createRegionScrims(frame: Box, { arrangement, head, foot }: Regions): Drawing {
-  if (arrangement !== 'split') return createScrim(frame, arrangement === 'column' ? 'left' : 'top', foot);
-  return groupDrawings([
-    head.heightU > 0 ? createScrim(frame, 'top', head) : null,
-    createScrim(frame, 'bottom', foot),
-  ]);
+export function createRegionScrims(
+  stage: Stage,
+  { arrangement, head, foot }: Regions,
+  headStrength = 1,
+): Drawing {
+  if (arrangement === 'split') {
+    const headScrim = head.heightU > 0 ? createScrim(stage, 'top', head, headStrength) : null;
+    return groupDrawings([headScrim, createScrim(stage, 'bottom', foot)]);
+  }
+  const textBox = createBox(head.xU, head.yU, getRight(foot), getBottom(foot));
+  return createScrim(stage, arrangement === 'column' ? 'left' : 'top', textBox);
 }

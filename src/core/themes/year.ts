@@ -14,12 +14,7 @@ import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
-import {
-  createSummary,
-  createTotals,
-  getSummaryHeight,
-  type SummaryDensity,
-} from '../overlay/summary/createSummary';
+import { createSummary, createTotals, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText, type Block } from '../overlay/text/fitText';
 import { formatDistanceFigure } from '../stats/distance';
 import { isStatShown } from '../stats/stats';
@@ -44,8 +39,6 @@ const MONTH_COUNT = 12;
 const CHART_STYLE: ChartStyle = {
   paintBar: (pen, box, fill) => pen.drawBox(insetBox(box, -0.3, 0), { fill }),
 };
-
-const getDensity = (spec: OverlaySpec): SummaryDensity => (spec.aspect === '16:9' ? 'roomy' : 'compact');
 
 /** The numerals and their caption. Without a date the distance takes the year's place. */
 function describeYear(stage: Stage): { numerals: string; caption: string; month: number | null } {
@@ -126,13 +119,13 @@ export const year: Theme = {
         addRise(title.box, title.draw),
         createTotals(stage, totalsBox, 'compact'),
       ];
-      return groupDrawings([createRegionScrims(stage.frame, regions), staggerDrawings(parts, 0.8)]);
+      return groupDrawings([createRegionScrims(stage, regions, 0.7), staggerDrawings(parts, 0.8)]);
     },
   },
   outro: {
     layOut(spec) {
       const { aspect } = spec;
-      const footHeightU = getSummaryHeight(spec, getDensity(spec));
+      const footHeightU = getSummaryHeight(spec);
       return divideArea(
         aspect,
         getOutroArea(spec),
@@ -153,11 +146,8 @@ export const year: Theme = {
         addSlide(0, 3, fitText(stage, caption.toUpperCase(), dateArea, dateStyle).draw),
         addSlide(0, 3, fitTitle(stage, titleArea, 6, { leadingEm: 0.2, alignY: 'end' }).draw),
       ]);
-      const summary = createSummary(stage, foot, getDensity(stage.spec), CHART_STYLE);
-      return groupDrawings([
-        createRegionScrims(stage.frame, regions),
-        staggerDrawings([headline, summary], 0.7),
-      ]);
+      const summary = createSummary(stage, foot, CHART_STYLE);
+      return groupDrawings([createRegionScrims(stage, regions), staggerDrawings([headline, summary], 0.7)]);
     },
   },
 };

@@ -24,7 +24,7 @@ export async function createCompositor({ storyboard, assets }: Content): Promise
   await loadFonts(listFontIds(storyboard.overlay), assets);
   const typesetter = createTypesetter(storyboard.overlay.language);
   const images = createImageStore(assets);
-  const overlay = createOverlay(storyboard.overlay, typesetter);
+  const overlay = createOverlay(storyboard.overlay, storyboard.map.style, typesetter);
   const badgeAssetIds = storyboard.athletes.flatMap(({ marker }) => marker.badgeAssetId ?? []);
 
   return {

@@ -25,10 +25,13 @@ function splitAtGaps({ xM, yM, link }: RoutePath): PlanePoint[][] {
 
 /** The stats and the shape of the owner's visible route, on a transparent canvas. */
 export async function drawSticker({ storyboard, assets }: Content): Promise<HTMLCanvasElement> {
-  const { overlay, routes } = storyboard;
+  const { overlay, map, routes } = storyboard;
   await loadFonts(listFontIds(overlay), assets);
   const typesetter = createTypesetter(overlay.language);
-  const sticker = createSticker(createStage(overlay, typesetter), splitAtGaps(getAt(routes.paths, 0)));
+  const sticker = createSticker(
+    createStage(overlay, map.style, typesetter),
+    splitAtGaps(getAt(routes.paths, 0)),
+  );
   const context = createContext(STICKER_SIZE.widthU * PX_PER_U, STICKER_SIZE.heightU * PX_PER_U);
   paintWithPen({ context, pxPerU: PX_PER_U }, { typesetter, images: createImageStore(assets) }, (pen) =>
     sticker(pen, 1),

@@ -68,9 +68,9 @@ function drawShadow(surface: Surface, box: Box, { color, blurU, radiusU }: BoxSh
 
 function drawScrim(surface: Surface, scrim: Scrim): void {
   const { width: widthPx, height: heightPx } = surface.context.canvas;
-  const sprite = getScrimSprite(scrim, { widthPx, heightPx }, surface.pxPerU);
-  const topPx = scrim.edge === 'bottom' ? heightPx - sprite.height : 0;
-  drawSprite(surface, sprite, { xU: 0, yU: topPx / surface.pxPerU });
+  const { canvas, offsetPx } = getScrimSprite(scrim, { widthPx, heightPx }, surface.pxPerU);
+  const offsetU = offsetPx / surface.pxPerU;
+  drawSprite(surface, canvas, scrim.axis === 'x' ? { xU: offsetU, yU: 0 } : { xU: 0, yU: offsetU });
 }
 
 function createPen(surface: Surface, { typesetter, images }: PenResources): Pen {

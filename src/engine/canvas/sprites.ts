@@ -50,20 +50,26 @@ export function getShadowSprite(caster: ShadowCaster, color: string, blurPx: num
   return { canvas, marginPx };
 }
 
-export function getScrimSprite(scrim: Scrim, frame: PixelSize, pxPerU: number): HTMLCanvasElement {
-  const { edge, color } = scrim;
-  const solidPx = scrim.solidU * pxPerU;
-  const depthPx = Math.ceil(solidPx + scrim.fadeU * pxPerU);
-  const size = edge === 'left' ? { ...frame, widthPx: depthPx } : { ...frame, heightPx: depthPx };
-  return getSprite(`scrim|${edge}|${color}|${solidPx}|${size.widthPx}|${size.heightPx}`, size, (context) => {
-    const gradient = {
-      top: () => context.createLinearGradient(0, solidPx, 0, depthPx),
-      bottom: () => context.createLinearGradient(0, depthPx - solidPx, 0, 0),
-      left: () => context.createLinearGradient(solidPx, 0, depthPx, 0),
-    }[edge]();
+/** The part of the scrim inside the frame, which starts `offsetPx` along the scrim's axis. */
+export function getScrimSprite({ axis, fromU, toU, fadeU, color }: Scrim, frame: PixelSize, pxPerU: number) {
+  const startPx = Math.floor((fromU - fadeU) * pxPerU);
+  const endPx = Math.ceil((toU + fadeU) * pxPerU);
+  const offsetPx = Math.max(0, startPx);
+  const lengthPx = Math.min(endPx, axis === 'x' ? frame.widthPx : frame.heightPx) - offsetPx;
+  const size = axis === 'x' ? { ...frame, widthPx: lengthPx } : { ...frame, heightPx: lengthPx };
+  const key = `scrim|${axis}|${color}|${startPx}|${endPx}|${fadeU}|${size.widthPx}|${size.heightPx}`;
+
+  const canvas = getSprite(key, size, (context) => {
+    const gradient =
+      axis === 'x'
+        ? context.createLinearGradient(startPx - offsetPx, 0, endPx - offsetPx, 0)
+        : context.createLinearGradient(0, startPx - offsetPx, 0, endPx - offsetPx);
+    const fadeFraction = (fadeU * pxPerU) / (endPx - startPx);
     for (let index = 0; index <= SCRIM_STOP_COUNT; index++) {
       const fraction = index / SCRIM_STOP_COUNT;
-      gradient.addColorStop(fraction, `rgba(0, 0, 0, ${1 - smoothstep(0, 1, fraction)})`);
+      const mask = `rgba(0, 0, 0, ${smoothstep(0, 1, fraction)})`;
+      gradient.addColorStop(fraction * fadeFraction, mask);
+      gradient.addColorStop(1 - fraction * fadeFraction, mask);
     }
     context.fillStyle = gradient;
     context.fillRect(0, 0, size.widthPx, size.heightPx);
@@ -71,4 +77,5 @@ export function getScrimSprite(scrim: Scrim, frame: PixelSize, pxPerU: number): 
     context.fillStyle = color;
     context.fillRect(0, 0, size.widthPx, size.heightPx);
   });
+  return { canvas, offsetPx };
 }

@@ -9,7 +9,7 @@ import type { CardFace } from './CardFace';
 import { describeCard, formatCallout, listMergedCallouts, type CalloutContent } from './describeCard';
 
 const PADDING_U = 1.4;
-const FIGURE_HEIGHT_U = 8.6;
+const FIGURE_HEIGHT_U = 9.4;
 const DETAIL_HEIGHT_U = 3.2;
 const MAX_TEXT_WIDTH_U = 42;
 
@@ -42,8 +42,14 @@ export function createCallout(stage: Stage, card: CalloutContent): CardFace {
     description.detail ?? [],
     listMergedCallouts(card).map((other) => formatCallout(other, stage)),
   ].flat();
-  const iconBox = { xU: PADDING_U, yU: PADDING_U, widthU: FIGURE_HEIGHT_U, heightU: FIGURE_HEIGHT_U };
-  const figureArea = { ...iconBox, xU: getRight(iconBox) + 2, widthU: MAX_TEXT_WIDTH_U };
+  const heightU = FIGURE_HEIGHT_U + details.length * DETAIL_HEIGHT_U;
+  const iconBox = { xU: PADDING_U, yU: PADDING_U, widthU: FIGURE_HEIGHT_U, heightU };
+  const figureArea = {
+    ...iconBox,
+    xU: getRight(iconBox) + 2,
+    widthU: MAX_TEXT_WIDTH_U,
+    heightU: FIGURE_HEIGHT_U,
+  };
   const detailArea = {
     ...figureArea,
     yU: PADDING_U + FIGURE_HEIGHT_U + 0.4,
@@ -65,7 +71,7 @@ export function createCallout(stage: Stage, card: CalloutContent): CardFace {
   return {
     size: {
       widthU: Math.max(...blocks.map((block) => getRight(block.box))) + 2 * PADDING_U,
-      heightU: FIGURE_HEIGHT_U + detailArea.heightU + 2 * PADDING_U,
+      heightU: heightU + 2 * PADDING_U,
     },
     draw: staggerDrawings(
       [addPop(getCenter(iconBox), icon), ...blocks.map((block) => addSlide(-2, 0, block.draw))],

@@ -2,7 +2,8 @@ import type { Box } from '../../basics/frameGeometry';
 import { createBox, getBottom, getRight, insetBox } from '../boxes';
 import { addFade, addWipe, groupDrawings } from '../Drawing';
 import { getShownDate, getShownTitle } from '../headings';
-import { NEAR_BLACK, setAlpha } from '../palettes';
+import { GROUND_SHADE, SCRIM_ALPHAS } from '../createScrim';
+import { setAlpha } from '../palettes';
 import { applyTitleCase, getLabelStyle, getTitleStyle, type Stage } from '../Stage';
 import { fitText, type Block } from '../text/fitText';
 import { getPlateStage, paintPlate, PANEL_THEMES } from './panelThemes';
@@ -11,7 +12,6 @@ export const HEADER_HEIGHT_U = 11.5;
 const DATE_HEIGHT_U = 2.8;
 const PADDING_X_U = 2.4;
 const PADDING_Y_U = 1;
-const SHADE = { color: setAlpha(NEAR_BLACK, 0.4), blurU: 9, radiusU: 4 };
 
 /** The title and the date during the travel phase. Null when both are switched off. */
 export function createHeader(pictureStage: Stage, area: Box): Block | null {
@@ -44,6 +44,7 @@ export function createHeader(pictureStage: Stage, area: Box): Block | null {
       date.draw,
     ]),
   );
-  const shade = hasPlate ? null : addFade((pen) => pen.drawShadow(insetBox(box, -2), SHADE));
+  const shadow = { color: setAlpha(GROUND_SHADE, SCRIM_ALPHAS[stage.mapStyle]), blurU: 9, radiusU: 4 };
+  const shade = hasPlate ? null : addFade((pen) => pen.drawShadow(insetBox(box, -2), shadow));
   return { box, draw: groupDrawings([shade, content]) };
 }

@@ -6,19 +6,19 @@ import { createBox, getBottom, getRight, insetBox } from '../boxes';
 import { addSlide, addWipe, groupDrawings, staggerDrawings, type Drawing } from '../Drawing';
 import { createProfile } from '../createProfile';
 import { layOutFigureRow, paintFigure } from '../figures';
-import { createPlatePalette } from '../palettes';
-import { createSlantedPlate } from '../shapes';
-import type { Stage } from '../Stage';
-import { PLATE_PADDING_U, type PanelLayout } from './layOutPanel';
+
+import { createSlantedPlate } from '../createSlantedPlate';
+import { getAccentStage, type Stage } from '../Stage';
+import { layOutPanel, PLATE_PADDING_U, type PanelLayout } from './layOutPanel';
 import { listWidestValues } from './listWidestValues';
 import { getPlateStage, paintPlate, PANEL_THEMES } from './panelThemes';
 
 const MAX_FIGURE_GAP_U = 16;
 
 function layOutCells(stage: Stage, { rows }: PanelLayout) {
-  const { summary, units, accentColor, panelTheme } = stage.spec;
+  const { summary, units, panelTheme } = stage.spec;
   const widestValues = listWidestValues(summary, units);
-  const accentStage = { ...stage, palette: createPlatePalette(accentColor, accentColor) };
+  const accentStage = getAccentStage(stage);
   return rows.flatMap(({ box, stats }, rowIndex) => {
     const rowStage = rowIndex === 0 && PANEL_THEMES[panelTheme].hasAccentBlock ? accentStage : stage;
     const candidates = stats.map((stat) => widestValues.map((live) => stat.readLive(live, stage, summary)));
@@ -44,10 +44,12 @@ function createPlate(stage: Stage, panelBox: Box, heroBox: Box | undefined, cont
 }
 
 /** Returns the function that gives the stat panel for one frame's values. */
-export function createPanel(pictureStage: Stage, layout: PanelLayout): (live: LiveValues) => Drawing {
+export function createPanel(pictureStage: Stage, widestLayout: PanelLayout): (live: LiveValues) => Drawing {
   const { spec } = pictureStage;
   const hasPlate = PANEL_THEMES[spec.panelTheme].backing === 'plate';
   const stage = hasPlate ? getPlateStage(pictureStage) : pictureStage;
+  const heroWidthU = layOutCells(stage, widestLayout)[0]?.cell.box.widthU;
+  const layout = layOutPanel(spec, heroWidthU) ?? widestLayout;
   const cells = layOutCells(stage, layout);
   const profileM = getShownProfile(spec);
   const profile =

@@ -18,25 +18,25 @@ export interface PanelLayout {
   readonly profileBox: Box | null;
 }
 
-export const PLATE_PADDING_U = 2;
-const ROW_GAP_U = 2;
+export const PLATE_PADDING_U = 1.7;
+const ROW_GAP_U = 1.7;
 const COLUMN_GAP_U = 4.5;
-const HERO_WIDTH_U = 31;
+const MAX_HERO_WIDTH_U = 33;
 const MAX_ROW_LENGTH = 4;
 
 const ROW_HEIGHTS_U: Readonly<Record<Aspect, { hero: number; small: number }>> = {
-  '9:16': { hero: 12, small: 7.8 },
-  '4:5': { hero: 11, small: 7.2 },
+  '9:16': { hero: 10.6, small: 7.4 },
+  '4:5': { hero: 10, small: 7 },
   '1:1': { hero: 9.5, small: 6.5 },
   '16:9': { hero: 11.5, small: 8.2 },
 };
 
-export function getPlatePadding(spec: OverlaySpec): number {
+function getPlatePadding(spec: OverlaySpec): number {
   return PANEL_THEMES[spec.panelTheme].backing === 'plate' ? PLATE_PADDING_U : 0;
 }
 
 /** Splits into the fewest rows, of equal length as far as possible. */
-export function splitIntoRows<Item>(items: readonly Item[], maxRowLength: number): Item[][] {
+function splitIntoRows<Item>(items: readonly Item[], maxRowLength: number): Item[][] {
   const rowCount = Math.ceil(items.length / maxRowLength);
   const rowLength = Math.ceil(items.length / rowCount);
   return Array.from({ length: rowCount }, (_, index) =>
@@ -46,9 +46,10 @@ export function splitIntoRows<Item>(items: readonly Item[], maxRowLength: number
 
 /**
  * Arranges whichever stats are shown: in one line where they fit, else with the small figures in rows under the
- * strong figure and the profile. It needs no font metrics. Null when there is nothing to show.
+ * strong figure and the profile. Its outer box does not depend on `heroWidthU`, so the app can compute it without font
+ * metrics. Null when there is nothing to show.
  */
-export function layOutPanel(spec: OverlaySpec): PanelLayout | null {
+export function layOutPanel(spec: OverlaySpec, heroWidthU = MAX_HERO_WIDTH_U): PanelLayout | null {
   const [hero, ...others] = listShownStatFigures(spec);
   const hasProfile = isStatShown(spec, 'profile');
   if (!hero && !hasProfile) return null;
@@ -63,7 +64,7 @@ export function layOutPanel(spec: OverlaySpec): PanelLayout | null {
   const [topLine, lowerBox] = splitTop(insetBox(box, 1.4 * paddingU, paddingU), heightsU.hero, heroGapU);
   if (!hero) return { box, rows: [], profileBox: topLine };
 
-  const [heroBox, besideHero] = splitLeft(topLine, HERO_WIDTH_U, COLUMN_GAP_U + paddingU);
+  const [heroBox, besideHero] = splitLeft(topLine, heroWidthU, COLUMN_GAP_U + paddingU);
   const heroRow = { box: heroBox, stats: [hero] };
   if (!isOneLine || others.length === 0) {
     const lowerBoxes = splitRows(lowerBox, lowerRows.length, ROW_GAP_U);

@@ -2,7 +2,7 @@ import type { Box } from '../../basics/frameGeometry';
 import type { HexColor } from '../../basics/units';
 import { splitBottom } from '../boxes';
 import type { PanelThemeId } from '../OverlaySpec';
-import { createPlatePalette, NEAR_BLACK, PAPER, setAlpha, WHITE } from '../palettes';
+import { createPlatePalette, NAVY, NEAR_BLACK, PAPER, setAlpha, WHITE } from '../palettes';
 import type { Pen } from '../Pen';
 import type { Stage } from '../Stage';
 
@@ -18,8 +18,6 @@ export interface PanelTheme {
   paintPlate(pen: Pen, box: Box, accentColor: HexColor): void;
 }
 
-const BROADCAST_NAVY = '#0A1630';
-
 export const PANEL_THEMES: Readonly<Record<PanelThemeId, PanelTheme>> = {
   clean: {
     backing: 'scrim',
@@ -32,11 +30,11 @@ export const PANEL_THEMES: Readonly<Record<PanelThemeId, PanelTheme>> = {
   },
   broadcast: {
     backing: 'plate',
-    plateColor: BROADCAST_NAVY,
+    plateColor: NAVY,
     radiusU: 0,
     hasAccentBlock: true,
     paintPlate(pen, box, accentColor) {
-      pen.drawBox(box, { fill: setAlpha(this.plateColor, 0.92) });
+      pen.drawBox(box, { fill: this.plateColor });
       pen.drawBox(splitBottom(box, 0.35)[1], { fill: accentColor });
     },
   },

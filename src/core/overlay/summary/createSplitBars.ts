@@ -3,7 +3,7 @@ import { getAt, getFraction, lerp } from '../../basics/interpolation';
 import { METRES_PER_UNIT } from '../../basics/units';
 import { formatNumber } from '../../language/formatNumber';
 import { formatSportSpeed } from '../../stats/pace';
-import { alignBox, splitBottom, splitColumns, splitTop, type Align } from '../boxes';
+import { alignBox, getRight, splitBottom, splitColumns, splitTop, type Align } from '../boxes';
 import { addFade, addSlide, easeOut, groupDrawings, staggerDrawings, type Drawing } from '../Drawing';
 import { joinWithDots } from '../headings';
 import type { Pen } from '../Pen';
@@ -58,10 +58,20 @@ export function createSplitBars(stage: Stage, box: Box, { paintBar, align = 'sta
   const paceStyle = { ...largestStyle, sizeU: largestStyle.sizeU * paceScale };
   const distanceStyle = { ...getBodyStyle(stage, 2), color: palette.mutedText };
 
-  const bars = groups.map(({ endM, speedMps }, index) => {
+  const fractions = speedsMps.map((speedMps) =>
+    lerp(SHORTEST_BAR_FRACTION, 1, getFraction(speedMps, slowestMps, fastestMps)),
+  );
+  // The bars reach up beside the heading, as far as those under it allow.
+  const fullHeightU = Math.min(
+    ...columns.map((column, index) => {
+      const isUnderHeading = column.xU < getRight(heading.box) + 1 && getRight(column) > heading.box.xU - 1;
+      return (column.heightU - (isUnderHeading ? 2 : 1) * TEXT_HEIGHT_U) / getAt(fractions, index);
+    }),
+  );
+
+  const bars = groups.map(({ endM }, index) => {
     const [barArea, distanceBox] = splitBottom(getAt(columns, index), TEXT_HEIGHT_U);
-    const fraction = lerp(SHORTEST_BAR_FRACTION, 1, getFraction(speedMps, slowestMps, fastestMps));
-    const [aboveBar, bar] = splitBottom(barArea, fraction * (barArea.heightU - TEXT_HEIGHT_U));
+    const [aboveBar, bar] = splitBottom(barArea, getAt(fractions, index) * fullHeightU);
     const color = index === speedsMps.indexOf(fastestMps) ? palette.accent : palette.text;
     const distance = endM / METRES_PER_UNIT[units];
     const hasDecimal = distance < 100 && Math.abs(distance - Math.round(distance)) >= 0.05;

@@ -10,20 +10,22 @@ import { createBreakdown, createProfileChart, getBreakdownHeight, selectChart } 
 import type { ChartStyle } from './createSplitBars';
 
 /** `roomy` gives the strong figure a line of its own, beside the profile; `compact` sets all figures in one line. */
-export type SummaryDensity = 'roomy' | 'compact';
+type SummaryDensity = 'roomy' | 'compact';
 
 const SECTION_GAP_U = 2.8;
 const COLUMN_GAP_U = 4.5;
-const HERO_HEIGHTS_U: Readonly<Record<SummaryDensity, number>> = { roomy: 13.5, compact: 10 };
+const HERO_HEIGHTS_U: Readonly<Record<SummaryDensity, number>> = { roomy: 13.5, compact: 11 };
 const SMALL_HEIGHT_U = 8;
 const HERO_WIDTH_FRACTIONS: Readonly<Record<SummaryDensity, number>> = { roomy: 0.55, compact: 0.34 };
 const MAX_SMALL_FIGURE_COUNTS: Readonly<Record<SummaryDensity, number>> = { roomy: 4, compact: 3 };
 
-export function getDefaultDensity({ aspect }: OverlaySpec): SummaryDensity {
-  return aspect === '9:16' || aspect === '16:9' ? 'roomy' : 'compact';
+/** Only 16:9 has a column of its own for the summary; elsewhere its height is taken from the route. */
+function getDensity({ aspect }: OverlaySpec): SummaryDensity {
+  return aspect === '16:9' ? 'roomy' : 'compact';
 }
 
-function getTotalsHeight(spec: OverlaySpec, density: SummaryDensity): number {
+function getTotalsHeight(spec: OverlaySpec): number {
+  const density = getDensity(spec);
   const figureCount = listShownStatFigures(spec).length;
   if (figureCount === 0) return 0;
   return (
@@ -31,8 +33,11 @@ function getTotalsHeight(spec: OverlaySpec, density: SummaryDensity): number {
   );
 }
 
-export function getSummaryHeight(spec: OverlaySpec, density: SummaryDensity): number {
-  return getTotalsHeight(spec, density) + SECTION_GAP_U + getBreakdownHeight(spec);
+/** 0 when every stat of the summary is switched off. */
+export function getSummaryHeight(spec: OverlaySpec): number {
+  const totalsHeightU = getTotalsHeight(spec);
+  const breakdownHeightU = getBreakdownHeight(spec);
+  return totalsHeightU + breakdownHeightU + (totalsHeightU > 0 && breakdownHeightU > 0 ? SECTION_GAP_U : 0);
 }
 
 function createRisingRow(stage: Stage, figures: readonly Figure[], box: Box) {
@@ -67,10 +72,11 @@ export function createTotals(stage: Stage, box: Box, density: SummaryDensity): D
 }
 
 /** The totals above the breakdown. `box` must be as tall as `getSummaryHeight` says. */
-export function createSummary(stage: Stage, box: Box, density: SummaryDensity, style: ChartStyle): Drawing {
-  const [totalsBox, breakdownBox] = splitTop(box, getTotalsHeight(stage.spec, density), SECTION_GAP_U);
+export function createSummary(stage: Stage, box: Box, style: ChartStyle): Drawing {
+  const [totalsBox] = splitTop(box, getTotalsHeight(stage.spec));
+  const [, breakdownBox] = splitBottom(box, getBreakdownHeight(stage.spec));
   return staggerDrawings(
-    [createTotals(stage, totalsBox, density), createBreakdown(stage, breakdownBox, style)],
+    [createTotals(stage, totalsBox, getDensity(stage.spec)), createBreakdown(stage, breakdownBox, style)],
     0.7,
   );
 }

@@ -23,7 +23,7 @@ const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
   '1:1': 12,
   '16:9': 16,
 };
-const LARGE_SIZES = { bib: { widthU: 56, heightU: 34 }, clock: { widthU: 48, heightU: 15.5 } };
+const LARGE_SIZES = { bib: { widthU: 54, heightU: 31 }, clock: { widthU: 46, heightU: 14.5 } };
 const SMALL_SIZES = { bib: { widthU: 42, heightU: 26 }, clock: { widthU: 40, heightU: 14.5 } };
 const LAMP_PITCH_U = 1.15;
 
@@ -40,7 +40,9 @@ const CHART_STYLE: ChartStyle = {
 };
 
 function getFinishTime(spec: OverlaySpec): number | null {
-  return spec.race.finishTimeS ?? (isStatShown(spec, 'time') ? spec.summary.totals.elapsedS : null);
+  const finishTimeS =
+    spec.race.finishTimeS ?? (isStatShown(spec, 'time') ? spec.summary.totals.elapsedS : null);
+  return finishTimeS === 0 ? null : finishTimeS;
 }
 
 const splitIntroTape = (spec: OverlaySpec) =>
@@ -101,7 +103,7 @@ export const finisher: Theme = {
         area,
         getSummaryArrangement(aspect),
         OUTRO_HEAD_HEIGHTS_U[aspect],
-        getSummaryHeight(spec, 'compact'),
+        getSummaryHeight(spec),
       );
     },
     createDrawing(stage, regions) {
@@ -118,9 +120,9 @@ export const finisher: Theme = {
         createTape(stage, splitOutroTape(spec)[0]),
         addSlide(0, 5, createRaceHeading(stage, finishTimeS === null ? head : headingBox)),
         finishTimeS === null ? null : createRaceClock(stage, clockBox, finishTimeS, 'running'),
-        createSummary(summaryStage, foot, 'compact', CHART_STYLE),
+        createSummary(summaryStage, foot, CHART_STYLE),
       ];
-      return groupDrawings([createRegionScrims(stage.frame, regions), staggerDrawings(parts, 0.65)]);
+      return groupDrawings([createRegionScrims(stage, regions), staggerDrawings(parts, 0.65)]);
     },
   },
 };
