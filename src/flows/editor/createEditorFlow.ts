@@ -73,7 +73,11 @@ export function createEditorFlow(context: Omit<FlowContext, 'editor'>) {
   async function openProject(projectId: string): Promise<boolean> {
     if (openProjectId !== null) closeProject(openProjectId);
     openProjectId = projectId;
-    const loaded = autosave.getUnsavedProject(projectId) ?? (await library.loadProject(projectId));
+    const loaded =
+      autosave.getUnsavedProject(projectId) ??
+      (await library
+        .loadProject(projectId)
+        .catch((error: unknown) => ports.monitor.reportError('storage', error)));
     if (!loaded) {
       notices.showNotice({ tone: 'error', messageKey: 'editor.openFailed', hintKey: 'shell.failure.hint' });
       return false;

@@ -10,6 +10,9 @@ export type { PreviewStatus };
 /** Play restarts a video whose playhead is this close to the end. */
 const END_TOLERANCE_S = 0.1;
 
+const UPDATE_ORDER = ['storyboard', 'time', 'playback'] as const;
+type Update = (typeof UPDATE_ORDER)[number];
+
 /**
  * Keeps the preview engine in step with the editor. One message is in flight at a time and only the latest state is
  * sent, so a drag never builds a queue. A new page, after a crash or a remount, receives the whole state again.
@@ -24,26 +27,30 @@ export function createPreview(
   const timeAtom = atom((get): VideoS => clamp(get(requestedTimeAtom), 0, get(durationAtom)));
   const isPlayingAtom = atom(false);
   const statusAtom = atom<PreviewStatus>({ state: 'loading' });
-  const pendingUpdates = new Set<'storyboard' | 'time' | 'playback'>();
+  const pendingUpdates = new Set<Update>();
   let isPageReady = false;
   let isSending = false;
 
-  async function sendStoryboard(): Promise<void> {
+  /** Resolves to false when there is no page or no project to send it to. */
+  async function sendUpdate(update: Update): Promise<boolean> {
     const storyboard = store.get(storyboardAtom);
-    const upload = storyboard && (await client.uploadStoryboard(storyboard));
-    if (upload?.ok) await client.call('loadPreview', upload.value);
+    if (!isPageReady || !storyboard) return false;
+    if (update === 'time') return (await client.call('seekPreview', store.get(timeAtom))).ok;
+    if (update === 'playback')
+      return (await client.call(store.get(isPlayingAtom) ? 'playPreview' : 'pausePreview')).ok;
+    const upload = await client.uploadStoryboard(storyboard);
+    return upload.ok && (await client.call('loadPreview', upload.value)).ok;
   }
 
   async function sendUpdates(): Promise<void> {
     if (isSending) return;
     isSending = true;
     try {
-      while (isPageReady && pendingUpdates.size > 0) {
-        if (pendingUpdates.delete('storyboard')) await sendStoryboard();
-        if (isPageReady && pendingUpdates.delete('time'))
-          await client.call('seekPreview', store.get(timeAtom));
-        if (isPageReady && pendingUpdates.delete('playback')) {
-          await client.call(store.get(isPlayingAtom) ? 'playPreview' : 'pausePreview');
+      while (pendingUpdates.size > 0) {
+        const updates = UPDATE_ORDER.filter((update) => pendingUpdates.has(update));
+        pendingUpdates.clear();
+        for (const update of updates) {
+          if (!(await sendUpdate(update))) break;
         }
       }
     } catch (error) {
@@ -54,7 +61,7 @@ export function createPreview(
     }
   }
 
-  function scheduleUpdates(...updates: ('storyboard' | 'time' | 'playback')[]): void {
+  function scheduleUpdates(...updates: Update[]): void {
     for (const update of updates) pendingUpdates.add(update);
     void sendUpdates();
   }
@@ -112,9 +119,12 @@ export function createPreview(
     timeAtom,
     isPlayingAtom: isPlayingAtom as Atom<boolean>,
     statusAtom: statusAtom as Atom<PreviewStatus>,
+    /** False while the preview needs the GPU and the network for itself. */
+    isIdleAtom: atom((get) => !get(isPlayingAtom) && get(statusAtom).state === 'sharp'),
     seek,
     play,
     pause,
+    togglePlayback: () => (store.get(isPlayingAtom) ? pause() : play()),
     reload,
   };
 }

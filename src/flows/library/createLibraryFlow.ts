@@ -29,10 +29,13 @@ export function createLibraryFlow(context: LibraryContext) {
   const { ports, store, notices, settings } = context;
   const { storage, files, system } = ports;
   const summariesAtom = atom<readonly ProjectSummary[]>([]);
+  // The editor retries these saves, so the files that they refer to must outlive a deletion that frees space.
+  const unsavedSummaries = new Map<string, ProjectSummary>();
   const deletionListeners: DeletionListener[] = [];
   const thumbnails = createProjectThumbnails(context, loadProject);
   // A save must not interleave with a deletion, which would take its new workout for an unused one.
   const runExclusively = pLimit(1);
+  const reportError = (error: unknown) => ports.monitor.reportError('storage', error);
 
   /** Resolves to null when the project has been deleted. */
   async function loadProject(projectId: string): Promise<LoadedProject | null> {
@@ -50,8 +53,10 @@ export function createLibraryFlow(context: LibraryContext) {
     return runExclusively(async () => {
       const project = { ...loaded.project, updatedAtMs: system.getNowMs() };
       const summary = summarizeProject({ ...loaded, project });
+      unsavedSummaries.set(project.id, summary);
       const result = await storage.writeProject(project, summary, [loaded.workout, ...loaded.crewWorkouts]);
       if (result.ok) {
+        unsavedSummaries.delete(project.id);
         store.set(summariesAtom, (summaries) => [
           summary,
           ...summaries.filter(({ id }) => id !== project.id),
@@ -76,7 +81,7 @@ export function createLibraryFlow(context: LibraryContext) {
   }
 
   async function collectGarbage(): Promise<void> {
-    const paths = await deleteUnusedData(ports, store.get(summariesAtom));
+    const paths = await deleteUnusedData(ports, [...store.get(summariesAtom), ...unsavedSummaries.values()]);
     thumbnails.indexFiles(paths);
     const { lastMarker } = store.get(settings.settingsAtom);
     if (lastMarker?.badgeAssetId && !paths.includes(getAssetPath(lastMarker.badgeAssetId))) {
@@ -98,7 +103,8 @@ export function createLibraryFlow(context: LibraryContext) {
         return false;
       }
       store.set(summariesAtom, (summaries) => summaries.filter(({ id }) => !projectIds.includes(id)));
-      await collectGarbage();
+      for (const projectId of projectIds) unsavedSummaries.delete(projectId);
+      await collectGarbage().catch(reportError);
       return true;
     });
   }
@@ -116,7 +122,7 @@ export function createLibraryFlow(context: LibraryContext) {
       summariesAtom,
       summaries.sort((first, second) => second.updatedAtMs - first.updatedAtMs),
     );
-    await collectGarbage();
+    await collectGarbage().catch(reportError);
   }
 
   return {
