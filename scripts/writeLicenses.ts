@@ -5,8 +5,7 @@ import { REPOSITORY_ROOT } from './buildEnginePage';
 
 interface Manifest {
   readonly name: string;
-  readonly license?: string;
-  readonly homepage?: string;
+  readonly license?: string | { readonly type: string };
   readonly dependencies?: Readonly<Record<string, string>>;
 }
 
@@ -15,7 +14,7 @@ const OUTPUT_PATH = path.join(REPOSITORY_ROOT, 'src/generated/licenses.txt');
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 /** Dependencies of Expo and React Native that run only at build time. */
 const BUILD_TOOL_PATTERN =
-  /metro|^babel-|^@babel\/(?!runtime)|^@types\/|\/cli$|^@expo\/(config|fingerprint|prebuild|image-utils|plist|local-build)|codegen|cli-plugin|autolinking|bundler-plugin/;
+  /metro|^babel-|^@babel\/(?!runtime)|^@types\/|\/cli$|^@expo\/(config|fingerprint|prebuild|image-utils|plist|local-build)|codegen|cli-plugin|autolinking|bundler-plugin|hermes-compiler|devtools/;
 
 function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as Manifest;
@@ -38,8 +37,9 @@ function collectLicenses(parentDirectory: string, licensesByName: Map<string, Pa
   for (const name of Object.keys(readManifest(parentDirectory).dependencies ?? {})) {
     if (licensesByName.has(name) || BUILD_TOOL_PATTERN.test(name)) continue;
     const directory = findPackageDirectory(name, parentDirectory);
-    const { license = 'See text', homepage = '' } = readManifest(directory);
-    licensesByName.set(name, { name, license, text: readLicenseFiles(directory) || homepage });
+    const { license: declared = '' } = readManifest(directory);
+    const license = typeof declared === 'string' ? declared : declared.type;
+    licensesByName.set(name, { name, license, text: readLicenseFiles(directory) || license });
     collectLicenses(directory, licensesByName);
   }
 }

@@ -1,7 +1,7 @@
 export interface PackageLicense {
   readonly name: string;
-  /** An SPDX expression. */
+  /** An SPDX expression; empty when the package declares none. */
   readonly license: string;
-  /** The package's licence and notice files, or its home page when it ships none. */
+  /** The package's licence and notice files, or `license` when it ships none. */
   readonly text: string;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from '../../core/basics/interpolation';
 import type { ChoiceProps, Option } from './Option';
 import { ProBadge } from './ProBadge';
 import { ScrollRow } from './ScrollRow';
@@ -18,7 +19,7 @@ interface PicturePickerProps<Value> extends ChoiceProps<Value, PictureOption<Val
 }
 
 /** Every aspect ratio gets the area of a square with this side. */
-const PICTURE_SIZE = 76;
+const PICTURE_SIZE = { min: 72, max: 92, windowHeightFraction: 0.1 };
 
 export function PicturePicker<Value>({
   label,
@@ -27,11 +28,16 @@ export function PicturePicker<Value>({
   onChange,
   aspectRatio = 1,
 }: PicturePickerProps<Value>) {
-  const width = Math.round(PICTURE_SIZE * Math.sqrt(aspectRatio));
+  const side = clamp(
+    useWindowDimensions().height * PICTURE_SIZE.windowHeightFraction,
+    PICTURE_SIZE.min,
+    PICTURE_SIZE.max,
+  );
+  const width = Math.round(side * Math.sqrt(aspectRatio));
   const size = { width, height: Math.round(width / aspectRatio) };
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollRow>
+      <ScrollRow initialIndex={options.findIndex((option) => option.value === value)}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -51,7 +51,7 @@ export function Screen({
             role="heading"
             variant="title"
             numberOfLines={2}
-            style={[styles.body, leading === 'none' && styles.firstTitle]}
+            style={[styles.title, leading === 'none' && styles.firstTitle]}
           >
             {title}
           </Text>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
+  title: { flex: 1, marginRight: SPACE.md },
   firstTitle: { paddingLeft: GUTTER - SPACE.xs },
   body: { flex: 1 },
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },

@@ -8,7 +8,7 @@ export const COLORS = {
   accent: '#D4FF3A',
   onAccent: '#101113',
   danger: '#FF7A6B',
-  scrim: 'rgba(6, 7, 8, 0.72)',
+  scrim: 'rgba(6, 7, 8, 0.62)',
 } as const;
 
 export type ColorName = keyof typeof COLORS;

@@ -46,6 +46,7 @@ export const app = {
   'editor.makeVideo': 'Make Video',
   'editor.advanced': 'Advanced',
   'editor.guide': 'Guide',
+  'editor.guide.hint': 'Once posted, buttons will cover the shaded parts.',
   'editor.undo': 'Undo',
   'editor.redo': 'Redo',
   'editor.play': 'Play',

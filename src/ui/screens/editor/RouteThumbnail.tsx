@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -17,10 +19,14 @@ const DEBOUNCE_MS = 350;
 
 /** A picture of the user's own route, for `PicturePicker`. It keeps its last picture until the next is ready. */
 export function RouteThumbnail({ variant, moment }: RouteThumbnailProps) {
-  const { thumbnails } = useFlows().editor;
+  const { thumbnails, preview } = useFlows().editor;
+  const isPreviewIdle = useAtomValue(preview.isIdleAtom);
+  const isPlaying = useAtomValue(preview.isPlayingAtom);
   const key = thumbnails.getThumbnailKey(variant, moment);
   const [lastUri, setLastUri] = useState<string | null>(null);
   const uri = thumbnails.getCachedThumbnail(key) ?? lastUri;
+  // The preview comes first, but a picker must not stay empty for as long as the video plays.
+  const canRender = useIsFocused() && (isPreviewIdle || (isPlaying && uri === null));
 
   const loadThumbnail = useEffectEvent(async (signal: AbortSignal) => {
     const nextUri = await thumbnails.requestThumbnail(variant, moment, signal);
@@ -28,13 +34,14 @@ export function RouteThumbnail({ variant, moment }: RouteThumbnailProps) {
   });
 
   useEffect(() => {
+    if (!canRender) return;
     const controller = new AbortController();
     const timeout = setTimeout(() => void loadThumbnail(controller.signal), DEBOUNCE_MS);
     return () => {
       clearTimeout(timeout);
       controller.abort();
     };
-  }, [key]);
+  }, [key, canRender]);
 
   return uri ? (
     <Image source={{ uri }} style={StyleSheet.absoluteFill} />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import type { ProjectSummary } from '../../../flows/library/createLibraryFlow';
-import { ConfirmDialog } from '../../kit/ConfirmDialog';
+import { ConfirmDialogContent } from '../../kit/ConfirmDialog';
+import { Overlay } from '../../kit/Overlay';
 import { useFlows } from '../../shell/useFlows';
 import { useTranslator } from '../../shell/useTranslator';
 import { ProjectRow } from './ProjectRow';
@@ -22,20 +23,12 @@ export function ProjectList({ summaries, bottomInset }: ProjectListProps) {
   const [projectInSheet, setProjectInSheet] = useState<ProjectSummary | null>(null);
   const [projectToDelete, setProjectToDelete] = useState<ProjectSummary | null>(null);
 
-  const deleteDialog = projectToDelete && (
-    <ConfirmDialog
-      title={t('library.delete')}
-      message={t('library.delete.message', { title: projectToDelete.title })}
-      confirmLabel={t('common.delete')}
-      isDestructive
-      onCancel={() => setProjectToDelete(null)}
-      onConfirm={() => {
-        setProjectToDelete(null);
-        setProjectInSheet(null);
-        void library.deleteProject(projectToDelete.id);
-      }}
-    />
-  );
+  const projectInOverlay = projectToDelete ?? projectInSheet;
+
+  function closeOverlay() {
+    setProjectInSheet(null);
+    setProjectToDelete(null);
+  }
 
   return (
     <>
@@ -50,17 +43,25 @@ export function ProjectList({ summaries, bottomInset }: ProjectListProps) {
         indicatorStyle="white"
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
-      {/* iOS presents a second modal only from inside the first. */}
-      {projectInSheet ? (
-        <ProjectSheet
-          summary={projectInSheet}
-          onDelete={setProjectToDelete}
-          onClose={() => setProjectInSheet(null)}
-        >
-          {deleteDialog}
-        </ProjectSheet>
-      ) : (
-        deleteDialog
+      {/* One overlay holds both, because iOS cannot present a modal while it dismisses another. */}
+      {projectInOverlay && (
+        <Overlay label={projectInOverlay.title} onClose={closeOverlay}>
+          {projectToDelete ? (
+            <ConfirmDialogContent
+              title={t('library.delete')}
+              message={t('library.delete.message', { title: projectToDelete.title })}
+              confirmLabel={t('common.delete')}
+              isDestructive
+              onCancel={closeOverlay}
+              onConfirm={() => {
+                closeOverlay();
+                void library.deleteProject(projectToDelete.id);
+              }}
+            />
+          ) : (
+            <ProjectSheet summary={projectInOverlay} onDelete={setProjectToDelete} onClose={closeOverlay} />
+          )}
+        </Overlay>
       )}
     </>
   );

@@ -58,8 +58,7 @@ export function CreditsScreen() {
         contentContainerStyle={styles.list}
       />
       {openLicense && (
-        <Sheet title={openLicense.license} onClose={() => setOpenLicense(null)}>
-          <Text variant="strong">{openLicense.name}</Text>
+        <Sheet title={openLicense.name} onClose={() => setOpenLicense(null)}>
           <Text variant="caption" color="muted" selectable>
             {openLicense.text}
           </Text>

@@ -35,7 +35,7 @@ export function Transport() {
         icon={isPlaying ? Pause : Play}
         label={t(isPlaying ? 'editor.pause' : 'editor.play')}
         isFilled
-        onPress={isPlaying ? preview.pause : preview.play}
+        onPress={preview.togglePlayback}
       />
       <View style={styles.scrubber}>
         <SliderTrack

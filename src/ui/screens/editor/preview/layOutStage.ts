@@ -4,7 +4,7 @@ export interface ViewSize {
 }
 
 /** The room that the stage's buttons need beside the picture, and under it. */
-export const RAIL_WIDTH = 64;
+export const RAIL_WIDTH = 68;
 export const RAIL_HEIGHT = 52;
 
 function fitPicture(aspectRatio: number, maxWidth: number, maxHeight: number): ViewSize {
