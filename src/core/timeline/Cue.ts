@@ -7,13 +7,13 @@ export interface Slowdown {
   readonly easeS: number;
   /** The lowest speed of the eased part, as a share of the normal speed. */
   readonly minSpeed: number;
-  /** The time spent standing, while the workout clock runs through the cue's interval. */
+  /** The time added evenly over the cue's interval, in which the athlete stands or barely moves. */
   readonly holdS: number;
   /** 0..1: how far the camera closes in. */
   readonly closeUpStrength: number;
 }
 
-/** A request for video time at a moment of the workout. The interval is empty unless the athlete stands still in it. */
+/** A request for video time at a moment of the workout. The interval is empty unless the cue has a hold. */
 export interface Cue extends Interval<WorkoutS> {
   readonly card: {
     readonly content: CardContent;

@@ -1,11 +1,5 @@
 import { clamp, getAt, lerp } from '../basics/interpolation';
-import {
-  clipIntervals,
-  getDurationS,
-  getMidpointS,
-  subtractIntervals,
-  sumDurationsS,
-} from '../basics/intervals';
+import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import type { CardContent, HighlightContent } from '../overlay/Card';
 import { getPathInterval, listPathBreaks } from '../route/pathIntervals';
@@ -14,14 +8,14 @@ import { toBaseTime, type BaseClock } from './planBaseClock';
 import { INTRO_S, OUTRO_S } from './Timeline';
 import type { TimelineInput } from './TimelineInput';
 
-const CARD_DURATIONS_S = { crew: 2.8, leg: 2.4, transition: 2, rest: 2, highlight: 2.4, photo: 2.6 };
+const CARD_DURATIONS_S = { crew: 2.8, leg: 2.2, transition: 1.9, rest: 2, highlight: 2.4, photo: 2.6 };
 
 const HALT = { minSpeed: 0.15, closeUpStrength: 0 };
 const SLOWDOWNS = {
   start: { ...HALT, minSpeed: 0.4, easeS: 0.3, holdS: 0.05 },
   finish: { ...HALT, minSpeed: 0.4, easeS: 0.3, holdS: 0.2 },
-  leg: { ...HALT, easeS: 0.4, holdS: 1.4 },
-  transition: { easeS: 1.8, minSpeed: 0.2, holdS: 0, closeUpStrength: 0 },
+  leg: { ...HALT, easeS: 0.3, holdS: 1.7 },
+  transition: { ...HALT, easeS: 0.5, holdS: 1.2 },
   rest: { ...HALT, easeS: 0.7, holdS: 0.7 },
   wait: { ...HALT, easeS: 0.5, holdS: 2.4 },
   photo: { easeS: 2.2, minSpeed: 0.35, holdS: 0, closeUpStrength: 0 },
@@ -71,7 +65,7 @@ function listSegmentCues(input: TimelineInput): Cue[] {
         nextSport,
       };
       const card = requireCard(content, CARD_DURATIONS_S.transition, true);
-      return [{ ...createInstant(getMidpointS(segment)), card, slowdown: SLOWDOWNS.transition }];
+      return [{ startS: segment.startS, endS: segment.endS, card, slowdown: SLOWDOWNS.transition }];
     }
     const [longestUnseen] = subtractIntervals(segment, visible).sort(compareLongestFirst);
     const isFlown =

@@ -8,7 +8,7 @@ import type { RoutePath, RouteSet } from '../route/RouteSet';
 import { getPathLengthsM } from '../route/getPathLengthsM';
 
 const KNOTS_PER_SECOND = 6;
-const SMOOTHING_RADIUS_KNOTS = 5;
+const SMOOTHING_RADIUS_KNOTS = 7;
 /** A skip that would take less than the minimum is a cut instead: it falls between two frames. */
 const SKIP_RANGE_S = { min: 0.05, max: 1.5 };
 const CUT_S = 0.0002;

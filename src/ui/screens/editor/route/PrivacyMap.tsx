@@ -9,8 +9,8 @@ import { useTranslator } from '../../../shell/useTranslator';
 import { useOpenProject } from '../useOpenProject';
 import { SketchView, type SketchArea } from './SketchView';
 
-/** Holds the largest zone. It is the same for every zone, so that a larger one looks larger. */
-const CLOSE_UP_SIZE_M = 1050;
+/** With its padding a close-up holds the largest zone. Its scale is fixed, so that a larger zone looks larger. */
+const CLOSE_UP_SIZE_M = 820;
 const SAME_END_M = 250;
 
 function getRouteArea(sketch: RouteSketch): SketchArea {
@@ -59,7 +59,7 @@ export function PrivacyMap({ sketch }: { readonly sketch: RouteSketch }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 112, flexDirection: 'row', gap: SPACE.xs },
-  whole: { flex: 1.4 },
-  end: { flex: 1 },
+  map: { height: 120, flexDirection: 'row', gap: SPACE.xs },
+  whole: { flex: 1 },
+  end: { flex: 1.3 },
 });

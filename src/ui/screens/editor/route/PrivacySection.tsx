@@ -11,6 +11,7 @@ import { Banner } from '../../../kit/Banner';
 import { Section } from '../../../kit/Section';
 import { SegmentedControl } from '../../../kit/SegmentedControl';
 import { SwitchRow } from '../../../kit/SwitchRow';
+import { Text } from '../../../kit/Text';
 import { useTranslator } from '../../../shell/useTranslator';
 import { useOpenProject } from '../useOpenProject';
 import { PrivacyMap } from './PrivacyMap';
@@ -22,10 +23,7 @@ export function PrivacySection() {
   const input = useRouteInput();
   const choice = getPrivacyChoice(project);
   return (
-    <Section
-      title={t('route.privacy')}
-      hint={t(choice === 'showAll' ? 'route.privacy.offHint' : 'route.privacy.hint')}
-    >
+    <Section title={t('route.privacy')}>
       <PrivacyMap sketch={sketchRoute(input, choice)} />
       <SegmentedControl<number>
         label={t('route.privacy')}
@@ -38,6 +36,9 @@ export function PrivacySection() {
           applyEdit(setPrivacyRadius(privacyM), { seekTo: ({ timeline }) => timeline.introS })
         }
       />
+      <Text variant="caption" color="muted">
+        {t(choice === 'showAll' ? 'route.privacy.offHint' : 'route.privacy.hint')}
+      </Text>
       {hasPasses(input) && (
         <SwitchRow
           label={t('route.choice.hidePasses')}
