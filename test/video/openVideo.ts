@@ -1,5 +1,6 @@
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import type { Browser, Page } from 'playwright-core';
+import { getAt } from '../../src/core/basics/interpolation';
 import type { Picture } from './pictures';
 
 export const DECODED_SAMPLE_RATE_HZ = 48_000;
@@ -23,28 +24,33 @@ function loadPlayer(page: Page, bytes: Uint8Array) {
     const video = document.body.appendChild(document.createElement('video'));
     video.src = URL.createObjectURL(await (await fetch(`data:video/mp4;base64,${base64}`)).blob());
     await new Promise((resolve, reject) => {
-      video.addEventListener('loadeddata', resolve);
+      video.requestVideoFrameCallback(resolve);
       video.addEventListener('error', () => reject(new Error(video.error.message)));
     });
     return { widthPx: video.videoWidth, heightPx: video.videoHeight, durationS: video.duration };
   }, Buffer.from(bytes).toString('base64'));
 }
 
-function readPixelsAsDataUrl(page: Page, videoS: number): Promise<string> {
-  return page.evaluate(async (timeS) => {
+function readPixelsAsDataUrl(page: Page, frame: { startS: number; durationS: number }): Promise<string> {
+  return page.evaluate(async ({ startS, durationS }) => {
     const video = document.querySelector('video');
-    video.currentTime = timeS;
-    await new Promise((resolve, reject) => {
-      video.addEventListener('seeked', resolve, { once: true });
-      video.addEventListener('error', () => reject(new Error(video.error.message)));
-    });
+    video.currentTime = startS + durationS / 2;
+    // The `seeked` event can precede the new frame, so the frame's own timestamp decides.
+    let current = new VideoFrame(video);
+    while (Math.abs(current.timestamp / 1e6 - startS) > durationS / 2) {
+      current.close();
+      if (video.error) throw new Error(video.error.message);
+      await new Promise(requestAnimationFrame);
+      current = new VideoFrame(video);
+    }
     const context = new OffscreenCanvas(video.videoWidth, video.videoHeight).getContext('2d');
-    context.drawImage(video, 0, 0);
+    context.drawImage(current, 0, 0);
+    current.close();
     const reader = new FileReader();
     reader.readAsDataURL(new Blob([context.getImageData(0, 0, video.videoWidth, video.videoHeight).data]));
     await new Promise((resolve) => reader.addEventListener('load', resolve));
     return reader.result;
-  }, videoS);
+  }, frame);
 }
 
 function readAudioAsDataUrl(page: Page): Promise<string> {
@@ -73,7 +79,10 @@ export async function openVideo(browser: Browser, bytes: Uint8Array) {
     durationS,
     fps: Math.round(1 / frameDurationS),
     async readFrame(frameIndex: number): Promise<Picture> {
-      const dataUrl = await readPixelsAsDataUrl(page, container.frameTimesS[frameIndex] + frameDurationS / 2);
+      const dataUrl = await readPixelsAsDataUrl(page, {
+        startS: getAt(container.frameTimesS, frameIndex),
+        durationS: frameDurationS,
+      });
       return { widthPx, heightPx, rgba: decodeDataUrl(dataUrl) };
     },
     /** The left channel, at `DECODED_SAMPLE_RATE_HZ`. */

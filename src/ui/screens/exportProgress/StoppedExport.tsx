@@ -7,6 +7,7 @@ import type { StartFailure } from '../../../flows/export/createExportLauncher';
 import { describeStartFailure } from '../../../flows/export/describeStartFailure';
 import { Button } from '../../kit/Button';
 import { Icon } from '../../kit/Icon';
+import { ProgressBar } from '../../kit/ProgressBar';
 import { Screen } from '../../kit/Screen';
 import { Text } from '../../kit/Text';
 import { SPACE } from '../../kit/tokens';
@@ -52,13 +53,24 @@ export function StoppedExport({ record, cause }: StoppedExportProps) {
         <Text variant="title">{message}</Text>
         <Text color="muted">{hint}</Text>
       </View>
-      <Text variant="caption" color="muted">
-        {[record.title, formatDuration(record.durationS), record.aspect, `${record.res}p`].join(' · ')}
-      </Text>
+      <View style={styles.details}>
+        <Text variant="strong" numberOfLines={2}>
+          {record.title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('library.video.format', {
+            duration: formatDuration(record.durationS),
+            aspect: record.aspect,
+            res: String(record.res),
+          })}
+        </Text>
+        {record.progress > 0 && <ProgressBar label={t('export.title')} progress={record.progress} />}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1, alignItems: 'flex-start', justifyContent: 'center', gap: SPACE.md },
+  details: { gap: SPACE.xs },
 });
