@@ -1,6 +1,7 @@
 import { DEFAULT_AVATAR } from '../athlete/Avatar';
 import type { Workout } from '../workout/Workout';
 import { DEFAULT_SPEEDUP, setDestination } from './lengthEdits';
+import { LOOKS } from './looks';
 import type { Project } from './Project';
 
 export interface NewProjectOptions extends Pick<
@@ -12,8 +13,10 @@ export interface NewProjectOptions extends Pick<
 
 /** Nothing in a new project needs Pro. The sample opens as a Story, so that a first video is quick to make. */
 export function createProject(workout: Workout, { nowMs, ...options }: NewProjectOptions): Project {
+  const { trackId, ...style } = LOOKS.classic;
   const project: Project = {
     ...options,
+    ...style,
     workoutId: workout.id,
     updatedAtMs: nowMs,
     mode: 'simple',
@@ -28,19 +31,15 @@ export function createProject(workout: Workout, { nowMs, ...options }: NewProjec
     sport: workout.sport,
     maxHeartRateBpm: null,
 
-    camera: 'follow',
     cameraDistance: 0,
     cameraHeading: 'auto',
     highlightEmphasis: 0.6,
     highlightToggles: { maxSpeed: true, peak: true, hrMax: true, climb: true, km: true },
-    mapStyle: 'satellite',
-    mapColoring: 'natural',
 
     marker: 'dot',
     badgeAssetId: null,
     avatar: DEFAULT_AVATAR,
 
-    themeId: 'basic',
     raceName: '',
     bib: '',
     finishTimeS: null,
@@ -61,11 +60,9 @@ export function createProject(workout: Workout, { nowMs, ...options }: NewProjec
       power: false,
       profile: true,
     },
-    panelTheme: 'clean',
-    routeColor: '#FF5A1F',
     routeColorBy: 'solid',
 
-    music: { kind: 'bundled', trackId: 'stride' },
+    music: { kind: 'bundled', trackId },
     musicVolume: 1,
 
     trim: null,

@@ -65,8 +65,15 @@ function intersectLink(from: PlanePoint, to: PlanePoint, radiusM: number) {
   return entry < exit ? { entry, exit } : null;
 }
 
-/** The intervals, in order, during which `track` is inside the circle, including crossings between two points. */
-export function findPasses(track: Track, { center, radiusM }: Circle): Interval<WorkoutS>[] {
+/**
+ * The intervals, in order, during which `track` is inside the circle, including crossings between two points. Those
+ * outside `range` may be omitted.
+ */
+export function findPasses(
+  track: Track,
+  { center, radiusM }: Circle,
+  range: Interval<WorkoutS>,
+): Interval<WorkoutS>[] {
   const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(center.latDeg * RADIANS_PER_DEGREE);
   // Two tracks near the date line may have been unwrapped to opposite sides of it.
   const firstLonDeg = getAt(track.lonDeg, 0);
@@ -104,8 +111,11 @@ export function findPasses(track: Track, { center, radiusM }: Circle): Interval<
     const northM = (node.northDeg - center.latDeg) * METRES_PER_DEGREE;
     const nearestM = Math.hypot(Math.max(westM, -eastM, 0), Math.max(southM, -northM, 0));
     if (nearestM >= radiusM) return;
+    const startS = getAt(track.timeS, node.firstIndex);
+    const endS = getAt(track.timeS, node.lastIndex);
+    if (endS <= range.startS || startS >= range.endS) return;
     const farthestM = Math.hypot(Math.max(-westM, eastM), Math.max(-southM, northM));
-    if (farthestM < radiusM) addPass(getAt(track.timeS, node.firstIndex), getAt(track.timeS, node.lastIndex));
+    if (farthestM < radiusM) addPass(startS, endS);
     else if (node.children.length === 0) visitLeaf(node);
     else node.children.forEach(visitNode);
   }

@@ -1,7 +1,8 @@
-import { getAt, lerp } from '../basics/interpolation';
+import { lerp } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../basics/units';
 import { EARTH_RADIUS_M, type LatLon } from '../geo/LatLon';
 import type { Track } from '../workout/Track';
+import { findHiddenEnd } from './findHiddenEnd';
 
 /** 0 switches the zone off. */
 export const PRIVACY_RADII_M = [0, 200, 300, 400, 500] as const;
@@ -39,15 +40,17 @@ function getCenterOffset({ privacyM, seed }: CircleSettings) {
   return { eastM: distanceM * Math.sin(bearingRad), northM: distanceM * Math.cos(bearingRad) };
 }
 
-/** The circles around the first and the last point of `track`. */
+/** The circles around the start and the finish of `track`. `zone.privacyM` must be positive. */
 export function getEndCircles(track: Track, zone: CircleSettings): Circle[] {
   const { eastM, northM } = getCenterOffset(zone);
-  return [0, track.timeS.length - 1].map((index) => {
-    const latDeg = getAt(track.latDeg, index);
-    const eastDeg = eastM / (METRES_PER_DEGREE * Math.cos(latDeg * RADIANS_PER_DEGREE));
-    return {
-      center: { latDeg: latDeg + northM / METRES_PER_DEGREE, lonDeg: getAt(track.lonDeg, index) + eastDeg },
+  const ends = [findHiddenEnd(track, 'start', zone.privacyM), findHiddenEnd(track, 'finish', zone.privacyM)];
+  return ends
+    .flatMap(({ positions }) => positions)
+    .map(({ latDeg, lonDeg }) => ({
+      center: {
+        latDeg: latDeg + northM / METRES_PER_DEGREE,
+        lonDeg: lonDeg + eastM / (METRES_PER_DEGREE * Math.cos(latDeg * RADIANS_PER_DEGREE)),
+      },
       radiusM: CIRCLE_RADIUS_SHARE * zone.privacyM,
-    };
-  });
+    }));
 }

@@ -1,6 +1,5 @@
-import { getAt, getFraction, lerp } from '../basics/interpolation';
+import { findFloorIndex, getAt, getFraction, lerp } from '../basics/interpolation';
 import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
-import { resampleSeries } from '../basics/resampleSeries';
 import { roundToDecimals } from '../basics/roundToDecimals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { getSpan } from '../workout/Series';
@@ -26,17 +25,25 @@ function listSampleTimes(range: Interval<WorkoutS>, stops: readonly Interval<Wor
 export function sampleSeries({ track, analysis, isTimed }: Workout, range: Interval<WorkoutS>): RouteSeries {
   const timeS = listSampleTimes(range, analysis.stops);
 
+  // The rows are located once, since a pass over every row of every column would dominate an edit.
+  const rows = timeS.map((sampleS) => {
+    const index = Math.min(findFloorIndex(track.timeS, sampleS), track.timeS.length - 2);
+    return {
+      index,
+      fraction: getFraction(sampleS, getAt(track.timeS, index), getAt(track.timeS, index + 1)),
+    };
+  });
+  const sampleColumn = (column: ArrayLike<number>) =>
+    rows.map(({ index, fraction }) => lerp(getAt(column, index), getAt(column, index + 1), fraction));
+
   function sampleSensor(column: ArrayLike<number> | null, decimalCount: 0 | 1 | 2) {
-    return (
-      column &&
-      resampleSeries(track.timeS, column, timeS).map((value) => roundToDecimals(value, decimalCount))
-    );
+    return column && sampleColumn(column).map((value) => roundToDecimals(value, decimalCount));
   }
 
   /** Before the first fix a counter rises from 0, and after the last fix it rises to `total`. */
   function sampleCounter(column: ArrayLike<number>, total: number | null) {
     const trackRange = getSpan(track.timeS);
-    const values = resampleSeries(track.timeS, column, timeS).map((value, index) => {
+    const values = sampleColumn(column).map((value, index) => {
       const sampleS = getAt(timeS, index);
       if (sampleS < trackRange.startS) return value * getFraction(sampleS, range.startS, trackRange.startS);
       if (sampleS <= trackRange.endS) return value;

@@ -13,6 +13,7 @@ import {
 } from '../../../test/storyboard/measureStoryboard';
 import { isRouteFullyHidden } from '../project/privacyChoice';
 import { listPathBreaks } from '../route/pathIntervals';
+import { LINK } from '../workout/Track';
 import { compileStoryboard } from './compileStoryboard';
 
 const SEED = 20_260_614;
@@ -137,6 +138,22 @@ test('a pass between two distant points is hidden although neither is in the cir
   ]);
   const workout = buildWorkout({ ...path, intervalS: 150, hasTimes: false });
   expect(measureClearanceM(buildStoryboard({ workout }), getTrueEnds(workout).start)).toBeGreaterThan(100);
+});
+
+test('a recording that opens at a stale position still hides the real start', () => {
+  const warmUp = [
+    [60, 0],
+    [60, 60],
+    [0, 60],
+    [0, 0],
+  ] as const;
+  const workout = buildWorkout(buildWaypointPath([[0, 0], ...warmUp, ...warmUp, [0, 3000]]));
+  const track = {
+    ...workout.track,
+    latDeg: workout.track.latDeg.with(0, 47.5),
+    link: workout.track.link.with(1, LINK.none),
+  };
+  expect(measureClearanceM(buildStoryboard({ workout: { ...workout, track } }), HOME)).toBeGreaterThan(100);
 });
 
 test('the gap of a pass is not centred on the door', () => {
