@@ -9,6 +9,8 @@ import type { RouteSeries } from './RouteSet';
 const MAX_SAMPLE_COUNT = 1000;
 const MIN_STEP_S = 2;
 
+const roundTime = (timeS: WorkoutS) => roundToDecimals(timeS, 1);
+
 /** Evenly spread over the moving time, with one at each end of the range and of every stop. */
 function listSampleTimes(range: Interval<WorkoutS>, stops: readonly Interval<WorkoutS>[]): WorkoutS[] {
   const movingIntervals = subtractIntervals(range, stops);
@@ -19,7 +21,7 @@ function listSampleTimes(range: Interval<WorkoutS>, stops: readonly Interval<Wor
       lerp(interval.startS, interval.endS, index / stepCount),
     );
   });
-  return [...new Set([range.startS, ...movingTimesS, range.endS].map((timeS) => roundToDecimals(timeS, 1)))];
+  return [...new Set([range.startS, ...movingTimesS, range.endS].map(roundTime))];
 }
 
 export function sampleSeries({ track, analysis, isTimed }: Workout, range: Interval<WorkoutS>): RouteSeries {
@@ -36,7 +38,7 @@ export function sampleSeries({ track, analysis, isTimed }: Workout, range: Inter
   const sampleColumn = (column: ArrayLike<number>) =>
     rows.map(({ index, fraction }) => lerp(getAt(column, index), getAt(column, index + 1), fraction));
 
-  function sampleSensor(column: ArrayLike<number> | null, decimalCount: 0 | 1 | 2) {
+  function sampleSensor(column: ArrayLike<number> | null, decimalCount: 0 | 1) {
     return column && sampleColumn(column).map((value) => roundToDecimals(value, decimalCount));
   }
 
@@ -53,10 +55,16 @@ export function sampleSeries({ track, analysis, isTimed }: Workout, range: Inter
     return values.map((value) => roundToDecimals(value - firstValue, 1));
   }
 
+  // The points at both ends of a paused watch's gap still carry the speed of the arrival and the departure.
+  const stopTimesS = new Set(analysis.stops.flatMap(({ startS, endS }) => [startS, endS].map(roundTime)));
+  const speedMps = sampleColumn(track.speedMps).map((value, index) =>
+    stopTimesS.has(getAt(timeS, index)) ? 0 : roundToDecimals(value, 2),
+  );
+
   return {
     timeS,
     distanceM: sampleCounter(track.distanceM, analysis.totals.distanceM),
-    speedMps: isTimed ? sampleSensor(track.speedMps, 2) : null,
+    speedMps: isTimed ? speedMps : null,
     elevationM: sampleSensor(track.elevationM, 1),
     ascentM: track.ascentM && sampleCounter(track.ascentM, analysis.totals.ascentM),
     heartRateBpm: sampleSensor(track.heartRateBpm, 0),

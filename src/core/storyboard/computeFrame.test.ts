@@ -44,6 +44,12 @@ test('the heart rate changes at most three times a second', () => {
   expect(new Set(readings).size).toBe(3);
 });
 
+test('the speed reads zero while the athlete stands at a rest', () => {
+  const { storyboard, getFrame } = openVideo({ intervalS: 5, stops: [{ startS: 700, durationS: 300 }] });
+  const card = storyboard.timeline.cards.find(({ kind }) => kind === 'rest');
+  expect(getFrame((card.startS + card.endS) / 2).overlay.live.speedMps).toBeLessThan(0.1);
+});
+
 test('a route without times shows neither time nor speed', () => {
   expect(openVideo({ hasTimes: false }).getFrame(10).overlay.live).toMatchObject({
     elapsedS: null,

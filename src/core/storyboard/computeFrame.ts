@@ -14,6 +14,7 @@ import { getFollowedIndex, toWorkoutTime } from '../timeline/Timeline';
 import { computeLiveValues } from './computeLiveValues';
 import type { Frame } from './Frame';
 import { planMotions } from './planMotions';
+import { spreadMarkers } from './spreadMarkers';
 import type { Storyboard, StoryboardAthlete } from './Storyboard';
 
 const STANDINGS_PER_SECOND = 2;
@@ -102,7 +103,10 @@ export function computeFrame(storyboard: Storyboard, flight: Flight, ground: Gro
   const { timeline } = storyboard;
   const pose = flight.getPose(videoS);
   const project = createProjector(pose, getFrameSize(storyboard.overlay.aspect));
-  const athletes = computeAthletes(storyboard, ground, project, videoS);
+  const athletes = spreadMarkers(
+    computeAthletes(storyboard, ground, project, videoS),
+    storyboard.athletes.length,
+  );
   return {
     videoS,
     workoutS: toWorkoutTime(timeline, videoS),

@@ -102,6 +102,11 @@ function listStopCues(input: TimelineInput): Cue[] {
   }));
 }
 
+/** Under a top speed, a climb would read as the slope on which that speed was reached. */
+function canShareCallout(added: HighlightContent, other: HighlightContent): boolean {
+  return added.kind !== 'climb' || (other.kind !== 'climb' && other.kind !== 'maxSpeed');
+}
+
 function listHighlightCues(
   { highlights, highlightEmphasis, durationS }: TimelineInput,
   base: BaseClock,
@@ -114,7 +119,7 @@ function listHighlightCues(
       (group) => Math.abs(toBaseTime(base, group.workoutS) - toBaseTime(base, workoutS)) < HIGHLIGHT_MERGE_S,
     );
     if (!nearGroup) groups.push({ workoutS, content, merged: [] });
-    else if ([nearGroup.content, ...nearGroup.merged].every(({ kind }) => kind !== content.kind)) {
+    else if ([nearGroup.content, ...nearGroup.merged].every((other) => canShareCallout(content, other))) {
       nearGroup.merged.push(content);
     }
   }
