@@ -97,12 +97,16 @@ export function createPreviewApi(context: EngineContext): PreviewApi {
     }
   }
 
+  function requestPicture() {
+    pictureController.abort();
+    if (!isLoopRunning) void runDrawLoop();
+  }
+
   function setPlayback(videoS: VideoS, isPlaying: boolean) {
     clock.setTime(videoS, isPlaying);
     if (isPlaying && content) audio.play(content, clock.getVideoS);
     else audio.stop();
-    pictureController.abort();
-    if (!isLoopRunning) void runDrawLoop();
+    requestPicture();
   }
 
   function pauseAt(videoS: VideoS) {
@@ -110,8 +114,9 @@ export function createPreviewApi(context: EngineContext): PreviewApi {
     reportTime();
   }
 
+  window.addEventListener('resize', requestPicture);
   // A 2D canvas is blank after the GPU process has restarted.
-  canvas.addEventListener('contextrestored', () => setPlayback(clock.getVideoS(), clock.isPlaying()));
+  canvas.addEventListener('contextrestored', requestPicture);
 
   return {
     loadPreview(storyboard) {
