@@ -1,22 +1,22 @@
 import type { Box } from '../basics/frameGeometry';
+import type { HexColor } from '../basics/units';
 import type { MapStyle } from '../maps/MapProvider';
 import { getBottom, getRight } from './boxes';
 import { addFade, type Drawing } from './Drawing';
-import { setAlpha } from './palettes';
+import { NEAR_BLACK, setAlpha, WHITE } from './palettes';
 import type { Scrim } from './Pen';
 import type { Stage } from './Stage';
 
-/** Together with the text's own shadow, enough for white text over snow and over the light map. */
-export const SCRIM_ALPHAS: Readonly<Record<MapStyle, number>> = {
-  satellite: 0.46,
-  satLabels: 0.52,
-  standard: 0.68,
-  dark: 0.4,
+/**
+ * With the text's own shadow, enough for white text over snow. Blue deepens the sky at the top, where black would
+ * turn it grey. The light map takes dark text and a white scrim.
+ */
+const SHADES: Readonly<Record<MapStyle, { top: HexColor; other: HexColor; alpha: number }>> = {
+  satellite: { top: '#021A44', other: '#030C1C', alpha: 0.46 },
+  satLabels: { top: '#021A44', other: '#030C1C', alpha: 0.52 },
+  standard: { top: WHITE, other: WHITE, alpha: 0.72 },
+  dark: { top: NEAR_BLACK, other: NEAR_BLACK, alpha: 0.5 },
 };
-
-/** Blue deepens the sky, where black would turn it grey. */
-const SKY_SHADE = '#021A44';
-export const GROUND_SHADE = '#030C1C';
 /** The fade starts this far inside the text, since its first part is almost solid. */
 const OVERLAP_U = 5;
 
@@ -32,9 +32,10 @@ export function createScrim(
     bottom: { axis: 'y', fromU: textBox.yU + OVERLAP_U, toU: getBottom(textBox) + 2, fadeU: 22 },
     left: { axis: 'x', fromU: 0, toU: getRight(textBox) - 3 * OVERLAP_U, fadeU: 50 },
   };
+  const { top, other, alpha } = SHADES[mapStyle];
   const scrim = {
     ...bands[side],
-    color: setAlpha(side === 'top' ? SKY_SHADE : GROUND_SHADE, strength * SCRIM_ALPHAS[mapStyle]),
+    color: setAlpha(side === 'top' ? top : other, strength * alpha),
   };
   return addFade((pen) => pen.drawScrim(scrim));
 }

@@ -1,4 +1,5 @@
 import type { Box } from '../basics/frameGeometry';
+import { getFraction } from '../basics/interpolation';
 import { getBottom, measureGapU } from './boxes';
 import { createCardPresenter } from './cards/createCardPresenter';
 import { paintPhotoPins } from './cards/photoPins';
@@ -22,6 +23,8 @@ export interface Overlay {
 
 /** The panel enters over this long before the travel phase, and leaves over this long after it. */
 export const TRAVEL_TRANSITION_S = 0.5;
+/** What a card displaces is gone by this point of the card's entrance. */
+const YIELD_FRACTION = 0.3;
 
 function getTravelProgress({ videoS, phases }: OverlayFrame): number {
   const endS = phases.durationS - phases.outroS;
@@ -58,7 +61,9 @@ export function createTravelOverlay(stage: Stage): Overlay {
       if (progress === 0) return;
       const card = presentCard(frame);
       const getYieldingProgress = (box: Box) =>
-        card && measureGapU(box, card.box) < 1 ? Math.min(progress, (1 - card.progress) ** 3) : progress;
+        card && measureGapU(box, card.box) < 1
+          ? Math.min(progress, 1 - getFraction(card.progress, 0, YIELD_FRACTION))
+          : progress;
 
       const obstacles = [header?.box, layout.standings, card?.box].flatMap((box) => box ?? []);
       pen.withOpacity(progress, () => paintNameTags?.(pen, frame, obstacles));

@@ -12,15 +12,7 @@ import {
   staggerDrawings,
   type Drawing,
 } from './Drawing';
-import {
-  ensureContrast,
-  mixColors,
-  NEAR_BLACK,
-  pickTextColor,
-  setAlpha,
-  TEXT_SHADOW,
-  WHITE,
-} from './palettes';
+import { ensureContrast, mixColors, NEAR_BLACK, pickTextColor, setAlpha, WHITE } from './palettes';
 import type { TextStyle } from './Pen';
 import type { TextBlock } from './text/fitText';
 import type { FontId } from './text/fonts';
@@ -33,28 +25,23 @@ interface DecorationLook {
   animate(text: TextBlock, accentColor: HexColor): Drawing;
 }
 
-/** A soft dark patch, since a decoration can lie anywhere, snow included. */
-function addShade(text: TextBlock, alpha: number, drawing: Drawing): Drawing {
-  const shade = { color: setAlpha(NEAR_BLACK, alpha), blurU: 9, radiusU: 5 };
-  return groupDrawings([addFade((pen) => pen.drawShadow(insetBox(text.box, -2.5), shade)), drawing]);
-}
+/** A decoration can lie anywhere, so white letters have a dark edge that holds over snow. */
+const WHITE_INK = {
+  color: WHITE,
+  outline: { color: setAlpha(NEAR_BLACK, 0.45), widthEm: 0.022 },
+  shadow: { color: NEAR_BLACK, blurEm: 0.14, offsetYEm: 0.035 },
+};
+const NEON_SHADE = { color: setAlpha(NEAR_BLACK, 0.6), blurU: 6, radiusU: 4 };
 
 export const DECORATION_LOOKS: Readonly<Record<DecorationStyle, DecorationLook>> = {
   bold: {
     font: 'sportTitle',
     leadingEm: 0.32,
-    getInk: () => ({
-      color: WHITE,
-      shadow: { color: setAlpha(NEAR_BLACK, 0.9), blurEm: 0.12, offsetYEm: 0.04 },
-    }),
+    getInk: () => WHITE_INK,
     animate: (text) =>
-      addShade(
-        text,
-        0.22,
-        staggerDrawings(
-          text.lines.map((line) => addRise(line.box, line.draw)),
-          0.8,
-        ),
+      staggerDrawings(
+        text.lines.map((line) => addRise(line.box, line.draw)),
+        0.8,
       ),
   },
   label: {
@@ -90,27 +77,26 @@ export const DECORATION_LOOKS: Readonly<Record<DecorationStyle, DecorationLook>>
       };
     },
     // Drawn twice, which doubles the glow.
-    animate: (text) => addShade(text, 0.55, addFade(groupDrawings([text.draw, text.draw]))),
+    animate: (text) =>
+      addFade(
+        groupDrawings([(pen) => pen.drawShadow(insetBox(text.box, -2), NEON_SHADE), text.draw, text.draw]),
+      ),
   },
   handwritten: {
     font: 'handwriting',
     leadingEm: 0.38,
     rotationDeg: -4,
-    getInk: () => ({ color: WHITE, shadow: TEXT_SHADOW }),
+    getInk: () => WHITE_INK,
     animate: (text) =>
-      addShade(
-        text,
-        0.36,
-        staggerDrawings(
-          text.lines.map((line) => addWipe(line.box, line.draw)),
-          0.8,
-        ),
+      staggerDrawings(
+        text.lines.map((line) => addWipe(line.box, line.draw)),
+        0.8,
       ),
   },
   serif: {
     font: 'serifItalic',
     leadingEm: 0.42,
-    getInk: () => ({ color: WHITE, shadow: TEXT_SHADOW }),
-    animate: (text) => addShade(text, 0.36, addSlide(0, 3, text.draw)),
+    getInk: () => WHITE_INK,
+    animate: (text) => addSlide(0, 3, text.draw),
   },
 };

@@ -1,6 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import { mixRgb, parseHexColor, type Rgb } from '../basics/Rgb';
 import type { HexColor } from '../basics/units';
+import type { MapStyle } from '../maps/MapProvider';
 import type { TextShadow } from './Pen';
 
 export const WHITE = '#FFFFFF';
@@ -71,11 +72,15 @@ export function createPlatePalette(background: HexColor, accentColor: HexColor):
   };
 }
 
-/** For text that lies on the picture, over a scrim. */
-export function createPicturePalette(accentColor: HexColor): Palette {
+/** For text that lies on the picture, over a scrim: dark on the light map, else white. */
+export function createPicturePalette(accentColor: HexColor, mapStyle: MapStyle): Palette {
+  if (mapStyle === 'standard') {
+    const shadow = { color: WHITE, blurEm: 0.2, offsetYEm: 0 };
+    return { ...createPlatePalette(PAPER, accentColor), shadow };
+  }
   return {
     text: WHITE,
-    mutedText: '#E9EDF1',
+    mutedText: '#F1F4F7',
     faint: setAlpha(WHITE, 0.32),
     accent: ensureContrast(accentColor, SHADED_PICTURE),
     shadow: TEXT_SHADOW,

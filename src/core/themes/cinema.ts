@@ -9,6 +9,7 @@ import {
   splitColumns,
   splitTop,
 } from '../overlay/boxes';
+import { createScrim } from '../overlay/createScrim';
 import {
   addFade,
   addMove,
@@ -22,6 +23,7 @@ import {
 } from '../overlay/Drawing';
 import { getShownDate, joinWithDots, LONG_DATE } from '../overlay/headings';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
+import { createPicturePalette } from '../overlay/palettes';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, getLabelStyle, type Stage } from '../overlay/Stage';
 import { createBreakdown, getBreakdownHeight } from '../overlay/summary/createBreakdown';
@@ -29,7 +31,7 @@ import type { ChartStyle } from '../overlay/summary/createSplitBars';
 import { fitText, type Block } from '../overlay/text/fitText';
 import { listShownStatFigures, listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
-import { centerArea, createRegionScrims, divideArea, getPosterArrangement, type Regions } from './regions';
+import { centerArea, divideArea, getPosterArrangement, type Regions } from './regions';
 import type { Theme } from './Theme';
 
 const INTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
@@ -51,8 +53,10 @@ const CHART_STYLE: ChartStyle = {
   paintBar: (pen, box, fill) => pen.drawBox(insetBox(box, box.widthU / 2 - 0.45, 0), { fill }),
 };
 
+/** Its text is light on black, whatever the map. */
 function getCinemaStage(stage: Stage): Stage {
-  return { ...stage, palette: { ...stage.palette, text: '#F6F0E1', mutedText: '#D9D2C0', accent: GOLD } };
+  const palette = { ...createPicturePalette(GOLD, 'satellite'), text: '#F6F0E1', mutedText: '#D9D2C0' };
+  return { ...stage, mapStyle: 'satellite', palette };
 }
 
 function createLetterbox(frame: Box, { arrangement, head, foot }: Regions): Drawing {
@@ -148,7 +152,7 @@ export const cinema: Theme = {
       const stage = getCinemaStage(pictureStage);
       const [creditsBox, breakdownBox] = splitBottom(regions.foot, getBreakdownHeight(stage.spec));
       const backdrop = groupDrawings([
-        regions.arrangement === 'column' ? createRegionScrims(stage, regions) : null,
+        regions.arrangement === 'column' ? createScrim(stage, 'left', regions.foot, 1.5) : null,
         createLetterbox(stage.frame, regions),
       ]);
       const credits = staggerDrawings([

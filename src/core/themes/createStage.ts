@@ -16,6 +16,6 @@ export function createStage(spec: OverlaySpec, mapStyle: MapStyle, measurer: Tex
     units: spec.units,
     frame: getFrameBox(spec.aspect),
     typography: THEMES[spec.themeId].typography,
-    palette: createPicturePalette(spec.accentColor),
+    palette: createPicturePalette(spec.accentColor, mapStyle),
   };
 }

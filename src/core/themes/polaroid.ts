@@ -110,7 +110,7 @@ function paintStickyTape(pen: Pen, sheet: Box, accentColor: string): void {
 function createPrint(stage: Stage, print: Box, detail: string): Drawing {
   const { frame, spec } = stage;
   const [photo, captionBox] = splitPrint(print);
-  const [titleBox, detailBox] = splitBottom(insetBox(captionBox, 4, 0), 0.32 * captionBox.heightU);
+  const [titleBox, detailBox] = splitBottom(insetBox(captionBox, 4, 0), 0.3 * captionBox.heightU, 0.5);
   const title = fitTitle(stage, titleBox, 7.5, { leadingEm: 0.42, alignX: 'center' });
   const detailLine = fitText(
     stage,

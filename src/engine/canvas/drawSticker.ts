@@ -25,11 +25,12 @@ function splitAtGaps({ xM, yM, link }: RoutePath): PlanePoint[][] {
 
 /** The stats and the shape of the owner's visible route, on a transparent canvas. */
 export async function drawSticker({ storyboard, assets }: Content): Promise<HTMLCanvasElement> {
-  const { overlay, map, routes } = storyboard;
+  const { overlay, routes } = storyboard;
   await loadFonts(listFontIds(overlay), assets);
   const typesetter = createTypesetter(overlay.language);
+  // A sticker is laid over a photo, so it takes the colours that suit satellite imagery.
   const sticker = createSticker(
-    createStage(overlay, map.style, typesetter),
+    createStage(overlay, 'satellite', typesetter),
     splitAtGaps(getAt(routes.paths, 0)),
   );
   const context = createContext(STICKER_SIZE.widthU * PX_PER_U, STICKER_SIZE.heightU * PX_PER_U);

@@ -46,6 +46,7 @@ export const video = {
   'stats.maxHeartRate.hint': 'Zones 2 to 5 start at 60, 70, 80 and 90% of it.',
   'stats.routeColor': 'Route colour',
   'stats.colorBy': 'Colour the route by',
+  'stats.colorBy.hint': 'The line runs from blue at the lowest to red at the highest.',
   'stats.colorBy.solid': 'One colour',
   'stats.colorBy.gradient': 'Gradient',
 

@@ -38,7 +38,7 @@ export interface PresentedCard {
 const TRANSITION_S = 0.35;
 const PHOTO_TILT_DEG = 2;
 /** A photo is already this far open on its first frame, which is the beat. */
-const PHOTO_START_PROGRESS = 0.3;
+const PHOTO_START_PROGRESS = 0.1;
 /** Only its caption must be in the safe area, so a photo may reach up to this line. */
 const PHOTO_TOP_U = 12;
 const NO_SIZE = { widthU: 0, heightU: 0 };

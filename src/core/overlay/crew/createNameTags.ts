@@ -11,8 +11,8 @@ import { getMarkerBox } from '../getMarkerBox';
 const TAG_HEIGHT_U = 3.4;
 const PADDING_U = 1;
 const MAX_NAME_WIDTH_U = 17;
-/** A tag is opaque at this distance from everything else, and gone when it touches. */
-const CLEARANCE_U = 0.6;
+const FADE_DISTANCE_U = 0.4;
+const SIDE_OFFSET_U = 4.5;
 const TIER_HEIGHT_U = TAG_HEIGHT_U + 1.2;
 const TIER_COUNT = 3;
 
@@ -23,33 +23,54 @@ interface TagPlacement {
   readonly opacity: number;
 }
 
-/** Each athlete keeps one side and one height of the flagpole, so that a bunch shows several names and none jumps. */
-function getTagBox(athleteIndex: number, markerTop: Point, widthU: number): Box {
-  const tier = Math.floor(athleteIndex / 2) % TIER_COUNT;
-  const xU = athleteIndex % 2 === 0 ? markerTop.xU + CLEARANCE_U : markerTop.xU - CLEARANCE_U - widthU;
-  return { xU, yU: markerTop.yU - (tier + 1) * TIER_HEIGHT_U, widthU, heightU: TAG_HEIGHT_U };
+/** The positions that a tag may take, best first. Each athlete starts from another side, which spreads a bunch. */
+function listSlots(athleteIndex: number, markerTop: Point, widthU: number): Box[] {
+  return Array.from({ length: 2 * TIER_COUNT }, (_, slotIndex) => {
+    const isOnRight = (athleteIndex + slotIndex) % 2 === 0;
+    return {
+      xU: isOnRight ? markerTop.xU + SIDE_OFFSET_U : markerTop.xU - SIDE_OFFSET_U - widthU,
+      yU: markerTop.yU - (Math.floor(slotIndex / 2) + 1) * TIER_HEIGHT_U,
+      widthU,
+      heightU: TAG_HEIGHT_U,
+    };
+  });
 }
 
-/** Where two tags would meet, the less important one fades: the followed athlete comes first, then the crew's order. */
+/** The first free slot. Opacity falls to 0 wherever the choice is about to change, so a tag never jumps in view. */
+function findFreeSlot(slots: readonly Box[], area: Box, occupied: readonly Box[]) {
+  let decisionMarginU = Infinity;
+  for (const box of slots) {
+    const clearanceU = occupied.reduce(
+      (leastU, other) => Math.min(leastU, measureGapU(box, other)),
+      measureMarginU(box, area),
+    );
+    decisionMarginU = Math.min(decisionMarginU, Math.abs(clearanceU));
+    if (clearanceU > 0) return { box, opacity: smoothstep(0, FADE_DISTANCE_U, decisionMarginU) };
+  }
+  return null;
+}
+
+/** The followed athlete chooses first, then the crew in its order. A tag without a free slot is left out. */
 function placeTags(frame: OverlayFrame, widthsU: readonly number[], area: Box, obstacles: readonly Box[]) {
   const { athletePoints, markerHeightsU, followedIndex } = frame;
-  const followedPoint = athletePoints[followedIndex];
-  const occupied = [...obstacles];
-  if (followedPoint) occupied.push(getMarkerBox([followedPoint], getAt(markerHeightsU, followedIndex)));
+  const markerBoxes = athletePoints.flatMap((point, index) =>
+    point ? getMarkerBox([point], getAt(markerHeightsU, index)) : [],
+  );
+  const occupied = [...obstacles, ...markerBoxes];
 
   const placements: TagPlacement[] = [];
   for (const athleteIndex of new Set([followedIndex, ...widthsU.keys()])) {
     const point = athletePoints[athleteIndex];
     if (!point) continue;
     const markerTop = { xU: point.xU, yU: point.yU - getAt(markerHeightsU, athleteIndex) };
-    const box = getTagBox(athleteIndex, markerTop, getAt(widthsU, athleteIndex));
-    const clearanceU = Math.min(
-      measureMarginU(box, area),
-      ...occupied.map((other) => measureGapU(box, other)),
+    const slot = findFreeSlot(
+      listSlots(athleteIndex, markerTop, getAt(widthsU, athleteIndex)),
+      area,
+      occupied,
     );
-    if (clearanceU <= 0) continue;
-    occupied.push(box);
-    placements.push({ athleteIndex, box, markerTop, opacity: smoothstep(0, CLEARANCE_U, clearanceU) });
+    if (!slot) continue;
+    occupied.push(slot.box);
+    placements.push({ ...slot, athleteIndex, markerTop });
   }
   return placements;
 }

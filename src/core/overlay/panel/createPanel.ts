@@ -9,7 +9,7 @@ import { layOutFigureRow, paintFigure } from '../figures';
 
 import { createSlantedPlate } from '../createSlantedPlate';
 import { getAccentStage, type Stage } from '../Stage';
-import { layOutPanel, PLATE_PADDING_U, type PanelLayout } from './layOutPanel';
+import { layOutPanel, PLATE_PADDING_U, type PanelLayout, type PanelRow } from './layOutPanel';
 import { listWidestValues } from './listWidestValues';
 import { getPlateStage, paintPlate, PANEL_THEMES } from './panelThemes';
 
@@ -18,13 +18,24 @@ const MAX_FIGURE_GAP_U = 16;
 function layOutCells(stage: Stage, { rows }: PanelLayout) {
   const { summary, units, panelTheme } = stage.spec;
   const widestValues = listWidestValues(summary, units);
-  const accentStage = getAccentStage(stage);
-  return rows.flatMap(({ box, stats }, rowIndex) => {
-    const rowStage = rowIndex === 0 && PANEL_THEMES[panelTheme].hasAccentBlock ? accentStage : stage;
-    const candidates = stats.map((stat) => widestValues.map((live) => stat.readLive(live, stage, summary)));
-    const cells = layOutFigureRow(rowStage, candidates, box, { isTabular: true, maxGapU: MAX_FIGURE_GAP_U });
-    return cells.map((cell, index) => ({ cell, stat: getAt(stats, index) }));
-  });
+  const layOutGrid = (gridStage: Stage, gridRows: readonly PanelRow[]) => {
+    // Rows share their columns, so each column is as wide as its widest figure in any row.
+    const columns = (gridRows[0]?.stats ?? []).map((_, index) =>
+      gridRows.flatMap((row) => row.stats[index] ?? []),
+    );
+    const candidates = columns.map((stats) =>
+      stats.flatMap((stat) => widestValues.map((live) => stat.readLive(live, stage, summary))),
+    );
+    return gridRows.flatMap(({ box, stats }) => {
+      const cells = layOutFigureRow(gridStage, candidates, box, {
+        isTabular: true,
+        maxGapU: MAX_FIGURE_GAP_U,
+      });
+      return stats.map((stat, index) => ({ stat, cell: getAt(cells, index) }));
+    });
+  };
+  const heroStage = PANEL_THEMES[panelTheme].hasAccentBlock ? getAccentStage(stage) : stage;
+  return [...layOutGrid(heroStage, rows.slice(0, 1)), ...layOutGrid(stage, rows.slice(1))];
 }
 
 function createPlate(stage: Stage, panelBox: Box, heroBox: Box | undefined, contentRightU: number): Drawing {

@@ -8,7 +8,7 @@ import type { Stage } from '../Stage';
 
 /** The material of the stat panel, the title, the cards and the standings. */
 export interface PanelTheme {
-  /** `scrim` sets the panel and the title straight on the picture; cards always have a plate. */
+  /** `scrim` sets the panel straight on the picture; the title and the cards always have a plate. */
   readonly backing: 'scrim' | 'plate';
   /** The plate's approximate colour, which decides the colours on it. */
   readonly plateColor: HexColor;
@@ -25,7 +25,7 @@ export const PANEL_THEMES: Readonly<Record<PanelThemeId, PanelTheme>> = {
     radiusU: 1.2,
     hasAccentBlock: false,
     paintPlate(pen, box) {
-      pen.drawBox(box, { fill: setAlpha(this.plateColor, 0.8) }, this.radiusU);
+      pen.drawBox(box, { fill: setAlpha(this.plateColor, 0.68) }, this.radiusU);
     },
   },
   broadcast: {

@@ -16,9 +16,9 @@ export interface TableRow {
 const MIN_ROW_HEIGHT_U = 2.9;
 const MAX_ROW_HEIGHT_U = 4.8;
 const MIN_COLUMN_WIDTH_U = 17;
-const COLUMN_GAP_U = 2.5;
+const COLUMN_GAP_U = 3;
 /** Widths as multiples of the text size. */
-const VALUE_WIDTH_EM = 5.4;
+const VALUE_WIDTH_EM = 5;
 const MIN_NAME_WIDTH_EM = 3.6;
 
 function createRow(stage: Stage, { name, color, values }: TableRow, box: Box): Drawing {

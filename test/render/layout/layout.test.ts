@@ -1,0 +1,158 @@
+import { readFile } from 'node:fs/promises';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { launchChromium } from '../../../dev/headless/launchChromium';
+import { buildEnginePage } from '../../../scripts/buildEnginePage';
+import { getAssetPath } from '../../../src/core/basics/AssetId';
+import { ASPECTS } from '../../../src/core/basics/frameGeometry';
+import { LANGUAGES } from '../../../src/core/language/Language';
+import { PANEL_THEME_IDS, THEME_IDS, type OverlaySpec } from '../../../src/core/overlay/OverlaySpec';
+import { FONTS } from '../../../src/core/overlay/text/fonts';
+import { STAT_IDS } from '../../../src/core/stats/StatId';
+import { buildStoryboard } from '../../builders/buildStoryboard';
+import { buildWorkout } from '../../builders/buildWorkout';
+import { buildFrames } from './buildFrames';
+
+const LONG_TITLE = 'Jungfrau Mountain Marathon, from Interlaken up to the Eiger glacier with my club';
+
+function buildSpec(recording, title = LONG_TITLE): OverlaySpec {
+  const workout = buildWorkout({
+    intervalS: 10,
+    elevationM: ({ distanceM }) => 2000 + 900 * Math.sin(distanceM / 4000),
+    ...recording,
+  });
+  const { overlay } = buildStoryboard({ workout, project: { title } });
+  return { ...overlay, statIds: STAT_IDS };
+}
+
+const SENSORS = { heartRateBpm: 168, cadencePerMin: 88, powerW: 288 };
+const marathon = buildSpec({ ...SENSORS, durationS: 14_070 });
+const ultra = {
+  ...buildSpec({ ...SENSORS, durationS: 30 * 3600, speedMps: 1.6, intervalS: 20 }),
+  units: 'mi',
+  race: { name: LONG_TITLE.slice(0, 60), bib: 'WM888888', finishTimeS: 30 * 3600 + 8 },
+};
+const triathlon = buildSpec({
+  ...SENSORS,
+  legs: [
+    { sport: 'swim', durationS: 1800 },
+    { sport: 'transition', durationS: 200 },
+    { sport: 'ride', durationS: 13_000 },
+    { sport: 'transition', durationS: 120 },
+    { sport: 'run', durationS: 4000 },
+  ],
+});
+const crew = Array.from({ length: 21 }, (_, index) => ({
+  name: index % 2 === 0 ? `Jo ${index}` : `Maximiliane Württemberg ${index}`,
+  color: '#2EC5FF',
+  totals: marathon.summary.totals,
+}));
+
+const SCENARIOS: Record<string, OverlaySpec> = {
+  'an 80-character title and the splits of a marathon': marathon,
+  'a 30-hour race in miles': ultra,
+  'a route with no times, heights or sensors': buildSpec(
+    { hasTimes: false, elevationM: null },
+    'Ägypten (Querfeldein)',
+  ),
+  'a triathlon': { ...triathlon, hasBranding: false },
+  'a crew of 21': { ...marathon, crew },
+  'a ride with a Japanese title and a long map credit': {
+    ...buildSpec(
+      { sport: 'ride', durationS: 1550 },
+      '富士山一周サイクリング、友達と一緒に走った最高の週末 🚴‍♀️',
+    ),
+    mapCredit:
+      'Sentinel-2 cloudless by EOX IT Services GmbH (Contains modified Copernicus Sentinel data 2016) · Terrain Tiles',
+  },
+  'every stat switched off': { ...marathon, statIds: [] },
+};
+
+let browser;
+let page;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  page = await browser.newPage();
+  await page.setContent(await buildEnginePage('test/render/layout/layoutPage.ts'));
+  const fonts = Object.values(FONTS).map(async ({ assetId }) => [
+    assetId,
+    await readFile(getAssetPath(assetId), 'base64'),
+  ]);
+  await page.evaluate((files) => window.loadFonts(files), Object.fromEntries(await Promise.all(fonts)));
+});
+
+afterAll(() => browser.close());
+
+async function inspectLayouts(specs: OverlaySpec[]) {
+  const json = JSON.stringify(specs.map((spec) => ({ spec, frames: buildFrames(spec) })));
+  return JSON.parse(await page.evaluate((text) => window.inspectLayouts(text), json));
+}
+
+async function findFaults(specs: OverlaySpec[]) {
+  return (await inspectLayouts(specs)).flatMap(({ faults }, index) => {
+    const { themeId, aspect, panelTheme, language } = specs[index];
+    return faults.map((fault) => `${themeId} ${aspect} ${panelTheme} ${language}, ${fault}`);
+  });
+}
+
+const varyThemeAndAspect = (spec) =>
+  THEME_IDS.flatMap((themeId) => ASPECTS.map((aspect) => ({ ...spec, themeId, aspect })));
+
+test.each(Object.keys(SCENARIOS))('no text leaves the safe area or overlaps with %s', async (name) => {
+  const specs = PANEL_THEME_IDS.flatMap((panelTheme) =>
+    varyThemeAndAspect({ ...SCENARIOS[name], panelTheme }),
+  );
+  expect(await findFaults(specs)).toEqual([]);
+});
+
+test('no text leaves the safe area or overlaps in any video language', async () => {
+  expect(
+    await findFaults(LANGUAGES.flatMap((language) => varyThemeAndAspect({ ...marathon, language }))),
+  ).toEqual([]);
+});
+
+test('the panel lays itself out for any number of stats', async () => {
+  const selections = STAT_IDS.flatMap((_, index) => [STAT_IDS.slice(index), STAT_IDS.slice(0, index)]);
+  const specs = selections.flatMap((statIds) =>
+    ASPECTS.flatMap((aspect) =>
+      ['broadcast', 'clean'].map((panelTheme) => ({ ...ultra, statIds, aspect, panelTheme })),
+    ),
+  );
+  expect(await findFaults(specs)).toEqual([]);
+});
+
+test('frame 0 of every theme shows an 80-character title in full', async () => {
+  expect(LONG_TITLE).toHaveLength(80);
+  for (const { texts } of await inspectLayouts(varyThemeAndAspect(marathon))) {
+    expect(texts.poster.join(' ').toUpperCase()).toContain(LONG_TITLE.toUpperCase());
+  }
+});
+
+test('every frame shows the whole map credit', async () => {
+  const spec = SCENARIOS['a ride with a Japanese title and a long map credit'];
+  for (const { texts } of await inspectLayouts(varyThemeAndAspect(spec))) {
+    for (const lines of Object.values(texts)) expect(lines.join(' ')).toContain(spec.mapCredit);
+  }
+});
+
+test.each([true, false])('the summary has the branding card when hasBranding is %s', async (hasBranding) => {
+  const [{ texts }] = await inspectLayouts([{ ...marathon, hasBranding }]);
+  expect(texts.summary.includes('FLYOVER')).toBe(hasBranding);
+});
+
+test('the check reports a text that the user drags over the title', async () => {
+  const decoration = {
+    id: 'text',
+    type: 'text',
+    content: 'Hello',
+    startS: 0,
+    durationS: 2,
+    style: 'bold',
+    sizeU: 20,
+    x: 0,
+    y: 0.22,
+  };
+  const report = (await findFaults([{ ...marathon, decorations: [decoration] }])).join('\n');
+  expect(report).toContain('overlaps "Hello"');
+  expect(report).toContain('"Hello" leaves the safe area');
+});
