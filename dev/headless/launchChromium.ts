@@ -7,6 +7,26 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const GPU_FLAGS = ['--enable-gpu', '--ignore-gpu-blocklist'];
 // On an emulated GPU, Canvas 2D and page compositing are faster on the CPU.
 const SOFTWARE_FLAGS = ['--disable-accelerated-2d-canvas', '--disable-gpu-compositing'];
+/**
+ * The address bar's pop-ups cost most of a second of CPU time in every new context. The list replaces Playwright's
+ * own, so it repeats the entries of that list that stop background requests and keep automation steady.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
 const MESA_EGL_MANIFEST_PATH = '/usr/share/glvnd/egl_vendor.d/50_mesa.json';
 
 /** A GPU where there is one; else Mesa's llvmpipe, which is faster than Chromium's own SwiftShader. */
@@ -32,6 +52,11 @@ export function launchChromium(): Promise<Browser> {
   const graphicsFlags = process.env.CHROMIUM_GL_FLAGS?.split(' ') ?? selectGraphicsFlags();
   return chromium.launch({
     executablePath: findChromium(),
-    args: [...graphicsFlags, '--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      ...graphicsFlags,
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   });
 }
