@@ -15,6 +15,12 @@ export const IMAGE_FORMATS = {
 export type WorldChoice =
   { readonly kind: 'landscape' | 'plain' } | { readonly kind: 'pack'; readonly directory: string };
 
+export interface WorkerSettings {
+  readonly world: WorldChoice;
+  /** The workout that the landscape is shaped around. */
+  readonly samplePath: string;
+}
+
 /** What the stand-in shows. A tile is `TILE_SIZE_PX` square, in rows from the north, sampled at pixel centres. */
 export interface World {
   /** Resolves to null for a tile wholly over sea. */

@@ -7,7 +7,7 @@ import { Piscina } from 'piscina';
 import { getTileKey } from '../../src/core/geo/TileId';
 import { readPackManifest } from './pack/readPackManifest';
 import type { TileJob } from './parseTilePath';
-import { IMAGE_FORMATS, type WorldChoice } from './World';
+import { IMAGE_FORMATS, type WorkerSettings, type WorldChoice } from './World';
 
 export interface TileRenderer {
   /** An encoded image; empty for a tile that does not exist. */
@@ -16,6 +16,7 @@ export interface TileRenderer {
 }
 
 const CACHE_DIRECTORY = path.resolve(__dirname, '../../.cache/tileServer');
+const SAMPLE_PATH = path.resolve(__dirname, '../../assets/sample/mountain-run.gpx');
 const MAX_THREADS = 4;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
 
@@ -35,8 +36,7 @@ async function bundleWorker(): Promise<string> {
     bundle: true,
     write: false,
     platform: 'node',
-    external: ['sharp', '@napi-rs/canvas', '@expo-google-fonts/*', 'world-atlas/*'],
-    loader: { '.gpx': 'text' },
+    packages: 'external',
   });
   return outputFiles.map((file) => file.text).join('');
 }
@@ -55,7 +55,7 @@ export async function createTileRenderer(world: WorldChoice): Promise<TileRender
   const pool = new Piscina<TileJob, Uint8Array>({
     filename: workerPath,
     name: 'renderTile',
-    env: { ...process.env, TILE_WORLD: JSON.stringify(world) },
+    workerData: { world, samplePath: SAMPLE_PATH } satisfies WorkerSettings,
     execArgv: [],
     minThreads: 0,
     maxThreads: Math.min(MAX_THREADS, availableParallelism()),

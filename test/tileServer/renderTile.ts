@@ -1,15 +1,23 @@
+import memoizeOne from 'memoize-one';
+import { workerData } from 'piscina';
 import sharp from 'sharp';
 import { createPlainWorld } from './createPlainWorld';
+import { createLandscapeWorld } from './landscape/createLandscapeWorld';
 import { createPackWorld } from './pack/createPackWorld';
 import type { TileJob } from './parseTilePath';
 import { encodeHeights } from './terrainRgb';
-import { IMAGE_FORMATS, TILE_SIZE_PX, type World, type WorldChoice } from './World';
+import { IMAGE_FORMATS, TILE_SIZE_PX, type WorkerSettings, type World } from './World';
 
-function createWorld(choice: WorldChoice): World {
-  return choice.kind === 'pack' ? createPackWorld(choice.directory) : createPlainWorld();
+function createWorld({ world, samplePath }: WorkerSettings): World {
+  if (world.kind === 'pack')
+    return createPackWorld(
+      world.directory,
+      memoizeOne(() => createLandscapeWorld(samplePath)),
+    );
+  return world.kind === 'plain' ? createPlainWorld() : createLandscapeWorld(samplePath);
 }
 
-const world = createWorld(JSON.parse(process.env.TILE_WORLD ?? '') as WorldChoice);
+const world = createWorld(workerData as WorkerSettings);
 
 /** The entry point of a worker thread. The result is empty for a tile that does not exist. */
 export async function renderTile({ layer, tile, sizePx }: TileJob): Promise<Uint8Array> {

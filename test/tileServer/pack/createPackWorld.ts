@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import type { TileId } from '../../../src/core/geo/TileId';
+import { paintLabels } from '../landscape/paintLabels';
+import { PALETTES } from '../landscape/palettes';
 import { decodeHeights } from '../terrainRgb';
 import { TILE_SIZE_PX, type World } from '../World';
 import { createPackPyramid } from './createPackPyramid';
@@ -29,11 +31,17 @@ async function openLayer(directory: string, layer: 'imagery' | 'terrain') {
     (await readWindow(zoom + zoomOffset, x * TILE_SIZE_PX, y * TILE_SIZE_PX, TILE_SIZE_PX)).values;
 }
 
-export function createPackWorld(directory: string): World {
+/** A pack holds no roads or names, so those come from the made-up landscape. */
+export function createPackWorld(directory: string, getLandscape: () => World): World {
   const terrain = openLayer(directory, 'terrain');
   const imagery = openLayer(directory, 'imagery');
   return {
     getHeightsM: async (tile) => (await terrain)(tile),
-    getPixels: async (tile) => new Uint8ClampedArray(await (await imagery)(tile)),
+    async getPixels(tile, style) {
+      if (!PALETTES[style].isPhoto) return getLandscape().getPixels(tile, style);
+      const pixels = new Uint8ClampedArray(await (await imagery)(tile));
+      paintLabels(pixels, tile, style);
+      return pixels;
+    },
   };
 }
