@@ -11,6 +11,7 @@ import { buildEnginePage, REPOSITORY_ROOT } from './buildEnginePage';
 import { DEV_DIRECTORY, runExpo } from './runExpo';
 
 const DEFAULT_PORT = 8081;
+const DEFAULT_TILE_PORT = 8181;
 const ENGINE_SOURCE_DIRECTORIES = ['src/core', 'src/engine', 'src/protocol'];
 
 async function writeEnginePage(): Promise<void> {
@@ -27,7 +28,7 @@ function watchEngineSources(): void {
   }
 }
 
-/** The browser keeps the app's data per port, so the search starts at the same port every time. */
+/** The browser keeps the app's data and its tiles per port, so the search starts at the same port every time. */
 async function findFreePort(port: number): Promise<number> {
   const probe = createServer().listen(port, 'localhost');
   try {
@@ -51,7 +52,10 @@ async function startDev(): Promise<void> {
   } = process.env;
   const realMaps = mapboxToken || (provider && provider !== 'mapbox') ? { provider, mapboxToken } : undefined;
 
-  const [servers] = await Promise.all([startStandInServers({ packDirectory: TILE_PACK }), writeEnginePage()]);
+  const [servers] = await Promise.all([
+    startStandInServers({ packDirectory: TILE_PACK, port: await findFreePort(DEFAULT_TILE_PORT) }),
+    writeEnginePage(),
+  ]);
   const config: DevConfig = { ...servers.config, realMaps };
   await writeFile(path.join(DEV_DIRECTORY, 'public/config.json'), JSON.stringify(config));
   watchEngineSources();

@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
 import { createPortal } from 'react-dom';
+import { claimPageSlot } from './claimPageSlot';
 
-// The app runs in an iframe of phone.html. The panel of the run before a reload is still in that page.
-const container = window.parent.document.getElementById('panel');
-container?.replaceChildren();
+const container = claimPageSlot('panel');
 
 /** Renders the stand-ins' controls beside the phone. */
 export function DevPanel({ panels }: { readonly panels: readonly ComponentType[] }) {

@@ -8,7 +8,10 @@
     <link rel="stylesheet" href="/phone.css" />
   </head>
   <body>
-    <main id="phone"><iframe src="/" title="Flyover" allow="autoplay; clipboard-write"></iframe></main>
+    <main id="phone">
+      <iframe src="/" title="Flyover" allow="autoplay; clipboard-write"></iframe>
+      <div id="home-screen"></div>
+    </main>
     <aside id="panel" aria-label="The rest of the phone"></aside>
   </body>
 </html>

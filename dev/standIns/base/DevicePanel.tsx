@@ -1,5 +1,6 @@
 import { createPortal } from 'react-dom';
 import { killEngines } from '../../IframeEngineHost';
+import { claimPageSlot } from '../../panel/claimPageSlot';
 import { PanelSection, PanelSelect, PanelSwitch } from '../../panel/controls';
 import { useObservable } from '../../panel/useObservable';
 import { AMPLE_FREE_BYTES, type DeviceState } from './DeviceState';
@@ -10,6 +11,8 @@ const STORAGE_CHOICES = {
   'Completely full': 0,
 };
 
+const homeScreenSlot = claimPageSlot('home-screen');
+
 async function reinstallApp(): Promise<void> {
   localStorage.clear();
   // Each deletion waits for the open connections, which the reload closes.
@@ -19,13 +22,12 @@ async function reinstallApp(): Promise<void> {
 
 interface DevicePanelProps {
   readonly device: DeviceState;
-  readonly onAirplaneModeChange: (isOn: boolean) => void;
+  readonly onAirplaneModeChange: (isOn: boolean) => Promise<void>;
 }
 
 export function DevicePanel({ device, onAirplaneModeChange }: DevicePanelProps) {
   const isInBackground = useObservable(device.appState) === 'background';
   const lastUrl = useObservable(device.openedUrls).at(-1);
-  const phone = window.parent.document.getElementById('phone');
   const homeScreen = (
     <div className="home-screen">
       <p>The app is in the background.</p>
@@ -39,11 +41,14 @@ export function DevicePanel({ device, onAirplaneModeChange }: DevicePanelProps) 
       </button>
       <button onClick={() => location.reload()}>Kill the app</button>
       <button onClick={killEngines}>Kill the engine</button>
-      <button onClick={() => void reinstallApp()}>Erase and reinstall</button>
-      <PanelSwitch label="Airplane mode" state={{ ...device.isAirplaneMode, set: onAirplaneModeChange }} />
+      <button onClick={() => void onAirplaneModeChange(false).then(reinstallApp)}>Erase and reinstall</button>
+      <PanelSwitch
+        label="Airplane mode"
+        state={{ ...device.isAirplaneMode, set: (isOn) => void onAirplaneModeChange(isOn) }}
+      />
       <PanelSelect label="Storage" state={device.freeBytes} choices={STORAGE_CHOICES} />
       {lastUrl && <p>The app opened {lastUrl}</p>}
-      {isInBackground && phone && createPortal(homeScreen, phone)}
+      {isInBackground && homeScreenSlot && createPortal(homeScreen, homeScreenSlot)}
     </PanelSection>
   );
 }

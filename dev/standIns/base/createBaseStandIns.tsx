@@ -54,6 +54,6 @@ export async function createBaseStandIns({ tileServer, realMaps }: DevConfig) {
     ports,
     device,
     controls: { ...device, setAirplaneMode, killEngines, storage: ports.storage, files: ports.files },
-    Panel: () => <DevicePanel device={device} onAirplaneModeChange={(isOn) => void setAirplaneMode(isOn)} />,
+    Panel: () => <DevicePanel device={device} onAirplaneModeChange={setAirplaneMode} />,
   };
 }
