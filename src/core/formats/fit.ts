@@ -105,7 +105,7 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
   const [workout] = getMessages(MESSAGE.workout);
   const [activity] = getMessages(MESSAGE.activity);
   const [sportMessage] = getMessages(MESSAGE.sport);
-  const sessions = getMessages(MESSAGE.session).map(readSession);
+  const sessions = readSessions(getMessages(MESSAGE.session));
   const sport =
     (course && readSport(course, COURSE.sport)) ??
     (sportMessage && readSport(sportMessage, SPORT.sport)) ??
@@ -149,6 +149,14 @@ function readSample(message: FitMessage): Sample {
 
 function readSport(message: FitMessage, fieldNumber: number): Session['sport'] {
   return parseSportName(getFitSportName(readNumber(message, fieldNumber)));
+}
+
+/** Some watches add a session that sums up the legs. */
+function readSessions(messages: readonly FitMessage[]): Session[] {
+  const legs = messages.filter(
+    (message) => getFitSportName(readNumber(message, SESSION.sport)) !== 'multisport',
+  );
+  return (legs.length > 0 ? legs : messages).map(readSession);
 }
 
 function readSession(message: FitMessage): Session {

@@ -64,7 +64,7 @@ describe('an archive', () => {
 
 test.each([
   ['GPX', Buffer.from(`<gpx>${'<trkpt />'.repeat(MAX_POINT_COUNT + 1)}</gpx>`)],
-  ['TCX', Buffer.from(`<TrainingCenterDatabase>${'<Trackpoint/>'.repeat(MAX_POINT_COUNT + 1)}`)],
+  ['TCX', Buffer.from(`<TrainingCenterDatabase>${'<Trackpoint></Trackpoint>'.repeat(MAX_POINT_COUNT + 1)}`)],
   [
     'FIT',
     Buffer.concat([
@@ -120,7 +120,7 @@ describe.each([
   ['zip', zipSync({ 'a.fit': FIT })],
 ])('%s', (_format, bytes) => {
   const offset = fc.noBias(fc.nat(bytes.length - 1));
-  const parameters = { seed: 7, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 100) };
+  const parameters = { seed: 7, numRuns: 100 };
 
   test('cut at any byte gives a sane workout or a refusal', async () => {
     await fc.assert(

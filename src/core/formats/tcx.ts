@@ -112,6 +112,7 @@ function readActivityField(
 
 export const tcx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'trainingcenterdatabase',
-  countPoints: (bytes) => countTags(bytes, /<(?:\w+:)?Trackpoint\b/g),
+  // Counting both tags of a point is several times faster than telling them apart behind a prefix.
+  countPoints: (bytes) => countTags(bytes, /Trackpoint/g) / 2,
   readRecording,
 };

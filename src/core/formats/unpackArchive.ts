@@ -7,6 +7,8 @@ const GZIP_SIGNATURE = [0x1f, 0x8b];
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** Deflate expands at most about 1,000 times, so one chunk gives at most 16 MB. */
 const CHUNK_BYTES = 16 * 1024;
+/** A zip with more entries is the export of a whole account. */
+const MAX_ZIP_ENTRY_COUNT = 200;
 
 function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
@@ -23,9 +25,10 @@ export function isArchive(bytes: Uint8Array): boolean {
 export function* unpackArchive(bytes: Uint8Array, maxBytes: number): Task<Result<Uint8Array[], FileFailure>> {
   try {
     const files = yield* (hasSignature(bytes, GZIP_SIGNATURE) ? unpackGzip : unpackZip)(bytes, maxBytes);
-    if (!files) return fail({ kind: 'tooLarge' });
-    if (files.some((file) => file.writtenBytes < file.bytes.length)) return fail({ kind: 'unreadable' });
-    return succeed(files.map((file) => file.bytes));
+    if (!files.ok) return files;
+    if (files.value.some((file) => file.writtenBytes < file.bytes.length))
+      return fail({ kind: 'unreadable' });
+    return succeed(files.value.map((file) => file.bytes));
   } catch {
     // fflate reports corrupt data by throwing, and so does a write past the declared size.
     return fail({ kind: 'unreadable' });
@@ -49,15 +52,15 @@ function* pushChunks(bytes: Uint8Array, stream: Gunzip | Unzip): Task<void> {
   }
 }
 
-function* unpackGzip(bytes: Uint8Array, maxBytes: number): Task<OutputFile[] | null> {
+function* unpackGzip(bytes: Uint8Array, maxBytes: number): Task<Result<OutputFile[], FileFailure>> {
   const declaredBytes = new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - 4, true);
-  if (declaredBytes > maxBytes) return null;
+  if (declaredBytes > maxBytes) return fail({ kind: 'tooLarge' });
   const file = { bytes: new Uint8Array(declaredBytes), writtenBytes: 0 };
   yield* pushChunks(bytes, new Gunzip((chunk) => appendChunk(file, chunk)));
-  return [file];
+  return succeed([file]);
 }
 
-function* unpackZip(bytes: Uint8Array, maxBytes: number): Task<OutputFile[] | null> {
+function* unpackZip(bytes: Uint8Array, maxBytes: number): Task<Result<OutputFile[], FileFailure>> {
   const declaredSizes = new Map<string, number>();
   let totalBytes = 0;
   unzipSync(bytes, {
@@ -67,7 +70,9 @@ function* unpackZip(bytes: Uint8Array, maxBytes: number): Task<OutputFile[] | nu
       return false;
     },
   });
-  if (totalBytes > maxBytes) return null;
+  if (totalBytes > maxBytes) return fail({ kind: 'tooLarge' });
+
+  if (declaredSizes.size > MAX_ZIP_ENTRY_COUNT) return fail({ kind: 'severalWorkouts' });
 
   const files: OutputFile[] = [];
   const stream = new Unzip((entry) => {
@@ -82,5 +87,5 @@ function* unpackZip(bytes: Uint8Array, maxBytes: number): Task<OutputFile[] | nu
   });
   stream.register(UnzipInflate);
   yield* pushChunks(bytes, stream);
-  return files;
+  return succeed(files);
 }

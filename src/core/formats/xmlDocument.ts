@@ -1,7 +1,6 @@
 import { DecodeUTF8, strFromU8 } from 'fflate';
 import { Parser } from 'htmlparser2';
 import type { Task } from '../basics/Task';
-import { MAX_POINT_COUNT } from './WorkoutFormat';
 
 const CHUNK_BYTES = 64 * 1024;
 
@@ -35,7 +34,7 @@ export function findRootName(bytes: Uint8Array): string | null {
 export function countTags(bytes: Uint8Array, pattern: RegExp): number {
   let count = 0;
   let unfinishedTag = '';
-  for (let offset = 0; offset < bytes.length && count <= MAX_POINT_COUNT; offset += CHUNK_BYTES) {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     const chunk = strFromU8(bytes.subarray(offset, offset + CHUNK_BYTES));
     const endIndex = chunk.lastIndexOf('>') + 1;
     count += (unfinishedTag + chunk.slice(0, endIndex)).match(pattern)?.length ?? 0;

@@ -27,7 +27,7 @@ export function* buildSeries(
     timeS,
     distanceM,
     speedMps: computeSpeed({ timeS, distanceM }, segments),
-    ascentM: ascentM && Float32Array.from(ascentM),
+    ascentM: ascentM && new Float32Array(ascentM),
   };
   return { ...series, cadencePerMin: convertCadence(series, segments) };
 }

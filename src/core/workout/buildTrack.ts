@@ -72,7 +72,7 @@ function selectValues(column: ArrayLike<number>, indexes: readonly number[]): Fl
 
 function selectRows(series: Series, indexes: readonly number[]): Series {
   if (indexes.length === series.timeS.length) return series;
-  const selectFloats = (column: Float32Array) => Float32Array.from(selectValues(column, indexes));
+  const selectFloats = (column: Float32Array) => new Float32Array(selectValues(column, indexes));
   return {
     timeS: selectValues(series.timeS, indexes),
     distanceM: selectValues(series.distanceM, indexes),

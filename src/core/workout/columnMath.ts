@@ -2,7 +2,7 @@ import { getAt, getFraction, lerp } from '../basics/interpolation';
 
 /** The value below which `fraction` of `values` lie; 0 for no values. */
 export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  const sortedValues = Float64Array.from(values).sort();
+  const sortedValues = new Float64Array(values).sort();
   return sortedValues[Math.floor(fraction * (sortedValues.length - 1))] ?? 0;
 }
 

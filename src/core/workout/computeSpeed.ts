@@ -28,7 +28,5 @@ export function computeSpeed(
       startIndex,
     );
   }
-  return Float32Array.from(applyMeanFilter(timeS, speedMps, MEAN_RADIUS_S)).map((value) =>
-    Math.max(0, value),
-  );
+  return new Float32Array(applyMeanFilter(timeS, speedMps, MEAN_RADIUS_S)).map((value) => Math.max(0, value));
 }

@@ -23,6 +23,7 @@ import type { Segment, Sport, Workout, WorkoutOrigin } from './Workout';
 
 /** A treadmill or trainer that repeats one position has no route. */
 const MIN_ROUTE_EXTENT_M = 5;
+const MAX_NAME_LENGTH = 120;
 
 export interface NoRoute {
   readonly kind: 'noRoute';
@@ -57,7 +58,7 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
     id: computeWorkoutId(startEpochMs, track, totals),
     source,
     sport: getOverallSport(segments),
-    name: recording.name?.trim() || null,
+    name: cleanName(recording.name ?? '') || null,
     startAt: isTimed ? findStartTime(startEpochMs, recording.utcOffsetMin, getPosition(track, 0)) : null,
     isTimed,
     isCutShort: recording.isCutShort,
@@ -71,6 +72,18 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
 export function getOverallSport(segments: readonly Segment[]): Sport {
   const [sport, ...otherSports] = new Set(segments.flatMap((segment) => segment.sport ?? []));
   return sport && otherSports.length === 0 ? sport : 'multi';
+}
+
+/** One line. Some apps put a whole diary entry where others put the name. */
+function cleanName(name: string): string {
+  return [
+    ...name
+      .replace(/\s+/g, ' ')
+      .trim()
+      .slice(0, 2 * MAX_NAME_LENGTH),
+  ]
+    .slice(0, MAX_NAME_LENGTH)
+    .join('');
 }
 
 function hasExtent(positions: readonly LatLon[]): boolean {

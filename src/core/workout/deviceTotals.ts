@@ -1,4 +1,5 @@
 import type { DeviceTotals } from './Recording';
+import { SPORT_PROFILES } from './sports';
 
 /** A device starts its timer before the first sample and stops it after the last. */
 const TIME_TOLERANCE_S = 120;
@@ -37,7 +38,11 @@ export function validateDeviceTotals(
   return {
     distanceM,
     elapsedS: keepWithin(device.elapsedS, Math.max(1, durationS - toleranceS), maxDurationS),
-    timerS: keepWithin(device.timerS, 1, maxDurationS),
+    timerS: keepWithin(
+      device.timerS,
+      Math.max(1, distanceBounds.minM / SPORT_PROFILES.ride.maxSpeedMps),
+      maxDurationS,
+    ),
     ascentM: keepWithin(device.ascentM, 0, MAX_ASCENT_RATE_MPS * durationS),
     averageHeartRateBpm: keepWithin(device.averageHeartRateBpm, 30, 230),
     averagePowerW: keepWithin(device.averagePowerW, 1, 2000),

@@ -32,11 +32,11 @@ export function readSensors(recording: TimedSamples): Pick<Series, Sensor> {
   const isTimed = recording.startEpochMs !== null;
   const readEffort = (sensor: Sensor) => {
     const column = isTimed ? readSensor(recording, sensor) : null;
-    return column && Float32Array.from(column);
+    return column && new Float32Array(column);
   };
   const elevationM = readSensor(recording, 'elevationM');
   return {
-    elevationM: elevationM && Float32Array.from(smoothElevation(recording.timeS, elevationM)),
+    elevationM: elevationM && new Float32Array(smoothElevation(recording.timeS, elevationM)),
     heartRateBpm: readEffort('heartRateBpm'),
     cadencePerMin: readEffort('cadencePerMin'),
     powerW: readEffort('powerW'),
@@ -75,7 +75,7 @@ function replaceFaults(
   readings: readonly number[],
   maxDeviation: number,
 ): number[] {
-  const medians = applyMedianFilter(Float64Array.from(readings), FAULT_RADIUS_COUNT);
+  const medians = applyMedianFilter(new Float64Array(readings), FAULT_RADIUS_COUNT);
   return readings.map((reading, index) => {
     const median = getAt(medians, index);
     if (Math.abs(reading - median) <= maxDeviation) return reading;

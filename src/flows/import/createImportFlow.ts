@@ -25,6 +25,11 @@ export function createImportFlow(context: FlowContext) {
     if (isConnected && store.get(list.listAtom)?.source === 'sync') await list.openList('sync');
   }
 
+  function openList(source: ListSource): Promise<void> {
+    resetImport();
+    return list.openList(source);
+  }
+
   function returnToSources(): void {
     resetImport();
     list.closeList();
@@ -32,7 +37,9 @@ export function createImportFlow(context: FlowContext) {
 
   /** The user may have granted access in the system settings, or gone online. */
   function reloadEmptyList(): void {
-    if (store.get(list.listAtom)?.listings.length === 0) void list.loadMore();
+    const openedList = store.get(list.listAtom);
+    if (openedList?.listings.length === 0 && openedList.failure?.kind !== 'sourceFailed')
+      void list.loadMore();
   }
 
   async function start(): Promise<void> {
@@ -58,7 +65,7 @@ export function createImportFlow(context: FlowContext) {
     start,
     pickFiles: async () => importFiles(await ports.filePicker.pickFiles('workout')),
     importSample: () => importItems([createSampleItem(ports.bundledAssets)]),
-    openList: list.openList,
+    openList,
     loadMore: list.loadMore,
     importListing,
     resetImport,

@@ -91,8 +91,9 @@ export function createImportQueue({
 
   /** Items that arrive during an import, such as a shared file, join it. */
   async function importItems(items: readonly ImportItem[]): Promise<void> {
-    if (runningBatch || items.length === 0) {
-      runningBatch?.items.push(...items);
+    if (items.length === 0) return;
+    if (runningBatch) {
+      runningBatch.items.push(...items);
       return;
     }
     const batch = { items: [...items], controller: new AbortController() };

@@ -1,4 +1,4 @@
-import { fail, type Result } from '../../core/basics/Result';
+import { fail, succeed, type Result } from '../../core/basics/Result';
 import { runTask, type Cancelled, type TaskOptions } from '../../core/basics/Task';
 import { readWorkout, type ReadFailure } from '../../core/formats/readWorkout';
 import { MAX_FILE_BYTES } from '../../core/formats/WorkoutFormat';
@@ -67,7 +67,7 @@ export function createSyncItem(account: SyncAccount, listing: WorkoutListing): I
       const file = await account.downloadFile(listing.id, options.signal);
       if (!file.ok) return file;
       const workout = await readWorkout(file.value, { ...options, source: 'sync' });
-      return workout.ok ? { ok: true, value: { ...workout.value, name: listing.name } } : workout;
+      return workout.ok ? succeed({ ...workout.value, name: listing.name }) : workout;
     },
   };
 }

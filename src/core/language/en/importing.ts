@@ -18,7 +18,7 @@ export const importing = {
   'import.progress': 'Reading your workout',
   'import.progress.several': 'Reading file {number} of {total}',
   'import.summary': 'Imported {imported} of {total}',
-  'import.chooseAnother': 'Choose a workout',
+  'import.backToList': 'Back to the list',
   'import.cutShort': 'This recording was cut short',
   'import.cutShort.hint': 'The video shows as much as the device saved.',
 

@@ -24,7 +24,7 @@ export function Explanation({ icon, isError, message, hint, children }: Explanat
     <View style={styles.column}>
       <View role={isError ? 'alert' : 'status'} aria-live="polite" style={styles.texts}>
         <Icon icon={icon} size={36} color={isError ? 'danger' : 'accent'} />
-        <Text variant="figure" style={styles.centered}>
+        <Text variant="figure" style={styles.message}>
           {message}
         </Text>
         <Text color="muted" style={styles.centered}>
@@ -60,5 +60,6 @@ export function FailureExplanation({ failure, source, children }: FailureExplana
 const styles = StyleSheet.create({
   column: { gap: SPACE.sm },
   texts: { alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.lg },
+  message: { fontSize: 18, lineHeight: 24, textAlign: 'center' },
   centered: { textAlign: 'center' },
 });

@@ -32,7 +32,12 @@ function ListStatus({ source, listings, nextCursor, isLoading, failure }: Workou
   const settingsButton = (
     <Button label={t('common.openSettings')} onPress={() => void importing.openHealthSettings()} />
   );
-  const retryButton = <Button label={t('common.retry')} onPress={loadMore} />;
+  const retryButton = (
+    <Button
+      label={t('common.retry')}
+      onPress={listings.length > 0 ? loadMore : () => void importing.openList(source)}
+    />
+  );
   const fileButton = (
     <Button
       variant="secondary"
