@@ -1,4 +1,5 @@
 import { fail, succeed, type Result } from '../basics/Result';
+import { roundToDecimals } from '../basics/roundToDecimals';
 import { createOnsetDetector } from './createOnsetDetector';
 import { detectBeats } from './detectBeats';
 import { createLoudnessMeter, SILENCE_LUFS } from './loudness';
@@ -20,7 +21,7 @@ export async function analyzeSong(
   const onsetStrengths: number[] = [];
   for (let startS = 0; startS < durationS; startS++) {
     const block = await readSong(toSampleCount(startS), AUDIO_SAMPLE_RATE_HZ);
-    levelsLufs.push(Number(measureLoudness(block).toFixed(1)));
+    levelsLufs.push(roundToDecimals(measureLoudness(block), 1));
     onsetStrengths.push(...detectOnsets(block));
   }
 

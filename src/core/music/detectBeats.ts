@@ -1,4 +1,5 @@
 import { getAt, lerp } from '../basics/interpolation';
+import { roundToDecimals } from '../basics/roundToDecimals';
 import { SECONDS_PER_MINUTE } from '../basics/units';
 import { ONSET_RATE_HZ } from './createOnsetDetector';
 import type { SongAnalysis } from './MusicChoice';
@@ -110,7 +111,7 @@ export function detectBeats(onsetStrengths: readonly number[]): Pick<SongAnalysi
 
   const hops = trimWeakEnds(trackBeats(strengths, HOPS_PER_MINUTE / tempoBpm), strengths);
   return {
-    tempoBpm: Number(tempoBpm.toFixed(1)),
-    beatsS: hops.map((hop) => Number(Math.max(0, hop / ONSET_RATE_HZ - ONSET_DELAY_S).toFixed(3))),
+    tempoBpm: roundToDecimals(tempoBpm, 1),
+    beatsS: hops.map((hop) => roundToDecimals(Math.max(0, hop / ONSET_RATE_HZ - ONSET_DELAY_S), 3)),
   };
 }
