@@ -3,6 +3,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { build } from 'esbuild';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { getTileKey } from '../../src/core/geo/TileId';
 import { readPackManifest } from './pack/readPackManifest';
@@ -10,8 +11,8 @@ import type { TileJob } from './parseTilePath';
 import { IMAGE_FORMATS, type WorkerSettings, type WorldChoice } from './World';
 
 export interface TileRenderer {
-  /** An encoded image; empty for a tile that does not exist. */
-  getImage(job: TileJob): Promise<Uint8Array>;
+  /** An encoded image; empty for a tile that does not exist. Rejects if `signal` aborts before the drawing starts. */
+  getImage(job: TileJob, signal: AbortSignal): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 
@@ -52,27 +53,43 @@ export async function createTileRenderer(world: WorldChoice): Promise<TileRender
   const workerPath = path.join(directory, 'worker.cjs');
   await writeFileAtomically(workerPath, workerCode);
 
+  const threadCount = Math.min(MAX_THREADS, availableParallelism());
   const pool = new Piscina<TileJob, Uint8Array>({
     filename: workerPath,
     name: 'renderTile',
     workerData: { world, samplePath: SAMPLE_PATH } satisfies WorkerSettings,
     execArgv: [],
     minThreads: 0,
-    maxThreads: Math.min(MAX_THREADS, availableParallelism()),
+    maxThreads: threadCount,
+    atomics: 'disabled',
     idleTimeout: THREAD_IDLE_TIMEOUT_MS,
   });
+  const enqueueJob = pLimit(threadCount);
+  const pendingImages = new Set<Promise<Uint8Array>>();
+
+  function drawImage(job: TileJob, signal: AbortSignal): Promise<Uint8Array> {
+    const image = enqueueJob(() => {
+      signal.throwIfAborted();
+      return pool.run(job);
+    });
+    pendingImages.add(image);
+    return image.finally(() => pendingImages.delete(image));
+  }
 
   return {
-    async getImage(job) {
+    async getImage(job, signal) {
       const { layer, tile, sizePx } = job;
       const filePath = path.join(directory, layer, `${getTileKey(tile)}@${sizePx}.${IMAGE_FORMATS[layer]}`);
       const cachedImage = await readFile(filePath).catch(() => null);
       if (cachedImage) return cachedImage;
-      const image = await pool.run(job);
+      const image = await drawImage(job, signal);
       await writeFileAtomically(filePath, image);
       return image;
     },
-    // Queued jobs are dropped, but running ones finish: sharp can crash when its thread is terminated.
-    close: () => pool.close({ force: true }),
+    async close() {
+      // sharp can crash when its thread is terminated in the middle of a job.
+      await Promise.allSettled(pendingImages);
+      await pool.destroy();
+    },
   };
 }

@@ -78,7 +78,11 @@ export async function startTileServer(options: TileServerOptions = {}): Promise<
   );
   const accounts = new Map<string, Account>();
 
-  async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  async function handleRequest(
+    request: IncomingMessage,
+    response: ServerResponse,
+    signal: AbortSignal,
+  ): Promise<void> {
     response.setHeader('access-control-allow-origin', '*');
     response.setHeader('access-control-expose-headers', 'retry-after');
     const { pathname: path, searchParams } = new URL(request.url ?? '/', 'http://localhost');
@@ -97,7 +101,7 @@ export async function startTileServer(options: TileServerOptions = {}): Promise<
 
     const job = parseTilePath(path);
     if (!job.ok) return sendJson(response, job.failure.status, { message: job.failure.message });
-    const image = await renderer.getImage(job.value);
+    const image = await renderer.getImage(job.value, signal);
     if (image.length === 0) return sendJson(response, 404, { message: 'Tile not found' });
     response.writeHead(200, {
       'content-type': `image/${IMAGE_FORMATS[job.value.layer]}`,
@@ -108,8 +112,11 @@ export async function startTileServer(options: TileServerOptions = {}): Promise<
   }
 
   const server = createServer((request, response) => {
-    handleRequest(request, response).catch((error: unknown) => {
-      if (server.listening) console.error('tile stand-in:', error);
+    const connection = new AbortController();
+    response.on('close', () => connection.abort());
+    handleRequest(request, response, connection.signal).catch((error: unknown) => {
+      if (connection.signal.aborted) return;
+      console.error('tile stand-in:', error);
       sendJson(response, 500, { message: String(error) });
     });
   });
@@ -123,6 +130,7 @@ export async function startTileServer(options: TileServerOptions = {}): Promise<
     provider: createStandInProvider(url, { credit }),
     async close() {
       server.close().closeAllConnections();
+      await once(server, 'close');
       await renderer.close();
     },
   };
