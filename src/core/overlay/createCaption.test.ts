@@ -23,7 +23,7 @@ test("Finisher's official time replaces the recorded one", () => {
     themeId: 'finisher',
     race: { name: 'City 5K', bib: '', finishTimeS: 1790 },
   });
-  expect(caption).toContain('Finish time: 29:50');
+  expect(caption).toContain('Time: 29:50');
   expect(caption).not.toContain('30:00');
 });
 

@@ -1,6 +1,7 @@
 import type { Box, Point } from '../basics/frameGeometry';
 import type { PlanePoint } from '../geo/WorldSpace';
 import { listTotals } from '../stats/stats';
+import { applyRaceResult } from './applyRaceResult';
 import { getCenter, insetBox, ORIGIN, splitTop } from './boxes';
 import { groupDrawings, type Drawing } from './Drawing';
 import { createFigureRow } from './figures';
@@ -33,8 +34,9 @@ function fitLines(lines: readonly Line[], box: Box): Point[][] {
 
 /** The route's shape above the title and the totals, with no background. `lines` are the visible stretches. */
 export function createSticker(pictureStage: Stage, lines: readonly Line[]): Drawing {
-  const stage = { ...pictureStage, palette: { ...pictureStage.palette, shadow: STICKER_SHADOW } };
-  const { spec, t } = stage;
+  const spec = applyRaceResult(pictureStage.spec);
+  const stage = { ...pictureStage, spec, palette: { ...pictureStage.palette, shadow: STICKER_SHADOW } };
+  const { t } = stage;
   const [routeBox, belowRoute] = splitTop(insetBox({ ...ORIGIN, ...STICKER_SIZE }, 5), 58, 4);
   const [titleBox, belowTitle] = splitTop(belowRoute, 11);
   const [dateBox, belowDate] = splitTop(belowTitle, 4, 4);

@@ -4,6 +4,7 @@ import { getBottom, measureGapU } from './boxes';
 import { createCardPresenter } from './cards/createCardPresenter';
 import { paintPhotoPins } from './cards/photoPins';
 import { createNameTags } from './crew/createNameTags';
+import { createOwnerTab } from './crew/createOwnerTab';
 import { createStandings } from './crew/createStandings';
 import { getPresence } from './Drawing';
 import { layOutTravel } from './layOutTravel';
@@ -45,6 +46,7 @@ export function createTravelOverlay(stage: Stage): Overlay {
   const header = createHeader(stage, layout.header);
   const getStandings = layout.standings && createStandings(stage, layout.standings);
   const paintNameTags = layout.standings && createNameTags(stage, layout.cardArea);
+  const ownerTab = layout.standings && layout.panel && createOwnerTab(stage, layout.panel.box);
   const presentCard = createCardPresenter(stage, layout);
   const pinArea = { ...stage.frame, heightU: getBottom(layout.cardArea) };
 
@@ -70,6 +72,7 @@ export function createTravelOverlay(stage: Stage): Overlay {
       header?.draw(pen, getYieldingProgress(header.box));
       if (layout.standings) getStandings?.(frame)(pen, getYieldingProgress(layout.standings));
       getPanel?.(frame.live)(pen, progress);
+      ownerTab?.(pen, progress);
       card?.paint(pen);
     },
   };

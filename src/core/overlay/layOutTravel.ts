@@ -1,5 +1,6 @@
 import type { Aspect, Box } from '../basics/frameGeometry';
 import { alignBox, createBox, getBottom, getRight } from './boxes';
+import { OWNER_TAB_HEIGHT_U } from './crew/createOwnerTab';
 import { getStandingsSize } from './crew/createStandings';
 import type { OverlaySpec } from './OverlaySpec';
 import { HEADER_HEIGHT_U } from './panel/createHeader';
@@ -26,9 +27,11 @@ const HEAD_ROOM_U = 17;
 const ATHLETE_LIMITS: Readonly<Record<Aspect, Box>> = {
   '9:16': createBox(13, 60, 87, 122),
   '4:5': createBox(12, 36, 88, 100),
-  '1:1': createBox(12, 33, 88, 80),
-  '16:9': createBox(42, 33, 136, 80),
+  '1:1': createBox(12, 34, 88, 80),
+  '16:9': createBox(42, 34, 136, 80),
 };
+
+const SQUARE_CREW_LIMITS = createBox(12, 34, 54, 80);
 
 /** Divides the frame for the travel phase. It needs no font metrics, so the app can compute it too. */
 export function layOutTravel(spec: OverlaySpec): TravelLayout {
@@ -36,9 +39,10 @@ export function layOutTravel(spec: OverlaySpec): TravelLayout {
   const panel = layOutPanel(spec);
   const standings = spec.crew.length > 1 ? alignBox(getStandingsSize(spec), area, 'end', 'start') : null;
   const headerWidthU = Math.min(MAX_HEADER_WIDTH_U, area.widthU - (standings ? standings.widthU + GAP_U : 0));
-  const openBottomU = panel ? panel.box.yU : getBottom(area);
+  const openBottomU = panel ? panel.box.yU - (standings ? OWNER_TAB_HEIGHT_U : 0) : getBottom(area);
 
-  const limits = ATHLETE_LIMITS[spec.aspect];
+  // A square frame has no room under the standings, so there the athlete keeps to their left.
+  const limits = standings && spec.aspect === '1:1' ? SQUARE_CREW_LIMITS : ATHLETE_LIMITS[spec.aspect];
   const isUnderStandings = standings !== null && standings.xU < getRight(limits);
   const athleteTopU = Math.max(limits.yU, isUnderStandings ? getBottom(standings) + HEAD_ROOM_U : 0);
   const athleteBottomU = Math.min(getBottom(limits), openBottomU - FOOT_ROOM_U);

@@ -3,7 +3,7 @@ import { alignBox, createBox, insetBox, ORIGIN, splitBottom } from './boxes';
 import type { OverlaySpec } from './OverlaySpec';
 
 const PX_PER_U_AT_1080 = 10.8;
-const BRANDING_SIZE = { widthU: 27, heightU: 7 };
+const BRANDING_SIZE = { widthU: 24, heightU: 7 };
 const FOOTER_GAP_U = 1.8;
 
 export const CREDIT_SIZE_U = 1.7;

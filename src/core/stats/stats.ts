@@ -33,7 +33,7 @@ export interface StatSelection {
   readonly summary: Summary;
 }
 
-/** A stat that is switched off appears nowhere: not in the panel, the summary, the sticker or the caption. */
+/** A stat that is switched off is left out of the panel, the summary, the sticker and the caption alike. */
 export function isStatShown({ statIds, summary }: StatSelection, statId: StatId): boolean {
   return statIds.includes(statId) && STATS[statId].isAvailable(summary);
 }

@@ -10,7 +10,7 @@ import {
   type Drawing,
 } from '../overlay/Drawing';
 import { createFigureRow } from '../overlay/figures';
-import { getKicker } from '../overlay/headings';
+import { getKicker, getShownTitle } from '../overlay/headings';
 import { createPlatePalette, NAVY, pickTextColor } from '../overlay/palettes';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getAccentStage, type Stage } from '../overlay/Stage';
@@ -24,8 +24,8 @@ import { divideArea, getPosterArrangement, getSummaryArrangement, type Regions }
 import type { Theme } from './Theme';
 
 const INTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
-  '9:16': 35,
-  '4:5': 31,
+  '9:16': 31,
+  '4:5': 29,
   '1:1': 21,
   '16:9': 46,
 };
@@ -36,6 +36,8 @@ const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
   '16:9': 22,
 };
 const PROFILE_HEIGHTS_U: Readonly<Record<Aspect, number>> = { '9:16': 8, '4:5': 7, '1:1': 5, '16:9': 13 };
+/** A title up to this long is large on one line, which leaves more room to the route. */
+const SHORT_TITLE = { maxLength: 13, headHeightU: 21 };
 const STRIP_HEIGHT_U = 12.5;
 const CARD_PADDING_U = 2.4;
 const CHART_STYLE: ChartStyle = {
@@ -145,14 +147,10 @@ export const basic: Theme = {
   intro: {
     layOut(spec) {
       const { aspect } = spec;
+      const isOneLine = aspect !== '16:9' && getShownTitle(spec).length <= SHORT_TITLE.maxLength;
+      const headHeightU = isOneLine ? SHORT_TITLE.headHeightU : INTRO_HEAD_HEIGHTS_U[aspect];
       const footHeightU = STRIP_HEIGHT_U + PROFILE_HEIGHTS_U[aspect];
-      return divideArea(
-        aspect,
-        getContentArea(spec),
-        getPosterArrangement(aspect),
-        INTRO_HEAD_HEIGHTS_U[aspect],
-        footHeightU,
-      );
+      return divideArea(aspect, getContentArea(spec), getPosterArrangement(aspect), headHeightU, footHeightU);
     },
     createDrawing: (stage, regions) =>
       staggerDrawings([...createHeadline(stage, regions, 5.4), createTotalsStrip(stage, regions.foot)], 0.7),

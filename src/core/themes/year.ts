@@ -16,7 +16,7 @@ import { getFigureStyle, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
 import { createSummary, createTotals, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText, type Block } from '../overlay/text/fitText';
-import { formatDistanceFigure } from '../stats/distance';
+import { formatSportDistance } from '../stats/distance';
 import { isStatShown } from '../stats/stats';
 import { fitTitle } from './fitTitle';
 import { createRegionScrims, divideArea, getPosterArrangement, getSummaryArrangement } from './regions';
@@ -53,7 +53,7 @@ function describeYear(stage: Stage): { numerals: string; caption: string; month:
   }
   if (!isStatShown(spec, 'distance'))
     return { numerals: getSportName(stage).toUpperCase(), caption: '', month: null };
-  const { value, unit } = formatDistanceFigure(totals.distanceM, stage);
+  const { value, unit } = formatSportDistance(totals.distanceM, spec.summary.sport, stage);
   return { numerals: value, caption: unit, month: null };
 }
 

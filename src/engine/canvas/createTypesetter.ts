@@ -33,7 +33,6 @@ const HAN_FAMILIES: Partial<Record<Language, Record<Font['fallback']['family'], 
 /** Hebrew to Myanmar, Khmer, Mongolian and the presentation forms: their letters join or reorder. */
 const SHAPED_SCRIPT_PATTERN = /[\u0590-\u109F\u1780-\u18AF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 const RIGHT_TO_LEFT_PATTERN = /^\P{Letter}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
-const DIGITS = [...'0123456789'];
 
 const lines = new LRUCache<string, TextLine>({ max: 4000 });
 const widthsPx = new LRUCache<string, number>({ max: 4000 });
@@ -60,11 +59,11 @@ export function createTypesetter(language: Language): Typesetter {
   }
 
   function setTabularPieces(text: string, fontId: FontId) {
-    const digitWidthPx = Math.max(...DIGITS.map((digit) => measurePx(digit, fontId)));
+    const digitWidthPx = measurePx('0', fontId);
     let widthPx = 0;
     const pieces = (text.match(/\d|\D+/g) ?? []).map((piece) => {
       const ownWidthPx = measurePx(piece, fontId);
-      const cellWidthPx = DIGITS.includes(piece) ? digitWidthPx : ownWidthPx;
+      const cellWidthPx = /\d/.test(piece) ? digitWidthPx : ownWidthPx;
       const offsetPx = widthPx + (cellWidthPx - ownWidthPx) / 2;
       widthPx += cellWidthPx;
       return { text: piece, offsetPx };

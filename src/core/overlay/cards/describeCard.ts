@@ -1,6 +1,7 @@
 import { formatNumber } from '../../language/formatNumber';
 import { formatDistance, formatHeight, joinQuantity } from '../../language/formatQuantity';
 import { formatDuration } from '../../language/formatTime';
+import { formatSportDistance } from '../../stats/distance';
 import { formatSportSpeed } from '../../stats/pace';
 import type { Figure, StatContext } from '../../stats/Stat';
 import type { SegmentSummary } from '../../stats/Summary';
@@ -10,7 +11,7 @@ import { joinWithDots } from '../headings';
 /** A card that shows one figure. */
 export type CalloutContent = Exclude<CardContent, { kind: 'photo' | 'crew' }>;
 
-export interface CardDescription extends Figure {
+interface CardDescription extends Figure {
   /** A small second line. */
   readonly detail?: string;
 }
@@ -28,7 +29,7 @@ function describeLeg(leg: SegmentSummary, context: StatContext): CardDescription
     averageSpeedMps && leg.sport ? joinQuantity(formatSportSpeed(averageSpeedMps, leg.sport, context)) : '';
   return {
     label,
-    ...formatDistance(distanceM, context.units, context.t),
+    ...formatSportDistance(distanceM, leg.sport, context),
     detail: joinWithDots([duration, pace]),
   };
 }

@@ -11,6 +11,7 @@ test('the owner and the followed athlete are listed with their true ranks, howev
 });
 
 test.each([
+  { gapM: 9, units: 'km', expected: '=' },
   { gapM: 124, units: 'km', expected: '+120 m' },
   { gapM: 996, units: 'km', expected: '+1.0 km' },
   { gapM: 23_400, units: 'km', expected: '+23 km' },

@@ -18,6 +18,8 @@ const PADDING_U = 1.1;
 const TEXT_SIZE_U = 2.4;
 /** Gaps are rounded to this many metres or feet, so that they can be read while they change. */
 const GAP_STEP = 10;
+/** A smaller gap is GPS noise. */
+const MIN_GAP_M = 15;
 const MAX_ROW_COUNTS: Readonly<Record<Aspect, number>> = { '9:16': 6, '4:5': 5, '1:1': 4, '16:9': 10 };
 
 export function getStandingsSize({ aspect, crew }: OverlaySpec): Size {
@@ -28,6 +30,7 @@ export function getStandingsSize({ aspect, crew }: OverlaySpec): Size {
 }
 
 export function formatGap(gapM: number, { t, units }: StatContext): string {
+  if (gapM < MIN_GAP_M) return '=';
   const stepM = GAP_STEP * (units === 'km' ? 1 : METRES_PER_FOOT);
   const stepCount = Math.round(gapM / stepM);
   if (stepCount * GAP_STEP < 1000) return `+${joinQuantity(formatHeight(stepCount * stepM, units, t))}`;

@@ -22,7 +22,7 @@ export const PLATE_PADDING_U = 1.7;
 const ROW_GAP_U = 1.7;
 const COLUMN_GAP_U = 4.5;
 const MAX_HERO_WIDTH_U = 33;
-const MAX_ROW_LENGTH = 4;
+const MAX_ROW_LENGTH = 5;
 
 const ROW_HEIGHTS_U: Readonly<Record<Aspect, { hero: number; small: number }>> = {
   '9:16': { hero: 10.6, small: 7.4 },

@@ -1,6 +1,7 @@
 import type { Box } from '../../basics/frameGeometry';
-import { formatDistance, joinQuantity } from '../../language/formatQuantity';
+import { joinQuantity } from '../../language/formatQuantity';
 import { formatDuration } from '../../language/formatTime';
+import { formatSportDistance } from '../../stats/distance';
 import { formatSportSpeed } from '../../stats/pace';
 import { getShownProfile, isStatShown } from '../../stats/stats';
 import type { Totals } from '../../workout/Analysis';
@@ -47,7 +48,7 @@ function listRowValues(stage: Stage, totals: Totals, sport: Sport | null): strin
   const hasPace = hasDistance && sport !== 'multi' && averageSpeedMps !== null;
   const values = {
     time: elapsedS === null ? '' : formatDuration(elapsedS),
-    distance: hasDistance ? joinQuantity(formatDistance(distanceM, stage.units, stage.t)) : '',
+    distance: hasDistance ? joinQuantity(formatSportDistance(distanceM, sport, stage)) : '',
     pace: hasPace ? joinQuantity(formatSportSpeed(averageSpeedMps, sport, stage)) : '',
   };
   return (['time', 'distance', 'pace'] as const)

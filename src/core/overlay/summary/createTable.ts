@@ -13,20 +13,22 @@ export interface TableRow {
   readonly values: readonly string[];
 }
 
+export const MAX_TABLE_TEXT_SIZE_U = 2.9;
 const MIN_ROW_HEIGHT_U = 2.9;
 const MAX_ROW_HEIGHT_U = 4.8;
 const MIN_COLUMN_WIDTH_U = 17;
 const COLUMN_GAP_U = 3;
 /** Widths as multiples of the text size. */
-const VALUE_WIDTH_EM = 5;
+const MIN_VALUE_WIDTH_EM = 5;
 const MIN_NAME_WIDTH_EM = 3.6;
 
 function createRow(stage: Stage, { name, color, values }: TableRow, box: Box): Drawing {
-  const style = getBodyStyle(stage, Math.min(2.9, 0.74 * box.heightU));
+  const style = getBodyStyle(stage, Math.min(MAX_TABLE_TEXT_SIZE_U, 0.74 * box.heightU));
   const [colorBox, textBox] = splitLeft(box, 0.7, 0.9);
   const roomEm = textBox.widthU / style.sizeU - MIN_NAME_WIDTH_EM;
-  const valueCount = Math.min(values.length, Math.max(0, Math.floor(roomEm / VALUE_WIDTH_EM)));
-  const [nameBox, valuesBox] = splitRight(textBox, valueCount * VALUE_WIDTH_EM * style.sizeU);
+  const valueCount = Math.min(values.length, Math.max(0, Math.floor(roomEm / MIN_VALUE_WIDTH_EM)));
+  const valueWidthU = Math.max(MIN_VALUE_WIDTH_EM * style.sizeU, textBox.widthU / 4);
+  const [nameBox, valuesBox] = splitRight(textBox, valueCount * valueWidthU);
   return groupDrawings([
     createBoxDrawing(insetBox(colorBox, 0, 0.16 * box.heightU), { fill: color }),
     fitText(stage, name, insetBox(nameBox, 0.2, 0), style, { minSizeU: 0.85 * style.sizeU }).draw,

@@ -1,4 +1,5 @@
 import type { Box } from '../../basics/frameGeometry';
+import { getAt } from '../../basics/interpolation';
 import { alignBox, type Align } from '../boxes';
 import { groupDrawings, type Drawing } from '../Drawing';
 import type { TextStyle } from '../Pen';
@@ -30,7 +31,7 @@ export interface TextBlock extends Block {
 /** Clears descenders, accents, emoji and Han characters in every bundled font. */
 const SAFE_LEADING_EM = 0.5;
 const SHRINK_FACTOR = 0.96;
-const ASCII_PATTERN = /^[ -~]*$/;
+const UNACCENTED_PATTERN = /^[ -~\u00A0]*$/;
 
 /** Lays `text` out inside `area` at the largest size, up to the style's, at which it fits. */
 export function fitText(
@@ -43,7 +44,7 @@ export function fitText(
   const { maxLineCount = 1, leadingEm = SAFE_LEADING_EM, alignX = 'start', alignY = 'center' } = options;
   const { capHeightEm } = FONTS[maxStyle.font];
   const lineHeightEm =
-    capHeightEm + (ASCII_PATTERN.test(text) ? leadingEm : Math.max(leadingEm, SAFE_LEADING_EM));
+    capHeightEm + (UNACCENTED_PATTERN.test(text) ? leadingEm : Math.max(leadingEm, SAFE_LEADING_EM));
   const unitStyle = { ...maxStyle, sizeU: 1 };
   const measureEm = (line: string) => measurer.measureText(line, unitStyle);
   const paragraphs = text
@@ -68,7 +69,7 @@ export function fitText(
   const lineCount = Math.min(allLines.length, countAvailableLines(sizeU));
   const lineTexts = allLines.slice(0, lineCount).map((line, index) => {
     const isTruncated = index === lineCount - 1 && lineCount < allLines.length;
-    return isTruncated ? addEllipsis(`${line} ${allLines[lineCount]}`, maxWidthEm, measureEm) : line;
+    return isTruncated ? addEllipsis(line + getAt(allLines, lineCount), maxWidthEm, measureEm) : line.trim();
   });
 
   const style = { ...maxStyle, sizeU };

@@ -36,7 +36,7 @@ export function splitWords(paragraph: string): string[] {
   return words;
 }
 
-/** Fills lines greedily. A word wider than `maxWidth` is broken between graphemes. */
+/** Fills lines greedily, keeping their trailing spaces. A word wider than `maxWidth` is broken between graphemes. */
 export function wrapWords(words: readonly string[], maxWidth: number, measureWidth: MeasureWidth): string[] {
   const isTooWide = (text: string) => measureWidth(text.trimEnd()) > maxWidth;
   const lines: string[] = [];
@@ -45,7 +45,7 @@ export function wrapWords(words: readonly string[], maxWidth: number, measureWid
     if (lastLine === undefined || isTooWide(lastLine + piece)) lines.push(piece);
     else lines[lines.length - 1] = lastLine + piece;
   }
-  return lines.map((line) => line.trim());
+  return lines;
 }
 
 /** Wraps into as many lines as `wrapWords` does, but of similar widths. */

@@ -7,7 +7,7 @@ import { NEAR_BLACK, pickTextColor, setAlpha, WHITE } from '../../overlay/palett
 import type { Pen } from '../../overlay/Pen';
 import type { Stage } from '../../overlay/Stage';
 import { fitText } from '../../overlay/text/fitText';
-import { formatDistanceFigure } from '../../stats/distance';
+import { formatSportDistance } from '../../stats/distance';
 import { isStatShown } from '../../stats/stats';
 
 const TILT_DEG = -3;
@@ -31,7 +31,7 @@ function paintSafetyPin(pen: Pen, hole: Point, rotationDeg: number): void {
 export function createBib(stage: Stage, box: Box): Drawing {
   const { spec } = stage;
   const distance = isStatShown(spec, 'distance')
-    ? joinQuantity(formatDistanceFigure(spec.summary.totals.distanceM, stage))
+    ? joinQuantity(formatSportDistance(spec.summary.totals.distanceM, spec.summary.sport, stage))
     : getSportName(stage);
   const bib = spec.race.bib.trim();
   const [headerBox, belowHeader] = splitTop(box, 0.28 * box.heightU);

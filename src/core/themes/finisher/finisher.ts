@@ -16,11 +16,11 @@ import { createRaceClock } from './createRaceClock';
 import { createTape } from './createTape';
 
 const INTRO_TAPE_HEIGHT_U = 9;
-const OUTRO_TAPE_HEIGHT_U = 6;
+const OUTRO_TAPE_HEIGHT_U = 5;
 const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
   '9:16': 16,
   '4:5': 15,
-  '1:1': 12,
+  '1:1': 11.5,
   '16:9': 16,
 };
 const LARGE_SIZES = { bib: { widthU: 54, heightU: 31 }, clock: { widthU: 46, heightU: 14.5 } };
@@ -47,7 +47,7 @@ function getFinishTime(spec: OverlaySpec): number | null {
 
 const splitIntroTape = (spec: OverlaySpec) =>
   splitTop(centerArea(getContentArea(spec), spec.aspect), INTRO_TAPE_HEIGHT_U, 5.5);
-const splitOutroTape = (spec: OverlaySpec) => splitTop(getOutroArea(spec), OUTRO_TAPE_HEIGHT_U, 2.5);
+const splitOutroTape = (spec: OverlaySpec) => splitTop(getOutroArea(spec), OUTRO_TAPE_HEIGHT_U, 1.8);
 
 function createRaceHeading(stage: Stage, box: Box): Drawing {
   const { spec } = stage;

@@ -24,7 +24,10 @@ export function FinishTimeSection() {
     applyEdit(setFinishTime(finishTimeS), { coalesceKey: 'finishTime', seekTo: 'poster' });
 
   return (
-    <Section title={t('video.finishTime')} hint={t('theme.finishTime.hint')}>
+    <Section
+      title={t('video.finishTime')}
+      hint={project.finishTimeS === null ? t('theme.finishTime.hint') : undefined}
+    >
       <View style={styles.fields}>
         {TIME_PARTS.map(({ labelKey, unitS, limit }) => {
           const value = Math.floor(timeS / unitS) % limit;
