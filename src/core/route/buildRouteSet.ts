@@ -14,7 +14,7 @@ import { getBoundsCenter, getBoundsSeparationM, getStretchBounds } from './stret
 
 /** A member whose route is further than this from the owner's would shrink both to specks, and is not drawn. */
 const MAX_CREW_SEPARATION_M = 5000;
-const SERIES_SAMPLES_PER_STANDING = 4;
+const SERIES_SAMPLES_PER_STANDING = 5;
 
 export interface RouteAthlete {
   readonly workout: Workout;

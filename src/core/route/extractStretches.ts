@@ -1,6 +1,8 @@
-import { findFloorIndex, interpolateSeries } from '../basics/interpolation';
+import { findFloorIndex, getAt, interpolateSeries } from '../basics/interpolation';
+import { getDurationS } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { toMercator } from '../geo/mercator';
+import { getSpan } from '../workout/Series';
 import { LINK, type Track } from '../workout/Track';
 import type { Workout } from '../workout/Workout';
 import { sampleTrack, type TrackPoint } from './sampleTrack';
@@ -26,7 +28,11 @@ export function extractStretches(
   intervals: readonly Interval<WorkoutS>[],
   maxPointCount: number,
 ): Stretch[] {
-  const { points, timeS } = sampleTrack(workout, maxPointCount);
+  if (intervals.length === 0) return [];
+  // A short trim of a long track is sampled more finely. The factor is a power of 2, so most trims reuse the samples.
+  const spanS = getAt(intervals, intervals.length - 1).endS - getAt(intervals, 0).startS;
+  const densityFactor = 2 ** Math.floor(Math.log2(getDurationS(getSpan(workout.track.timeS)) / spanS));
+  const { points, timeS } = sampleTrack(workout, densityFactor * maxPointCount);
   return intervals.flatMap(({ startS, endS }) => {
     const lastS = endS - MIN_TIME_STEP_S;
     if (lastS - startS < MIN_TIME_STEP_S) return [];

@@ -1,13 +1,13 @@
 export interface PointBudget {
   /** How many points of the track are read. */
   readonly sourceCount: number;
-  /** How many its path may keep. */
-  readonly pathCount: number;
+  /** How many its path may keep; null keeps all, unsmoothed. */
+  readonly pathCount: number | null;
 }
 
-const OWNER_BUDGET = { sourceCount: 8000, pathCount: 4000 };
+const OWNER_BUDGET = { sourceCount: 6000, pathCount: 4000 };
 const SMALL_CREW_BUDGET = { sourceCount: 2400, pathCount: 1500 };
-const LARGE_CREW_BUDGET = { sourceCount: 600, pathCount: 600 };
+const LARGE_CREW_BUDGET = { sourceCount: 600, pathCount: null };
 const MAX_SMALL_CREW_ATHLETES = 5;
 
 /** A large crew gets coarser lines, so that an edit stays quick. */

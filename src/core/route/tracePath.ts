@@ -11,6 +11,7 @@ const WANDER_M = 30;
 /** Smoothing moves no point further than this, so it removes jitter and leaves hairpins. */
 const MAX_SMOOTHING_M = 1.2;
 const MIN_TOLERANCE_M = 0.5;
+const MAX_TOLERANCE_M = 1000;
 const MIN_TOLERANCE_GROWTH = 1.5;
 
 interface Vertex extends PlanePoint {
@@ -83,7 +84,7 @@ function simplifyToBudget(lines: readonly Vertex[][], maxPointCount: number, tol
   const simplified = lines.map((vertices) => simplifyVertices(vertices, toleranceM));
   const pointCount = simplified.reduce((sum, vertices) => sum + vertices.length, 0);
   // The ends of stretches and of gaps remain at any tolerance.
-  if (pointCount <= maxPointCount || toleranceM > 1000) return simplified;
+  if (pointCount <= maxPointCount || toleranceM > MAX_TOLERANCE_M) return simplified;
   const growth = Math.max(MIN_TOLERANCE_GROWTH, (pointCount / maxPointCount) ** 2);
   return simplifyToBudget(simplified, maxPointCount, toleranceM * growth);
 }
@@ -92,10 +93,13 @@ function simplifyToBudget(lines: readonly Vertex[][], maxPointCount: number, tol
 export function tracePath(
   stretches: readonly Stretch[],
   space: WorldSpace,
-  { maxPointCount, offsetS }: { readonly maxPointCount: number; readonly offsetS: number },
+  { maxPointCount, offsetS }: { readonly maxPointCount: number | null; readonly offsetS: number },
 ): RoutePath {
-  const smoothed = stretches.map((stretch) => smoothVertices(projectStretch(stretch, space)));
-  const lines = simplifyToBudget(smoothed, maxPointCount, MIN_TOLERANCE_M);
+  const projected = stretches.map((stretch) => projectStretch(stretch, space));
+  const lines =
+    maxPointCount === null
+      ? projected
+      : simplifyToBudget(projected.map(smoothVertices), maxPointCount, MIN_TOLERANCE_M);
   const vertices = lines.flat();
   const getLink = ({ followsGap }: Vertex, index: number) => {
     if (index === 0) return LINK.none;

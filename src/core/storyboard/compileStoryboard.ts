@@ -21,7 +21,7 @@ import { getFraming } from '../themes/getFraming';
 import { compileAthletes } from './compileAthletes';
 import { compileSummary } from './compileSummary';
 import { compileTimeline } from './compileTimeline';
-import type { Storyboard } from './Storyboard';
+import type { Storyboard, StoryboardAthlete } from './Storyboard';
 
 export interface StoryboardInput extends RouteInput {
   readonly tier: Tier;
@@ -81,14 +81,20 @@ function compileOverlay(
   };
 }
 
-function compileCamera(project: Project, map: MapSpec, overlay: OverlaySpec): CameraSpec {
+function compileCamera(
+  project: Project,
+  map: MapSpec,
+  overlay: OverlaySpec,
+  athletes: readonly StoryboardAthlete[],
+): CameraSpec {
+  const markerHeightsU = athletes.map(({ marker }) => getMarkerHeightU(marker, athletes.length));
   const autoHeading = map.imagery.hasLabels ? 'nearNorth' : 'free';
   return {
     mode: project.camera,
     distanceBias: project.cameraDistance,
     heading: project.cameraHeading === 'auto' ? autoHeading : project.cameraHeading,
     aspect: project.aspect,
-    framing: getFraming(overlay),
+    framing: getFraming(overlay, Math.max(...markerHeightsU)),
   };
 }
 
@@ -100,13 +106,14 @@ export function compileStoryboard(input: StoryboardInput): Storyboard {
   const soundtrack = planSoundtrack(project.music, project.musicVolume, durationS);
   const summary = compileSummary(project, workout, routes.series);
   const timeline = compileTimeline(input, { routes, summary, durationS, beatsS: soundtrack?.beatsS ?? [] });
+  const athletes = compileAthletes(input, { routes, summary, timeline });
   const map = compileMap(input);
   const overlay = compileOverlay(input, summary, map, durationS);
   return {
     routes,
     timeline,
-    camera: compileCamera(project, map, overlay),
-    athletes: compileAthletes(input, { routes, summary, timeline }),
+    camera: compileCamera(project, map, overlay, athletes),
+    athletes,
     map,
     overlay,
     soundtrack,

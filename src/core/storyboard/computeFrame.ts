@@ -1,14 +1,14 @@
 import type { AthleteFrame } from '../athlete/AthleteFrame';
 import { getMarkerHeightU } from '../athlete/Marker';
 import { getFrameSize, type Point } from '../basics/frameGeometry';
-import { findFloorIndex, getAt } from '../basics/interpolation';
+import { findFloorIndex, getAt, lerp, smoothstep } from '../basics/interpolation';
 import { getMidpointS } from '../basics/intervals';
 import { RADIANS_PER_DEGREE, type VideoS, type WorkoutS } from '../basics/units';
 import type { Flight } from '../camera/Flight';
 import { createProjector, type ProjectedPoint } from '../geo/CameraPose';
 import type { Ground } from '../geo/Ground';
 import type { PlanePoint, WorldPoint } from '../geo/WorldSpace';
-import type { Standing } from '../overlay/OverlayFrame';
+import type { Standing, VideoPhases } from '../overlay/OverlayFrame';
 import { samplePath } from '../route/samplePath';
 import { getFollowedIndex, toWorkoutTime } from '../timeline/Timeline';
 import { computeLiveValues } from './computeLiveValues';
@@ -19,6 +19,7 @@ import type { Storyboard, StoryboardAthlete } from './Storyboard';
 
 const STANDINGS_PER_SECOND = 2;
 const TURN_WINDOW_S = 0.2;
+const OVERVIEW_SPREAD_SHARE = 0.45;
 
 type Projector = (point: WorldPoint) => ProjectedPoint;
 
@@ -74,6 +75,13 @@ function computeAthletes(
   });
 }
 
+/** A group draws together while the whole route is in view, so that it does not cover the route. */
+function getSpreadShare({ introS, outroS, durationS }: VideoPhases, videoS: VideoS): number {
+  const flightShare =
+    smoothstep(0, introS, videoS) - smoothstep(durationS - outroS, durationS - outroS / 2, videoS);
+  return lerp(OVERVIEW_SPREAD_SHARE, 1, flightShare);
+}
+
 function computeCardAthletePoints(
   storyboard: Storyboard,
   flight: Flight,
@@ -106,6 +114,7 @@ export function computeFrame(storyboard: Storyboard, flight: Flight, ground: Gro
   const athletes = spreadMarkers(
     computeAthletes(storyboard, ground, project, videoS),
     storyboard.athletes.length,
+    getSpreadShare(timeline, videoS),
   );
   return {
     videoS,

@@ -9,7 +9,7 @@ function spreadDots(positionsU: number[]) {
     opacity: 1,
     point: { xU: 50, yU, depthM: 900 },
   }));
-  return spreadMarkers(athletes, athletes.length).map(({ point }) => point);
+  return spreadMarkers(athletes, athletes.length, 1).map(({ point }) => point);
 }
 
 const getDistanceU = (a, b) => Math.hypot(a.xU - b.xU, a.yU - b.yU);

@@ -13,7 +13,11 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
  * air. Each athlete has a fixed direction on a sunflower spiral, and moves further out the more of the earlier
  * athletes are near. So the owner stays on the line, and no marker jumps when the group changes.
  */
-export function spreadMarkers(athletes: readonly AthleteFrame[], athleteCount: number): AthleteFrame[] {
+export function spreadMarkers(
+  athletes: readonly AthleteFrame[],
+  athleteCount: number,
+  spreadShare: number,
+): AthleteFrame[] {
   return athletes.map((athlete, index) => {
     const { point, marker, athleteIndex } = athlete;
     const spacingU =
@@ -24,7 +28,7 @@ export function spreadMarkers(athletes: readonly AthleteFrame[], athleteCount: n
     }, 0);
     if (nearCount === 0) return athlete;
 
-    const radiusU = spacingU * (nearCount < 1 ? nearCount : Math.sqrt((nearCount + 1) / 2));
+    const radiusU = spreadShare * spacingU * (nearCount < 1 ? nearCount : Math.sqrt((nearCount + 1) / 2));
     const angleRad = (athleteIndex - 1) * GOLDEN_ANGLE_RAD;
     const downU = radiusU * Math.sin(angleRad);
     // A marker that moves down the screen comes nearer, and is painted over those above it.

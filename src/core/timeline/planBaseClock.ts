@@ -65,8 +65,10 @@ function planLinearClock(paths: readonly RoutePath[], stops: readonly Interval<W
 
   let elapsedS = 0;
   const baseS = [0, ...spans.map(({ videoS }) => (elapsedS += videoS))];
-  return { baseS, workoutS: [range.startS, ...spans.map(({ endS }) => endS)], groundSpeedMps };
+  return { baseS, workoutS: [range.startS, ...spans.map(({ endS }) => endS)], groundSpeedMps, skips };
 }
+
+type LinearClock = ReturnType<typeof planLinearClock>;
 
 /** A triangular filter. The values are mirrored through both end points, which therefore stay where they are. */
 function smoothProgress(values: readonly number[]): number[] {
@@ -85,24 +87,28 @@ function smoothProgress(values: readonly number[]): number[] {
 }
 
 /**
- * The athletes' mean distance at each of `timesS`, in video seconds of normal travel. No step counts for more than a
- * few times its duration, or one long jump would draw the video time around it into itself.
+ * The athletes' mean distance at each of `timesS`, in video seconds of normal travel. A skip counts for no more than
+ * its own duration, or one long jump would draw the video time around it into itself.
  */
 function measureProgress(
   paths: readonly RoutePath[],
-  linear: BaseClock,
+  linear: LinearClock,
   timesS: readonly WorkoutS[],
 ): number[] {
   const lengthsByPathM = paths.map((path) => resampleSeries(path.timeS, getPathLengthsM(path), timesS));
   const baseS = resampleSeries(linear.workoutS, linear.baseS, timesS);
 
   let progress = 0;
-  return timesS.map((_timeS, index) => {
+  let skipIndex = 0;
+  return timesS.map((timeS, index) => {
     if (index === 0) return 0;
+    while ((linear.skips[skipIndex]?.endS ?? Infinity) < timeS) skipIndex++;
+    const isSkipped = (linear.skips[skipIndex]?.startS ?? Infinity) < timeS;
     const stepM =
       lengthsByPathM.reduce((sumM, lengthsM) => sumM + getStep(lengthsM, index), 0) / paths.length;
     const stepS = getStep(baseS, index);
-    return (progress += Math.min(stepM / linear.groundSpeedMps, 3 * stepS) + TIME_WEIGHT * stepS);
+    return (progress +=
+      Math.min(stepM / linear.groundSpeedMps, isSkipped ? stepS : Infinity) + TIME_WEIGHT * stepS);
   });
 }
 

@@ -8,14 +8,14 @@ import { StopsSection } from './StopsSection';
 import { TrimSection } from './TrimSection';
 
 export function RouteTab() {
-  const { project } = useOpenProject();
+  const { project, workout } = useOpenProject();
   return (
     <>
       <DriveHomeOffer />
       <PrivacySection />
       <TrimSection />
       <StopsSection />
-      <LegsSection />
+      {workout.isTimed && <LegsSection />}
       <CrewSection />
       {project.crew.length > 0 && <CrewSettings />}
     </>
