@@ -33,6 +33,7 @@ export function classifyLinks(fixes: readonly Fix[], steps: Steps): Uint8Array {
     const durationS = getAt(steps.durationS, index);
     if (lengthM < MIN_GAP_M) return LINK.solid;
     if (!isPlausibleStep(steps, index)) return lengthM < MIN_JUMP_M ? LINK.gap : LINK.none;
+    if (startsSection && lengthM >= MAX_UNEXPLAINED_GAP_M) return LINK.none;
     if (durationS < minGapS) return LINK.solid;
     const speedFraction = lengthM / durationS / getAt(steps.expectedSpeedMps, index);
     return lengthM < getMaxGapM(speedFraction, startsSection) ? LINK.gap : LINK.none;
@@ -41,7 +42,7 @@ export function classifyLinks(fixes: readonly Fix[], steps: Steps): Uint8Array {
 
 function getMaxGapM(speedFraction: number, startsSection: boolean): number {
   const keptMoving = speedFraction >= TUNNEL_SPEED_FRACTION.min && speedFraction <= TUNNEL_SPEED_FRACTION.max;
-  if (keptMoving) return startsSection ? MAX_UNEXPLAINED_GAP_M : MAX_TUNNEL_M;
+  if (keptMoving) return MAX_TUNNEL_M;
   return startsSection ? MIN_JUMP_M : MAX_UNEXPLAINED_GAP_M;
 }
 

@@ -90,3 +90,11 @@ test('a position that is updated only every ten seconds keeps the bends', () => 
   );
   expect(workout.analysis.totals.distanceM).toBeCloseTo(2500, -1);
 });
+
+test('a spike right after a held position is still a spike', () => {
+  const walk = { ...WALK, stops: [{ startS: 480, durationS: 20 }] };
+  const workout = buildWorkout(
+    editSamples(walk, (sample, index) => (index === 500 ? moveSample(sample, 1000) : undefined)),
+  );
+  expect(workout.analysis.totals.distanceM).toBeCloseTo(1.4 * 980, -1);
+});

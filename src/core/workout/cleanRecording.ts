@@ -34,12 +34,13 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   const timed = cleanTimes(coverSessions(recording));
   yield 0.3;
   if (!timed || !hasMostTimes(timed)) return cleanUntimedRoute(recording);
-  const recordedFixes = interpolateHeldFixes(listFixes(timed));
+  const recordedFixes = listFixes(timed);
   const { cruiseSpeedMps } = measureTypicalSpeeds(recordedFixes);
   if (recordedFixes.length < 2 || cruiseSpeedMps > MAX_CRUISE_SPEED_MPS) return cleanUntimedRoute(recording);
   yield 0.4;
-  let steps = measureSteps(recordedFixes, cruiseSpeedMps);
-  let fixes = removeSpikes(recordedFixes, steps);
+  let fixes = interpolateHeldFixes(recordedFixes, cruiseSpeedMps);
+  let steps = measureSteps(fixes, cruiseSpeedMps);
+  fixes = removeSpikes(fixes, steps);
   if (fixes.length < 2) return null;
   yield 0.6;
   if (fixes.length < recordedFixes.length) steps = measureSteps(fixes, cruiseSpeedMps);

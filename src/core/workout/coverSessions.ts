@@ -1,5 +1,5 @@
 import { MILLISECONDS_PER_SECOND } from '../basics/units';
-import { createSample, type Recording } from './Recording';
+import { createSample, type Recording, type Sample } from './Recording';
 
 const MIN_EXTENSION_MS = 3000;
 const MAX_EXTENSION_MS = 12 * 3_600_000;
@@ -19,7 +19,7 @@ export function coverSessions({ samples, sessions }: Recording): Recording['samp
           getExtensionMs(epochMs) >= MIN_EXTENSION_MS && getExtensionMs(epochMs) <= MAX_EXTENSION_MS,
       )
       .sort((left, right) => left - right)
-      .map((epochMs) => ({ ...createSample(), epochMs }));
+      .map((epochMs): Sample => ({ ...createSample(), epochMs }));
   return createSamples((epochMs) => firstMs - epochMs).concat(
     samples,
     createSamples((epochMs) => epochMs - lastMs),

@@ -18,7 +18,6 @@ import { findStops } from './findStops';
 import { measureDistance } from './measureDistance';
 import type { DeviceTotals, Recording } from './Recording';
 import { getSpan } from './Series';
-import type { Track } from './Track';
 import type { Segment, Sport, Workout, WorkoutOrigin } from './Workout';
 
 /** A treadmill or trainer that repeats one position has no route. */

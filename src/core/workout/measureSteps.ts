@@ -4,7 +4,7 @@ import { applyMedianFilter, createColumn } from './columnMath';
 import type { Fix } from './Fix';
 
 const LOCAL_RADIUS_COUNT = 7;
-const PLAUSIBLE_SPEED_FACTOR = 3;
+export const PLAUSIBLE_SPEED_FACTOR = 3;
 const GPS_ERROR_M = 20;
 /** A shorter leap is a GPS correction, and the line is drawn across it. */
 export const MIN_JUMP_M = 200;
