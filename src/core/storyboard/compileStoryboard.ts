@@ -1,3 +1,4 @@
+import { getMarkerHeightU } from '../athlete/Marker';
 import { getAt } from '../basics/interpolation';
 import { getMidpointS } from '../basics/intervals';
 import { MILLISECONDS_PER_SECOND, type VideoS } from '../basics/units';
