@@ -22,7 +22,7 @@ const CAMERA_MODEL = 'Secret Camera';
 
 /** What Android does to a page whose app is in the background, from the moment that the export is requested. */
 const WITHHOLD_SCRIPT = `
-  let isWithheld = false;
+  window.isWithheld = false;
   addEventListener('message', (event) => {
     if (isWithheld) return event.stopImmediatePropagation();
     if (!event.data.includes('"method":"exportVideo"')) return;
@@ -31,7 +31,7 @@ const WITHHOLD_SCRIPT = `
     AbortSignal.timeout = () => new AbortController().signal;
   }, true);`;
 
-let directory, browser, tileServer, storyboard, poster, exported, video;
+let directory, browser, tileServer, storyboard, poster, exported, wasWithheld, video;
 
 async function writeMagentaPhoto(filePath) {
   const gps = {
@@ -75,6 +75,7 @@ beforeAll(async () => {
     fps: FPS,
     checkpointId: 'a',
   });
+  wasWithheld = await engine.page.evaluate('isWithheld');
   await engine.close();
   video = await openVideo(browser, exported.mp4);
 });
@@ -82,6 +83,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([browser.close(), tileServer.close(), rm(directory, { recursive: true })]));
 
 test('an export finishes with messages, timers and animation frames withheld', () => {
+  expect(wasWithheld).toBe(true);
   expect(exported.result).toEqual({ ok: true, value: { widthPx: 144, heightPx: 256 } });
 });
 

@@ -23,13 +23,18 @@ export class FrameEncoder {
   private error: Error | undefined;
   private notifyQueueChange = () => {};
 
-  constructor(private readonly config: EncoderConfig) {
+  constructor(
+    private readonly config: EncoderConfig,
+    signal?: AbortSignal,
+  ) {
     this.frameDurationUs = MICROSECONDS_PER_SECOND / config.framerate;
     this.encoder = new VideoEncoder({
       output: (chunk, metadata) => this.handleOutput(chunk, metadata),
       error: (error) => this.handleError(error),
     });
     this.encoder.addEventListener('dequeue', () => this.notifyQueueChange());
+    // An encoder that the system has invalidated may never settle, so cancellation must not wait for it.
+    signal?.addEventListener('abort', () => this.close());
   }
 
   /** Copies `canvas` before it returns, and resolves once the queue has room for another frame. */

@@ -23,9 +23,7 @@ export async function encodeFrames(
   { encoderConfig, firstFrameIndex, frameCount, writeFrame, onProgress, signal }: EncodeFramesOptions,
 ): Promise<Result<void, EncodeFailure>> {
   const keyFrameInterval = KEY_FRAME_INTERVAL_S * encoderConfig.framerate;
-  const encoder = new FrameEncoder(encoderConfig);
-  // An encoder that the system has invalidated may never settle, so cancellation must not wait for it.
-  signal?.addEventListener('abort', () => encoder.close());
+  const encoder = new FrameEncoder(encoderConfig, signal);
 
   async function writeEncodedFrames() {
     for (const frame of encoder.takeFrames()) await writeFrame(frame);

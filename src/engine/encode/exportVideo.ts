@@ -44,8 +44,8 @@ export async function exportVideo(
   const { attemptId, checkpointId, content, shortSidePx, fps, signal } = job;
   if (signal.aborted) return fail({ kind: 'cancelled' });
   const { storyboard } = content;
-  const setup = await probeEncoder({ aspect: storyboard.camera.aspect, shortSidePx, fps });
-  if (!setup) return fail({ kind: 'encoderUnsupported' });
+  const setup = await probeEncoder({ aspect: storyboard.camera.aspect, shortSidePx, fps }, signal);
+  if (!setup) return fail({ kind: signal.aborted ? 'cancelled' : 'encoderUnsupported' });
 
   const { encoderConfig } = setup;
   const size = { widthPx: encoderConfig.width, heightPx: encoderConfig.height };

@@ -10,13 +10,16 @@ export interface EncoderSetup {
 const PROBE_FRAME_COUNT = 2;
 
 /** Encodes real frames, because `isConfigSupported` throws on iOS and accepts configurations that fail on Android. */
-async function tryConfig(config: EncoderConfig): Promise<VideoDecoderConfig | undefined> {
+async function tryConfig(
+  config: EncoderConfig,
+  signal?: AbortSignal,
+): Promise<VideoDecoderConfig | undefined> {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: config.width,
     height: config.height,
   });
   canvas.getContext('2d')?.fillRect(0, 0, config.width, config.height);
-  const encoder = new FrameEncoder(config);
+  const encoder = new FrameEncoder(config, signal);
   try {
     for (let frameIndex = 0; frameIndex < PROBE_FRAME_COUNT; frameIndex++) {
       await encoder.encodeFrame(canvas, frameIndex, frameIndex === 0);
@@ -33,11 +36,12 @@ async function tryConfig(config: EncoderConfig): Promise<VideoDecoderConfig | un
   }
 }
 
-/** Finds the best H.264 configuration that works on this device; null when none does. */
-export async function probeEncoder(format: VideoFormat): Promise<EncoderSetup | null> {
+/** Finds the best H.264 configuration that works on this device; null when none does or `signal` aborts. */
+export async function probeEncoder(format: VideoFormat, signal?: AbortSignal): Promise<EncoderSetup | null> {
   if (!('VideoEncoder' in window)) return null;
   for (const encoderConfig of listEncoderConfigs(format)) {
-    const decoderConfig = await tryConfig(encoderConfig);
+    const decoderConfig = await tryConfig(encoderConfig, signal);
+    if (signal?.aborted) return null;
     if (decoderConfig) return { encoderConfig, decoderConfig };
   }
   return null;

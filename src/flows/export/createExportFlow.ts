@@ -8,7 +8,6 @@ import { deleteExportFiles } from './exportFiles';
 import { settleHdCredit } from './settleHdCredit';
 
 export type { ExportRecord, GalleryState } from '../../ports/ExportRecord';
-export type ExportFlow = ReturnType<typeof createExportFlow>;
 
 export function createExportFlow(context: FlowContext) {
   const { ports, library } = context;

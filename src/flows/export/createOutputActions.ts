@@ -65,7 +65,7 @@ export function createOutputActions(
   }
 
   async function saveFile(exportId: string, kind: ExportFileKind): Promise<SaveOutcome> {
-    await gallery.requestAddAccess();
+    await gallery.requestAddAccess().catch((error: unknown) => monitor.reportError('export', error));
     return kind === 'video' ? addVideoToGallery(exportId) : addToGallery(exportId, kind);
   }
 

@@ -52,7 +52,7 @@ export function VideoPlayer({ record: { id, aspect, durationS } }: { readonly re
             mixWithOthers={isMuted ? 'mix' : 'duck'}
             ignoreSilentSwitch="ignore"
             resizeMode="contain"
-            onProgress={({ currentTime }) => setTimeS(currentTime)}
+            onProgress={({ currentTime }: { currentTime: number }) => setTimeS(currentTime)}
             style={styles.video}
           />
         )}
