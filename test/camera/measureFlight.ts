@@ -1,8 +1,8 @@
 import { getFrameSize, type Box } from '../../src/core/basics/frameGeometry';
 import { lerp } from '../../src/core/basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../../src/core/basics/units';
-import { OUTRO_SETTLE_S } from '../../src/core/camera/addIntroAndOutro';
 import type { FlightInput } from '../../src/core/camera/Flight';
+import { getSummarySettledS } from '../../src/core/camera/phaseTimes';
 import { planFlight } from '../../src/core/camera/planFlight';
 import { createProjector, type CameraPose } from '../../src/core/geo/CameraPose';
 import type { Ground } from '../../src/core/geo/Ground';
@@ -101,7 +101,7 @@ export function measureFlight(input: FlightInput, ground: Ground) {
     path.xM.map((xM, index) => toGroundPoint({ xM, yM: path.yM[index] })),
   );
   const summaryTimesS = [0, 0.5, 1].map((fraction) =>
-    lerp(travelEndS + OUTRO_SETTLE_S, timeline.durationS, fraction),
+    lerp(getSummarySettledS(timeline), timeline.durationS, fraction),
   );
 
   return {

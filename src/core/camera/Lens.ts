@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '../basics/units';
 import { getFocalLength } from '../geo/CameraPose';
 
 /** Wide enough that the horizon lies inside the frame at the travel pitch. */
-const VERTICAL_FOVS_DEG: Readonly<Record<Aspect, number>> = { '9:16': 70, '4:5': 64, '1:1': 62, '16:9': 56 };
+const VERTICAL_FOVS_DEG: Readonly<Record<Aspect, number>> = { '9:16': 72, '4:5': 66, '1:1': 64, '16:9': 58 };
 
 /** One lens films the whole video. */
 export interface Lens {
@@ -34,10 +34,10 @@ export function createLens(aspect: Aspect, zoom: number): Lens {
   return { frame, focalLengthU, verticalFovDeg };
 }
 
-/** The bounds of `box`, shrunk on every side by `marginU`, or by a quarter of a side that is too short for that. */
+/** The bounds of `box`, shrunk on every side by `marginU`, or by an eighth of a side that is too short for that. */
 export function getViewBounds({ frame, focalLengthU }: Lens, box: Box, marginU: number): ViewBounds {
-  const marginXU = Math.min(marginU, box.widthU / 4);
-  const marginYU = Math.min(marginU, box.heightU / 4);
+  const marginXU = Math.min(marginU, box.widthU / 8);
+  const marginYU = Math.min(marginU, box.heightU / 8);
   return {
     left: (box.xU + marginXU - frame.widthU / 2) / focalLengthU,
     right: (box.xU + box.widthU - marginXU - frame.widthU / 2) / focalLengthU,

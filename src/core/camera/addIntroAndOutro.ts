@@ -3,22 +3,19 @@ import type { VideoS } from '../basics/units';
 import type { FlightContext } from './FlightContext';
 import { frameOutline, widenForSwing } from './frameOutline';
 import { MAX_HEADINGS_DEG } from './headingLimits';
-import { getTravelEndS } from './sampleSubject';
+import { getSummarySettledS, getTravelEndS } from './phaseTimes';
 import type { Shot } from './Shot';
 import { easeBetween } from './smoothing';
+import { getPosterComposition, getSummaryComposition } from './wideShots';
 import { lerpPoint } from './worldPoints';
 
-/** From the end of the travel phase until the whole route is inside `framing.outroRoute`. */
-export const OUTRO_SETTLE_S = 2.2;
 /** The zoom overlaps the travel phase, so the athlete sets off and arrives while the camera is still moving. */
 const ZOOM_OVERLAP_S = 0.8;
 
-const POSTER_SIGHT_ANGLE_DEG = 54;
-const SUMMARY_SIGHT_ANGLE_DEG = 48;
 /** Turns that the dive and the rise may add. Eased over 3 s, and with the travel turn, they stay below 25°/s. */
-const INTRO_TURNS_DEG = [0, -13, 13, -26, 26];
-const OUTRO_TURNS_DEG = [0, -9, 9, -18, 18];
-const COST_PER_TURN_DEG = 0.001;
+const INTRO_TURNS_DEG = [0, -13, 13, -26, 26, -39, 39];
+const OUTRO_TURNS_DEG = [0, -12, 12, -24, 24];
+const COST_PER_TURN_DEG = 0.002;
 /** Under the summary the view drifts through this angle on each side of its best heading. */
 const DRIFT_DEG = 3.5;
 const DRIFT_DISTANCE_RATIO = 1.04;
@@ -29,14 +26,14 @@ interface Blend {
   readonly pan: number;
 }
 
-function blendShot(near: Shot, wide: Shot, { zoom, pan }: Blend, turnDeg: number): Shot {
+function blendShot(near: Shot, wide: Shot, { zoom, pan }: Blend): Shot {
   const distanceM = near.distanceM * (wide.distanceM / near.distanceM) ** zoom;
   return {
     // Panning in proportion to the distance moves the athlete evenly across the screen, at any zoom ratio.
     target: lerpPoint(near.target, wide.target, pan * Math.min(1, distanceM / wide.distanceM)),
     anchor: { x: lerp(near.anchor.x, wide.anchor.x, pan), y: lerp(near.anchor.y, wide.anchor.y, pan) },
     distanceM,
-    headingDeg: near.headingDeg + turnDeg * zoom,
+    headingDeg: lerp(near.headingDeg, wide.headingDeg, zoom),
     pitchDeg: lerp(near.pitchDeg, wide.pitchDeg, pan),
   };
 }
@@ -51,31 +48,26 @@ function listCandidates(fromHeadingDeg: number, turnsDeg: readonly number[], max
 
 function planIntro(context: FlightContext, firstShot: Shot): (shot: Shot, videoS: VideoS) => Shot {
   const { camera, timeline } = context;
-  const poster = frameOutline(context, {
-    box: camera.framing.introRoute,
-    sightAngleDeg: POSTER_SIGHT_ANGLE_DEG,
-    candidates: listCandidates(firstShot.headingDeg, INTRO_TURNS_DEG, MAX_HEADINGS_DEG[camera.heading]),
-  });
+  const candidates = listCandidates(firstShot.headingDeg, INTRO_TURNS_DEG, MAX_HEADINGS_DEG[camera.heading]);
+  const poster = frameOutline(context, getPosterComposition(context), candidates);
   return (shot, videoS) => {
     const zoom = 1 - easeBetween(0, timeline.introS + ZOOM_OVERLAP_S, videoS);
     const pan = 1 - easeBetween(0, timeline.introS, videoS);
-    return zoom === 0
-      ? shot
-      : blendShot(shot, poster, { zoom, pan }, poster.headingDeg - firstShot.headingDeg);
+    return zoom === 0 ? shot : blendShot(shot, poster, { zoom, pan });
   };
 }
 
 function planOutro(context: FlightContext, lastShot: Shot): (shot: Shot, videoS: VideoS) => Shot {
   const { camera, timeline } = context;
-  const box = camera.framing.outroRoute;
+  const composition = getSummaryComposition(context);
   const maxHeadingDeg = MAX_HEADINGS_DEG[camera.heading];
   const driftDeg = Math.min(DRIFT_DEG, maxHeadingDeg);
   const candidates = listCandidates(lastShot.headingDeg, OUTRO_TURNS_DEG, maxHeadingDeg - driftDeg);
-  const bestShot = frameOutline(context, { box, sightAngleDeg: SUMMARY_SIGHT_ANGLE_DEG, candidates });
-  const summary = widenForSwing(context, bestShot, box, driftDeg);
-  const turnDeg = summary.headingDeg - lastShot.headingDeg;
+  const bestShot = frameOutline(context, composition, candidates);
+  const summary = widenForSwing(context, bestShot, composition.box, driftDeg);
+  const signedDriftDeg = summary.headingDeg < lastShot.headingDeg ? -driftDeg : driftDeg;
   const startS = getTravelEndS(timeline);
-  const settledS = startS + OUTRO_SETTLE_S;
+  const settledS = getSummarySettledS(timeline);
 
   return (shot, videoS) => {
     const zoom = easeBetween(startS - ZOOM_OVERLAP_S, settledS, videoS);
@@ -83,9 +75,12 @@ function planOutro(context: FlightContext, lastShot: Shot): (shot: Shot, videoS:
     const pan = easeBetween(startS, settledS, videoS);
     // Unclamped, so that the drift is already under way when the rise ends.
     const driftFraction = (videoS - settledS) / (timeline.durationS - settledS);
-    const driftedShot = { ...summary, distanceM: summary.distanceM * DRIFT_DISTANCE_RATIO ** driftFraction };
-    const driftedTurnDeg = turnDeg + (turnDeg < 0 ? -1 : 1) * lerp(-driftDeg, driftDeg, driftFraction);
-    return blendShot(shot, driftedShot, { zoom, pan }, driftedTurnDeg);
+    const driftedShot = {
+      ...summary,
+      distanceM: summary.distanceM * DRIFT_DISTANCE_RATIO ** driftFraction,
+      headingDeg: summary.headingDeg + lerp(-signedDriftDeg, signedDriftDeg, driftFraction),
+    };
+    return blendShot(shot, driftedShot, { zoom, pan });
   };
 }
 

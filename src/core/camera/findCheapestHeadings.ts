@@ -1,4 +1,5 @@
 import { getAt } from '../basics/interpolation';
+import type { EndCosts } from './HeadingCost';
 import { wrapAngleDeg } from './headingLimits';
 
 const BIN_COUNT = 75;
@@ -14,9 +15,12 @@ export interface HeadingStep {
 }
 
 /** The unwrapped heading of each step on the path of least total cost, found by dynamic programming. */
-export function findCheapestHeadings(steps: readonly HeadingStep[]): number[] {
+export function findCheapestHeadings(
+  steps: readonly HeadingStep[],
+  { getFirstCost, getLastCost }: EndCosts,
+): number[] {
   const wrapBin = (bin: number) => ((bin % BIN_COUNT) + BIN_COUNT) % BIN_COUNT;
-  let totalCosts = new Float64Array(BIN_COUNT);
+  let totalCosts = Float64Array.from({ length: BIN_COUNT }, (_value, bin) => getFirstCost(bin * BIN_DEG));
 
   const bestTurnsByStep = steps.map((step) => {
     const nextCosts = new Float64Array(BIN_COUNT).fill(Infinity);
@@ -34,7 +38,8 @@ export function findCheapestHeadings(steps: readonly HeadingStep[]): number[] {
     return bestTurns;
   });
 
-  const lastBin = totalCosts.indexOf(Math.min(...totalCosts));
+  const finalCosts = totalCosts.map((cost, bin) => cost + getLastCost(bin * BIN_DEG));
+  const lastBin = finalCosts.indexOf(Math.min(...finalCosts));
   let bin = lastBin > BIN_COUNT / 2 ? lastBin - BIN_COUNT : lastBin;
   const headingsDeg: number[] = [];
   for (const bestTurns of bestTurnsByStep.reverse()) {

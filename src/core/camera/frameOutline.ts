@@ -5,29 +5,38 @@ import { getCameraAxes } from '../geo/CameraPose';
 import { findMinimum } from './findMinimum';
 import type { FlightContext } from './FlightContext';
 import { getViewBounds, getViewCenter, type ViewBounds } from './Lens';
-import { measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
+import { getGrazingCost, measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
 import { MIN_METRES_PER_U } from './planScale';
 import { fromCameraSpace, getContainingDistanceM, getEye, toCameraSpace, type Shot } from './Shot';
 
 /** Room for the line's width and for the points that the outline leaves out. */
-const MARGIN_U = 3;
+const MARGIN_U = 2.5;
 const MAX_PITCH_DEG = 64;
 /** Steeper alternatives to the preferred sight angle, for a route that lies deep in a valley. */
-const RISES_DEG = [0, 12, 26];
+const RISES_DEG = [0, 10, 22, 38];
+const ESTIMATE_RISES_DEG = [0, 22];
+/** Keeps the eye clear while the view drifts. */
+const CLEARANCE_MARGIN_DEG = 8;
+const PULL_BACK_RATIO = 1.25;
+const MAX_PULL_BACK_COUNT = 20;
 const PROBE_COUNT = 16;
 const SIGHT_SAMPLE_COUNT = 7;
 const SWING_SAMPLE_COUNT = 5;
 
 /** Costs are relative to the logarithm of the distance: 0.1 is as bad as a route drawn 10% smaller. */
-const HIDDEN_ROUTE_COST = 1.2;
-const COST_PER_RISE_DEG = 0.02;
-const COST_PER_CLEARANCE_LIFT_DEG = 1;
+const GRAZING_COST = 2;
+const COST_PER_RISE_DEG = 0.022;
 
-export interface OutlineFramingRequest {
+/** How a shot of the whole route should look. */
+export interface Composition {
   readonly box: Box;
   /** The preferred line of sight to the middle of the route, from straight down. */
   readonly sightAngleDeg: number;
-  readonly candidates: readonly { readonly headingDeg: number; readonly cost: number }[];
+}
+
+export interface HeadingCandidate {
+  readonly headingDeg: number;
+  readonly cost: number;
 }
 
 /** The closest shot at this heading and pitch in which the whole outline lies inside `bounds`. */
@@ -64,32 +73,61 @@ function fitOutline(context: FlightContext, bounds: ViewBounds, headingDeg: numb
   return { target, anchor, distanceM, headingDeg, pitchDeg };
 }
 
-function measureObstructionCost({ ground, outline }: FlightContext, shot: Shot): number {
+function measureGrazingCost({ ground, outline }: FlightContext, shot: Shot): number {
   const eye = getEye(shot);
-  let hiddenCount = 0;
+  let grazingCostSum = 0;
   for (let index = 0; index < PROBE_COUNT; index++) {
     const point = getAt(outline.points, Math.floor(((index + 0.5) / PROBE_COUNT) * outline.points.length));
-    if (measureSightLiftDeg(ground, point, eye, SIGHT_SAMPLE_COUNT) > 0) hiddenCount++;
+    grazingCostSum += getGrazingCost(measureSightLiftDeg(ground, point, eye, SIGHT_SAMPLE_COUNT));
   }
-  const liftDeg = Math.max(0, measureClearanceLiftDeg(ground, shot.target, eye));
-  return (HIDDEN_ROUTE_COST * hiddenCount) / PROBE_COUNT + COST_PER_CLEARANCE_LIFT_DEG * liftDeg;
+  return (GRAZING_COST * grazingCostSum) / PROBE_COUNT;
+}
+
+/** Pulling back raises the eye and keeps the route inside its box. */
+function pullClearOfGround({ ground }: FlightContext, shot: Shot): Shot {
+  let clearShot = shot;
+  for (let step = 0; step < MAX_PULL_BACK_COUNT; step++) {
+    if (measureClearanceLiftDeg(ground, shot.target, getEye(clearShot)) < -CLEARANCE_MARGIN_DEG) break;
+    clearShot = { ...clearShot, distanceM: PULL_BACK_RATIO * clearShot.distanceM };
+  }
+  return clearShot;
+}
+
+function composeShot(context: FlightContext, composition: Composition, headingDeg: number, riseDeg: number) {
+  const bounds = getViewBounds(context.lens, composition.box, MARGIN_U);
+  const anchorAngleDeg = Math.atan(getViewCenter(bounds).y) / RADIANS_PER_DEGREE;
+  const pitchDeg = Math.min(MAX_PITCH_DEG, composition.sightAngleDeg - anchorAngleDeg);
+  const shot = pullClearOfGround(
+    context,
+    fitOutline(context, bounds, headingDeg, Math.max(0, pitchDeg - riseDeg)),
+  );
+  const cost = Math.log(shot.distanceM) + measureGrazingCost(context, shot) + COST_PER_RISE_DEG * riseDeg;
+  return { shot, cost };
+}
+
+export function measureCompositionCost(
+  context: FlightContext,
+  composition: Composition,
+  headingDeg: number,
+): number {
+  return Math.min(
+    ...ESTIMATE_RISES_DEG.map((riseDeg) => composeShot(context, composition, headingDeg, riseDeg).cost),
+  );
 }
 
 /** The shot of the whole route that shows it largest and least hidden, among the candidate headings. */
-export function frameOutline(context: FlightContext, request: OutlineFramingRequest): Shot {
-  const bounds = getViewBounds(context.lens, request.box, MARGIN_U);
-  const anchorAngleDeg = Math.atan(getViewCenter(bounds).y) / RADIANS_PER_DEGREE;
-  const pitchDeg = Math.min(MAX_PITCH_DEG, request.sightAngleDeg - anchorAngleDeg);
-  const options = request.candidates.flatMap(({ headingDeg, cost }) =>
-    RISES_DEG.map((riseDeg) => ({
-      shot: fitOutline(context, bounds, headingDeg, Math.max(0, pitchDeg - riseDeg)),
-      cost: cost + COST_PER_RISE_DEG * riseDeg,
-    })),
+export function frameOutline(
+  context: FlightContext,
+  composition: Composition,
+  candidates: readonly HeadingCandidate[],
+): Shot {
+  const options = candidates.flatMap((candidate) =>
+    RISES_DEG.map((riseDeg) => {
+      const { shot, cost } = composeShot(context, composition, candidate.headingDeg, riseDeg);
+      return { shot, cost: cost + candidate.cost };
+    }),
   );
-  return findMinimum(
-    options,
-    ({ shot, cost }) => cost + Math.log(shot.distanceM) + measureObstructionCost(context, shot),
-  ).shot;
+  return findMinimum(options, ({ cost }) => cost).shot;
 }
 
 /** Pulls `shot` back until the outline stays inside `box` while the heading swings by ±`swingDeg`. */

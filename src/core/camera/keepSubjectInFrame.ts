@@ -5,7 +5,7 @@ import { getContainingDistanceM, type Shot } from './Shot';
 import { computeEnvelope } from './smoothing';
 
 /** Covers the athlete's movement between knots. */
-const MARGIN_U = 2;
+const MARGIN_U = 3;
 const PULL_BACK_RADIUS_S = 1.5;
 
 /**
@@ -17,7 +17,8 @@ export function keepSubjectInFrame({ subject, lens, camera }: FlightContext, sho
   const logRatios = shots.map((shot, index) => {
     if (!getAt(subject, index).isTravel) return 0;
     const adjacentKnots = subject.slice(Math.max(0, index - 1), index + 2);
-    return Math.log(getContainingDistanceM(shot, adjacentKnots, bounds) / shot.distanceM);
+    const points = adjacentKnots.flatMap((knot) => [knot, ...knot.intermediatePoints]);
+    return Math.log(getContainingDistanceM(shot, points, bounds) / shot.distanceM);
   });
   const envelope = computeEnvelope(logRatios, PULL_BACK_RADIUS_S);
   return shots.map((shot, index) => ({

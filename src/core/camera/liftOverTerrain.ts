@@ -1,41 +1,48 @@
 import { clamp, getAt } from '../basics/interpolation';
+import type { Ground } from '../geo/Ground';
 import type { FlightContext } from './FlightContext';
 import { measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
+import { getSummarySettledS } from './phaseTimes';
+import type { SubjectKnot } from './sampleSubject';
 import { getEye, type Shot } from './Shot';
-import { computeEnvelope } from './smoothing';
+import { computeEnvelope, easeBetween } from './smoothing';
 
 const MIN_PITCH_DEG = 8;
-const SIGHT_SAMPLE_COUNT = 18;
-/** Rising moves the eye over other ground, so the result is measured again. */
-const MAX_PASS_COUNT = 4;
+const SIGHT_SAMPLE_COUNT = 16;
+const INTERMEDIATE_SIGHT_SAMPLE_COUNT = 8;
 /** Well within the margins of `measureLift`. */
 const NEGLIGIBLE_LIFT_DEG = 0.5;
+/** The poster and the summary are composed clear of the ground, so a lift fades out before it reaches them. */
+const FADE_S = 0.8;
 
-function measureLiftsDeg({ ground, subject }: FlightContext, shots: readonly Shot[]): number[] {
-  return shots.map((shot, index) => {
-    const knot = getAt(subject, index);
-    const eye = getEye(shot);
-    const sightLiftDeg = knot.isTravel ? measureSightLiftDeg(ground, knot, eye, SIGHT_SAMPLE_COUNT) : 0;
-    const liftDeg = Math.max(sightLiftDeg, measureClearanceLiftDeg(ground, shot.target, eye));
-    return clamp(liftDeg, 0, shot.pitchDeg - MIN_PITCH_DEG);
-  });
+function measureLiftDeg(ground: Ground, shot: Shot, knot: SubjectKnot): number {
+  const eye = getEye(shot);
+  let liftDeg = measureClearanceLiftDeg(ground, shot.target, eye);
+  if (knot.isTravel) liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, knot, eye, SIGHT_SAMPLE_COUNT));
+  for (const point of knot.intermediatePoints) {
+    liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, point, eye, INTERMEDIATE_SIGHT_SAMPLE_COUNT));
+  }
+  return clamp(liftDeg, 0, shot.pitchDeg - MIN_PITCH_DEG);
 }
 
-/** Raises the camera, starting 2 × `radiusS` ahead, wherever the ground would hide the athlete or near the eye. */
+/**
+ * Raises the camera, starting 2 × `radiusS` ahead, wherever the ground would hide the athlete or come near the eye.
+ * Returns `shots` itself when they are already clear.
+ */
 export function liftOverTerrain(
   context: FlightContext,
   shots: readonly Shot[],
   radiusS: number,
 ): readonly Shot[] {
-  let liftedShots = shots;
-  for (let pass = 0; pass < MAX_PASS_COUNT; pass++) {
-    const liftsDeg = measureLiftsDeg(context, liftedShots);
-    if (liftsDeg.every((liftDeg) => liftDeg < NEGLIGIBLE_LIFT_DEG)) break;
-    const envelopeDeg = computeEnvelope(liftsDeg, radiusS);
-    liftedShots = liftedShots.map((shot, index) => ({
-      ...shot,
-      pitchDeg: shot.pitchDeg - getAt(envelopeDeg, index),
-    }));
-  }
-  return liftedShots;
+  const { ground, subject, timeline } = context;
+  const liftsDeg = shots.map((shot, index) => measureLiftDeg(ground, shot, getAt(subject, index)));
+  if (liftsDeg.every((liftDeg) => liftDeg < NEGLIGIBLE_LIFT_DEG)) return shots;
+
+  const envelopeDeg = computeEnvelope(liftsDeg, radiusS);
+  const settledS = getSummarySettledS(timeline);
+  return shots.map((shot, index) => {
+    const { videoS } = getAt(subject, index);
+    const fade = easeBetween(0, FADE_S, videoS) * (1 - easeBetween(settledS - FADE_S, settledS, videoS));
+    return { ...shot, pitchDeg: shot.pitchDeg - fade * getAt(envelopeDeg, index) };
+  });
 }

@@ -10,8 +10,11 @@ const EYE_CLEARANCE_M = 90 * RELIEF_EXAGGERATION;
 const EYE_CLEARANCE_RATIO = 0.1;
 /** The line of sight passes this far above any ridge, which also covers the frames between knots. */
 const SIGHT_MARGIN_DEG = 2.5;
+const OPEN_SIGHT_ANGLE_DEG = 29;
 const SUBJECT_HEIGHT_M = 1.5;
 const NEAREST_SAMPLE_M = 8;
+/** Beyond this range the line of sight is above any mountain. */
+const FURTHEST_SAMPLE_M = 5000;
 
 function getElevationDeg(riseM: number, rangeM: number): number {
   return Math.atan2(riseM, rangeM) / RADIANS_PER_DEGREE;
@@ -36,11 +39,25 @@ export function measureSightLiftDeg(
   if (rangeM <= NEAREST_SAMPLE_M) return 0;
   let maxSlope = -Infinity;
   for (let index = 0; index < sampleCount; index++) {
+    const progress = index / (sampleCount - 1);
     // Samples crowd towards the subject, where a small bank hides as much as a distant ridge.
-    const sampleRangeM = lerp(NEAREST_SAMPLE_M, rangeM, (index / (sampleCount - 1)) ** 3);
+    const sampleRangeM = lerp(
+      NEAREST_SAMPLE_M,
+      Math.min(rangeM, FURTHEST_SAMPLE_M),
+      progress * progress * progress,
+    );
     const fraction = sampleRangeM / rangeM;
     const heightM = ground.getHeightM(lerp(subject.xM, eye.xM, fraction), lerp(subject.yM, eye.yM, fraction));
     maxSlope = Math.max(maxSlope, (heightM - subject.zM - SUBJECT_HEIGHT_M) / sampleRangeM);
   }
   return getElevationDeg(maxSlope, 1) + SIGHT_MARGIN_DEG - getElevationDeg(eye.zM - subject.zM, rangeM);
+}
+
+/**
+ * Prices a line of sight from its `measureSightLiftDeg`: 0 over flat or rising ground, 1 where it just grazes a
+ * falling slope, which squashes the route to a sliver, and more where it is blocked.
+ */
+export function getGrazingCost(liftDeg: number): number {
+  const fraction = Math.max(0, 1 + liftDeg / OPEN_SIGHT_ANGLE_DEG);
+  return fraction < 1 ? fraction ** 2 : 2 * fraction - 1;
 }

@@ -1,25 +1,21 @@
-import { clamp, getAt, lerp } from '../basics/interpolation';
+import { clamp, getAt } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../basics/units';
 import type { WorldPoint } from '../geo/WorldSpace';
 import type { FlightContext } from './FlightContext';
-import { measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
+import { tabulateHeadingCost, type HeadingCost } from './HeadingCost';
+import { getGrazingCost, measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
 import { getEye, type Shot } from './Shot';
 
-const DIRECTION_COUNT = 12;
 const SIGHT_SAMPLE_COUNT = 7;
 /** The knots, relative to the measured one, whose line of sight counts. */
 const SIGHT_KNOT_OFFSETS = [-3, 0, 3];
-/** A rise of this many degrees costs as much as facing across the way of travel. */
-const UNIT_COST_LIFT_DEG = 28;
+const GRAZING_COST = 1.1;
 
 /** Ranges at which the skyline is sampled, as multiples of the shot distance. */
 const SKYLINE_RANGE_RATIOS = [1.3, 1.8, 2.5, 3.5, 5];
 /** The cost of a frame that a mountainside fills to the top. */
 const NO_SKY_COST = 0.25;
 const NO_SKY_ELEVATION_DEG = 12;
-
-/** The cost of filming one knot at a heading: 0 for an open view. */
-export type ViewCost = (headingDeg: number) => number;
 
 function measureSkylineElevationDeg({ ground }: FlightContext, shot: Shot, eye: WorldPoint): number {
   const east = Math.sin(shot.headingDeg * RADIANS_PER_DEGREE);
@@ -37,27 +33,20 @@ function measureCost(context: FlightContext, shots: readonly Shot[], knotIndex: 
   const { ground, subject } = context;
   const shot = { ...getAt(shots, knotIndex), headingDeg };
   const eye = getEye(shot);
-  let liftDeg = Math.max(0, measureClearanceLiftDeg(ground, shot.target, eye));
+  let liftDeg = measureClearanceLiftDeg(ground, shot.target, eye);
   for (const offset of SIGHT_KNOT_OFFSETS) {
     const knot = getAt(subject, clamp(knotIndex + offset, 0, subject.length - 1));
     liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, knot, eye, SIGHT_SAMPLE_COUNT));
   }
   const skylineFraction = Math.min(1, measureSkylineElevationDeg(context, shot, eye) / NO_SKY_ELEVATION_DEG);
-  return liftDeg / UNIT_COST_LIFT_DEG + NO_SKY_COST * skylineFraction ** 2;
+  return GRAZING_COST * getGrazingCost(liftDeg) + NO_SKY_COST * skylineFraction ** 2;
 }
 
-/** Prices every heading at a knot by how far the camera would have to rise, and by how little sky it would see. */
-export function measureViewCost(context: FlightContext, shots: readonly Shot[], knotIndex: number): ViewCost {
-  const costs = Array.from({ length: DIRECTION_COUNT }, (_value, index) =>
-    measureCost(context, shots, knotIndex, (360 * index) / DIRECTION_COUNT),
-  );
-  return (headingDeg) => {
-    const position = (headingDeg / 360 - Math.floor(headingDeg / 360)) * DIRECTION_COUNT;
-    const index = Math.floor(position);
-    return lerp(
-      getAt(costs, index % DIRECTION_COUNT),
-      getAt(costs, (index + 1) % DIRECTION_COUNT),
-      position - index,
-    );
-  };
+/** Prices every heading at a knot by how nearly the ground hides the athlete, and by how little sky it would see. */
+export function measureViewCost(
+  context: FlightContext,
+  shots: readonly Shot[],
+  knotIndex: number,
+): HeadingCost {
+  return tabulateHeadingCost((headingDeg) => measureCost(context, shots, knotIndex, headingDeg));
 }

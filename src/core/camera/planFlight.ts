@@ -6,10 +6,11 @@ import type { FlightContext } from './FlightContext';
 import { keepSubjectInFrame } from './keepSubjectInFrame';
 import type { Lens } from './Lens';
 import { liftOverTerrain } from './liftOverTerrain';
-import { planFollowShots } from './planFollowShots';
-import { planOrbitShots } from './planOrbitShots';
+import { planFollowHeadingsDeg } from './planFollowHeadings';
+import { planOrbitHeadingsDeg } from './planOrbitHeadings';
 import { planOverviewShots } from './planOverviewShots';
 import { planScale } from './planScale';
+import { planTrackingShots } from './planTrackingShots';
 import { sampleSubject } from './sampleSubject';
 import { getEye, type Shot } from './Shot';
 import { sampleKnots } from './smoothing';
@@ -22,13 +23,15 @@ interface ModePlanner {
 }
 
 const MODE_PLANNERS: Readonly<Record<CameraMode, ModePlanner>> = {
-  follow: { planShots: planFollowShots, riseRadiusS: 2.1 },
-  orbit: { planShots: planOrbitShots, riseRadiusS: 2.7 },
+  follow: { planShots: (context) => planTrackingShots(context, planFollowHeadingsDeg), riseRadiusS: 1.8 },
+  orbit: { planShots: (context) => planTrackingShots(context, planOrbitHeadingsDeg), riseRadiusS: 2.7 },
   overview: { planShots: planOverviewShots, riseRadiusS: 6 },
 };
 
 /** The dive and the final rise are short, and so is their detour over a ridge. */
 const TRANSITION_RISE_RADIUS_S = 0.9;
+/** Rising moves the eye over other ground and shifts the athlete on screen, so the result is measured again. */
+const MAX_CORRECTION_COUNT = 4;
 
 function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight {
   const eyes = shots.map(getEye);
@@ -58,7 +61,11 @@ export function planFlight({ routes, timeline, camera }: FlightInput, ground: Gr
 
   const { planShots, riseRadiusS } = MODE_PLANNERS[camera.mode];
   const liftedShots = liftOverTerrain(context, keepSubjectInFrame(context, planShots(context)), riseRadiusS);
-  // Rising shifts the athlete on screen, so the framing is corrected again.
-  const shots = addIntroAndOutro(context, keepSubjectInFrame(context, liftedShots));
-  return createFlight(liftOverTerrain(context, shots, TRANSITION_RISE_RADIUS_S), scale.lens);
+  let shots: readonly Shot[] = addIntroAndOutro(context, liftedShots);
+  for (let pass = 0; pass < MAX_CORRECTION_COUNT; pass++) {
+    const framedShots = keepSubjectInFrame(context, shots);
+    shots = liftOverTerrain(context, framedShots, TRANSITION_RISE_RADIUS_S);
+    if (shots === framedShots) break;
+  }
+  return createFlight(shots, scale.lens);
 }

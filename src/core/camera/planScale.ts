@@ -11,7 +11,7 @@ export const MIN_METRES_PER_U = 2.8;
 const MIN_DISTANCE_S = 3.5;
 const MAX_DISTANCE_S = 6.3;
 const SLOW_TRAVEL = { speedMps: 80, distanceS: 6 };
-const FAST_TRAVEL = { speedMps: 400, distanceS: 4.8 };
+const FAST_TRAVEL = { speedMps: 400, distanceS: 4.4 };
 
 /** A step this many times the median is a jump in the recording, not travel. */
 const MAX_SPEED_RATIO = 5;
@@ -21,10 +21,12 @@ const MEAN_SPEED_WEIGHT = 0.05;
 
 /** Laps stay in a small area, which should span at least this much of the frame. */
 const MIN_ROUTE_SIZE_U = 62;
-const MAX_LENS_ZOOM = 5;
+const MAX_LENS_ZOOM = 8;
 
 export interface Scale {
   readonly lens: Lens;
+  /** The whole route fits in the frame at the tracking distance, as laps do. */
+  readonly isCompact: boolean;
   /** The tracking distance at each knot, before close-ups and the user's closer/wider choice. */
   readonly cruiseDistancesM: readonly number[];
 }
@@ -68,5 +70,9 @@ export function planScale(subject: readonly SubjectKnot[], extentM: number, came
     const distanceM = clamp(preferredDistanceM, MIN_DISTANCE_S * speedMps, MAX_DISTANCE_S * speedMps);
     return Math.log(clamp(distanceM, MIN_METRES_PER_U * lens.focalLengthU, MAX_LENS_ZOOM * fitDistanceM));
   });
-  return { lens, cruiseDistancesM: smoothKnots(logDistances, SPEED_RADIUS_S / 2).map(Math.exp) };
+  return {
+    lens,
+    isCompact: fitDistanceM < openRouteDistanceM,
+    cruiseDistancesM: smoothKnots(logDistances, SPEED_RADIUS_S / 2).map(Math.exp),
+  };
 }

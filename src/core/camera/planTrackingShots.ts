@@ -1,67 +1,76 @@
 import { clamp, getAt } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../basics/units';
-import type { WorldPoint } from '../geo/WorldSpace';
 import { adjustDistanceM } from './adjustDistance';
 import type { FlightContext } from './FlightContext';
-import { getViewBounds, getViewCenter, type ViewBounds, type ViewPoint } from './Lens';
-import type { Shot } from './Shot';
+import { getViewBounds, getViewCenter, type ViewPoint } from './Lens';
+import { getContainingDistanceM, type Shot } from './Shot';
 import { computeEnvelope } from './smoothing';
-import { getWorldDistanceM, lerpPoint, smoothPoints } from './worldPoints';
+import { lerpPoint, smoothPoints } from './worldPoints';
 
+const MIN_PITCH_DEG = 56;
 const MAX_PITCH_DEG = 64.5;
 /** The line of sight to the athlete, from straight down. A flatter one is hidden by ordinary hillsides. */
 const MAX_SIGHT_ANGLE_DEG = 58;
 /** The athlete rests this far below the centre, as a fraction of the frame's height, with the way ahead above. */
 const ANCHOR_DROP = 0.13;
 /** The fraction of `framing.athlete` that stays free above and below the resting athlete. */
-const ANCHOR_INSET = 0.33;
+const ANCHOR_INSET = 0.24;
 
 const CALM_RADIUS_S = 3.6;
 const TIGHT_RADIUS_S = 0.9;
 const TIGHTEN_RADIUS_S = 1.8;
+/** The camera follows more tightly before the athlete comes this near the edge of `framing.athlete`. */
+const TIGHTEN_MARGIN_U = 5;
 
-function chooseAnchor({ lens }: FlightContext, bounds: ViewBounds): ViewPoint {
+function chooseAnchor({ lens, camera, isCompact }: FlightContext): ViewPoint {
+  const bounds = getViewBounds(lens, camera.framing.athlete, 0);
+  if (isCompact) return getViewCenter(bounds);
   const preferredY = (-ANCHOR_DROP * lens.frame.heightU) / lens.focalLengthU;
   const inset = ANCHOR_INSET * (bounds.top - bounds.bottom);
   return { x: getViewCenter(bounds).x, y: clamp(preferredY, bounds.bottom + inset, bounds.top - inset) };
 }
 
 /**
- * Follows a long average of the athlete's position, which hairpins and laps do not move, and blends towards a short
- * average wherever the athlete would stray further from it than `tolerancesM`.
+ * Aims at a long average of the athlete's position, which hairpins and laps do not move, and returns towards each
+ * shot's own target only as far as the frame requires.
  */
-function planTargets({ subject }: FlightContext, tolerancesM: readonly number[]): WorldPoint[] {
-  const calmPoints = smoothPoints(subject, CALM_RADIUS_S);
-  const tightPoints = smoothPoints(subject, TIGHT_RADIUS_S);
-  const requiredBlends = calmPoints.map((calmPoint, index) => {
-    const strayM = getWorldDistanceM(calmPoint, getAt(tightPoints, index));
-    const toleranceM = getAt(tolerancesM, index);
-    return strayM > toleranceM ? 1 - toleranceM / strayM : 0;
+function steadyTargets({ subject, lens, camera }: FlightContext, shots: readonly Shot[]): Shot[] {
+  const bounds = getViewBounds(lens, camera.framing.athlete, TIGHTEN_MARGIN_U);
+  const calmTargets = smoothPoints(subject, CALM_RADIUS_S);
+  const requiredBlends = shots.map((shot, index) => {
+    const calmShot = { ...shot, target: getAt(calmTargets, index) };
+    return 1 - shot.distanceM / getContainingDistanceM(calmShot, [shot.target], bounds);
   });
-  return computeEnvelope(requiredBlends, TIGHTEN_RADIUS_S).map((blend, index) =>
-    lerpPoint(getAt(calmPoints, index), getAt(tightPoints, index), blend),
-  );
+  const blends = computeEnvelope(requiredBlends, TIGHTEN_RADIUS_S);
+  return shots.map((shot, index) => ({
+    ...shot,
+    target: lerpPoint(getAt(calmTargets, index), shot.target, getAt(blends, index)),
+  }));
 }
 
-/** One shot per knot that travels with the athlete, facing north. */
-export function planTrackingShots(context: FlightContext): Shot[] {
-  const bounds = getViewBounds(context.lens, context.camera.framing.athlete, 0);
-  const anchor = chooseAnchor(context, bounds);
-  const pitchDeg = Math.min(MAX_PITCH_DEG, MAX_SIGHT_ANGLE_DEG - Math.atan(anchor.y) / RADIANS_PER_DEGREE);
-  const distancesM = context.subject.map(({ closeUpWeight }, index) =>
-    adjustDistanceM(context, getAt(context.cruiseDistancesM, index), closeUpWeight),
+/** One shot per knot that travels with the athlete. `planHeadingsDeg` receives the shots facing north. */
+export function planTrackingShots(
+  context: FlightContext,
+  planHeadingsDeg: (context: FlightContext, shots: readonly Shot[]) => readonly number[],
+): Shot[] {
+  const { subject, cruiseDistancesM } = context;
+  const anchor = chooseAnchor(context);
+  const pitchDeg = clamp(
+    MAX_SIGHT_ANGLE_DEG - Math.atan(anchor.y) / RADIANS_PER_DEGREE,
+    MIN_PITCH_DEG,
+    MAX_PITCH_DEG,
   );
-  // Foreshortening nearly doubles the ground that fits above and below the anchor.
-  const toleranceRatio = 0.7 * Math.min(bounds.right - anchor.x, 1.6 * (anchor.y - bounds.bottom));
-  const targets = planTargets(
+  const shots = smoothPoints(subject, TIGHT_RADIUS_S).map((target, index): Shot => {
+    const distanceM = adjustDistanceM(
+      context,
+      getAt(cruiseDistancesM, index),
+      getAt(subject, index).closeUpWeight,
+    );
+    return { target, anchor, distanceM, headingDeg: 0, pitchDeg };
+  });
+  const headingsDeg = planHeadingsDeg(context, shots);
+  return steadyTargets(
     context,
-    distancesM.map((distanceM) => toleranceRatio * distanceM),
+    shots.map((shot, index) => ({ ...shot, headingDeg: getAt(headingsDeg, index) })),
   );
-  return targets.map((target, index) => ({
-    target,
-    anchor,
-    distanceM: getAt(distancesM, index),
-    headingDeg: 0,
-    pitchDeg,
-  }));
 }

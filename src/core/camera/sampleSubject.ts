@@ -1,10 +1,11 @@
-import { findFloorIndex, getAt } from '../basics/interpolation';
+import { getAt } from '../basics/interpolation';
 import type { VideoS } from '../basics/units';
 import type { Ground } from '../geo/Ground';
-import type { WorldPoint } from '../geo/WorldSpace';
+import type { PlanePoint, WorldPoint } from '../geo/WorldSpace';
 import { samplePath } from '../route/samplePath';
-import { toWorkoutTime, type CloseUp, type Timeline } from '../timeline/Timeline';
+import { getFollowedIndex, toWorkoutTime, type CloseUp } from '../timeline/Timeline';
 import type { FlightInput } from './Flight';
+import { getTravelEndS } from './phaseTimes';
 import { easeBetween, KNOTS_PER_S } from './smoothing';
 import { getPlaneDistanceM } from './worldPoints';
 
@@ -12,6 +13,11 @@ import { getPlaneDistanceM } from './worldPoints';
 const CLOSE_IN_S = 2;
 const PULL_BACK_LEAD_S = 0.7;
 const PULL_BACK_S = 2.8;
+
+/** 120 samples a second include every frame at 24, 30 and 60 fps. */
+const SUBSTEP_COUNT = 12;
+/** Over a shorter distance the terrain changes too little to matter to the line of sight. */
+const SUBSTEP_SPACING_M = 40;
 
 /** The followed athlete at one knot. */
 export interface SubjectKnot extends WorldPoint {
@@ -21,12 +27,10 @@ export interface SubjectKnot extends WorldPoint {
   readonly isContinuous: boolean;
   /** Metres per video second since the previous knot; 0 unless `isContinuous`. */
   readonly speedMps: number;
+  /** Positions since the previous knot; empty unless the athlete is fast. */
+  readonly intermediatePoints: readonly WorldPoint[];
   /** 0..1: how far the camera has closed in on a highlight. */
   readonly closeUpWeight: number;
-}
-
-export function getTravelEndS({ durationS, outroS }: Timeline): VideoS {
-  return durationS - outroS;
 }
 
 function getCloseUpWeight(closeUps: readonly CloseUp[], videoS: VideoS): number {
@@ -42,15 +46,23 @@ function getCloseUpWeight(closeUps: readonly CloseUp[], videoS: VideoS): number 
 
 /** One knot for every step of the video, intro and outro included. */
 export function sampleSubject({ routes, timeline }: FlightInput, ground: Ground): SubjectKnot[] {
-  const followStartsS = timeline.follows.map(({ startS }) => startS);
-  const samples = Array.from({ length: Math.ceil(timeline.durationS * KNOTS_PER_S) + 1 }, (_value, index) => {
-    const videoS = index / KNOTS_PER_S;
-    const { athleteIndex } = getAt(timeline.follows, findFloorIndex(followStartsS, videoS));
-    const followedPath = getAt(routes.paths, athleteIndex);
-    const path = followedPath.timeS.length > 0 ? followedPath : getAt(routes.paths, 0);
+  function sampleAthlete(videoS: VideoS) {
+    const path = getAt(routes.paths, getFollowedIndex(timeline, videoS));
     return { videoS, path, point: samplePath(path, toWorkoutTime(timeline, videoS)) };
-  });
+  }
 
+  function listIntermediatePoints(startS: VideoS, start: PlanePoint): WorldPoint[] {
+    const points: WorldPoint[] = [];
+    for (let substep = 1; substep < SUBSTEP_COUNT; substep++) {
+      const { point } = sampleAthlete(startS + substep / SUBSTEP_COUNT / KNOTS_PER_S);
+      if (getPlaneDistanceM(points.at(-1) ?? start, point) < SUBSTEP_SPACING_M) continue;
+      points.push({ xM: point.xM, yM: point.yM, zM: ground.getHeightM(point.xM, point.yM) });
+    }
+    return points;
+  }
+
+  const knotCount = Math.ceil(timeline.durationS * KNOTS_PER_S) + 1;
+  const samples = Array.from({ length: knotCount }, (_value, index) => sampleAthlete(index / KNOTS_PER_S));
   return samples.map(({ videoS, path, point }, index) => {
     const previous = getAt(samples, Math.max(0, index - 1));
     const isContinuous = previous.path === path && previous.point.isVisible && point.isVisible;
@@ -59,9 +71,10 @@ export function sampleSubject({ routes, timeline }: FlightInput, ground: Ground)
       yM: point.yM,
       zM: ground.getHeightM(point.xM, point.yM),
       videoS,
-      isTravel: videoS >= timeline.introS && videoS < getTravelEndS(timeline) + 1 / KNOTS_PER_S,
+      isTravel: videoS >= timeline.introS && previous.videoS < getTravelEndS(timeline),
       isContinuous,
       speedMps: isContinuous ? getPlaneDistanceM(previous.point, point) * KNOTS_PER_S : 0,
+      intermediatePoints: listIntermediatePoints(previous.videoS, previous.point),
       closeUpWeight: getCloseUpWeight(timeline.closeUps, videoS),
     };
   });

@@ -2,12 +2,13 @@ import { getAt, interpolateSeries, lerp, smoothstep } from '../basics/interpolat
 import { RADIANS_PER_DEGREE } from '../basics/units';
 import { findCheapestHeadings, type HeadingStep } from './findCheapestHeadings';
 import type { FlightContext } from './FlightContext';
+import type { HeadingCost } from './HeadingCost';
 import { MAX_HEADINGS_DEG } from './headingLimits';
 import { measureCourses, type Course } from './measureCourses';
-import { measureViewCost, type ViewCost } from './measureViewCost';
-import { planTrackingShots } from './planTrackingShots';
+import { measureViewCost } from './measureViewCost';
 import type { Shot } from './Shot';
 import { KNOTS_PER_S, smoothKnots } from './smoothing';
+import { measureEndCosts } from './wideShots';
 
 /** Costs are per second; facing across the way of travel costs 1. */
 const TURN_COST_PER_DEG = 0.006;
@@ -22,7 +23,7 @@ const UNSTEADY_COURSE_LENGTH = 0.2;
 const STEADY_COURSE_LENGTH = 0.65;
 const HEADING_RADIUS_S = 3;
 
-function createHeadingStep(course: Course, getViewCost: ViewCost, maxHeadingDeg: number): HeadingStep {
+function createHeadingStep(course: Course, getViewCost: HeadingCost, maxHeadingDeg: number): HeadingStep {
   const courseRad = Math.atan2(course.east, course.north);
   const steadiness = smoothstep(
     UNSTEADY_COURSE_LENGTH,
@@ -42,9 +43,8 @@ function createHeadingStep(course: Course, getViewCost: ViewCost, maxHeadingDeg:
 }
 
 /** Trails the athlete. The heading is optimised over the whole video, so the camera turns early and little. */
-export function planFollowShots(context: FlightContext): Shot[] {
+export function planFollowHeadingsDeg(context: FlightContext, shots: readonly Shot[]): readonly number[] {
   const { subject, camera } = context;
-  const shots = planTrackingShots(context);
   const courses = measureCourses(subject);
   const stepIndices = subject.flatMap(({ isTravel }, index) =>
     isTravel && index % KNOTS_PER_S === 0 ? index : [],
@@ -57,10 +57,10 @@ export function planFollowShots(context: FlightContext): Shot[] {
         MAX_HEADINGS_DEG[camera.heading],
       ),
     ),
+    measureEndCosts(context),
   );
-  const headingsDeg = smoothKnots(
+  return smoothKnots(
     shots.map((_shot, index) => interpolateSeries(stepIndices, stepHeadingsDeg, index)),
     HEADING_RADIUS_S,
   );
-  return shots.map((shot, index) => ({ ...shot, headingDeg: getAt(headingsDeg, index) }));
 }

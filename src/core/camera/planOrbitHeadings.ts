@@ -4,10 +4,10 @@ import { findMinimum } from './findMinimum';
 import type { CameraSpec } from './Flight';
 import type { FlightContext } from './FlightContext';
 import { measureViewCost } from './measureViewCost';
-import { planTrackingShots } from './planTrackingShots';
-import { getTravelEndS } from './sampleSubject';
+import { getTravelEndS } from './phaseTimes';
 import type { Shot } from './Shot';
 import { KNOTS_PER_S, smoothKnots } from './smoothing';
+import { measureEndCosts } from './wideShots';
 
 const ORBIT_DEG_PER_S = 12;
 /** Where the heading is tied to north, the orbit swings to and fro instead of circling. */
@@ -32,20 +32,24 @@ function listHeadingCurves(heading: CameraSpec['heading']): HeadingCurve[] {
 }
 
 /** Circles the athlete at a steady rate, in the phase and direction that the terrain obstructs least. */
-export function planOrbitShots(context: FlightContext): Shot[] {
+export function planOrbitHeadingsDeg(context: FlightContext, shots: readonly Shot[]): readonly number[] {
   const { subject, timeline, camera } = context;
-  const shots = planTrackingShots(context);
   const costSamples = subject.flatMap(({ isTravel, videoS }, index) =>
     isTravel && index % (COST_INTERVAL_S * KNOTS_PER_S) === 0
       ? { videoS, getViewCost: measureViewCost(context, shots, index) }
       : [],
   );
-  const getHeadingDeg = findMinimum(listHeadingCurves(camera.heading), (getCandidateDeg) =>
-    costSamples.reduce((sum, { videoS, getViewCost }) => sum + getViewCost(getCandidateDeg(videoS)), 0),
+  const { getFirstCost, getLastCost } = measureEndCosts(context);
+  const travelEndS = getTravelEndS(timeline);
+  const getHeadingDeg = findMinimum(
+    listHeadingCurves(camera.heading),
+    (getCandidateDeg) =>
+      getFirstCost(getCandidateDeg(timeline.introS)) +
+      getLastCost(getCandidateDeg(travelEndS)) +
+      costSamples.reduce((sum, { videoS, getViewCost }) => sum + getViewCost(getCandidateDeg(videoS)), 0),
   );
-  const headingsDeg = smoothKnots(
-    subject.map(({ videoS }) => getHeadingDeg(clamp(videoS, timeline.introS, getTravelEndS(timeline)))),
+  return smoothKnots(
+    subject.map(({ videoS }) => getHeadingDeg(clamp(videoS, timeline.introS, travelEndS))),
     EASE_RADIUS_S,
   );
-  return shots.map((shot, index) => ({ ...shot, headingDeg: getAt(headingsDeg, index) }));
 }
