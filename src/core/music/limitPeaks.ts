@@ -3,7 +3,7 @@ import { convertDecibelsToGain } from './loudness';
 import { addSamples, createSilence, type ReadSamples, type StereoSamples } from './StereoSamples';
 
 /** Leaves room for the overshoot of AAC and for peaks between samples. */
-export const PEAK_CEILING = convertDecibelsToGain(-2.5);
+const PEAK_CEILING = convertDecibelsToGain(-2.5);
 
 const BLOCK_SAMPLES = 128;
 const ATTACK_BLOCKS = 2;

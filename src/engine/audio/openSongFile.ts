@@ -52,13 +52,13 @@ export async function openSongFile(blob: Blob): Promise<SongFile> {
   if (!track || !codec || !decoderConfig || !format)
     throw new Error('blob has no audio track in a supported codec');
   const packets = new EncodedPacketSink(track);
+  const firstTimestampS = await track.getFirstTimestamp();
 
   return {
     durationS: await track.computeDuration(),
     async decodeRange(startS, endS) {
-      const firstPacket =
-        (await packets.getPacket(startS - DECODE_MARGIN_S)) ?? (await packets.getFirstPacket());
-      if (!firstPacket) throw new Error('the audio track has no packets');
+      const firstPacket = await packets.getPacket(Math.max(firstTimestampS, startS - DECODE_MARGIN_S));
+      if (!firstPacket) throw new Error(`the audio track has no packet at startS ${startS}`);
 
       const output = new Output({ format, target: new BufferTarget() });
       const source = new EncodedAudioPacketSource(codec);

@@ -36,7 +36,7 @@ export function createTileCache(): TileCache {
   let connection: Promise<IDBPDatabase<TileSchema>> | null = null;
   let bytesSinceEviction = 0;
 
-  function openDatabase() {
+  async function openDatabase() {
     connection ??= openDB<TileSchema>('tiles', 1, {
       upgrade(database) {
         database.createObjectStore('entries', { keyPath: 'key' });

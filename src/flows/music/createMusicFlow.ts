@@ -76,9 +76,7 @@ export function createMusicFlow({
   async function pickSong(): Promise<void> {
     const projectId = store.get(editor.projectAtom)?.id;
     editor.preview.pause();
-    const files = await ports.filePicker.pickFiles('song').catch(() => null);
-    if (!files) return notices.showNotice(describeFailure({ kind: 'unreadable' }));
-    const [file] = files;
+    const [file] = await ports.filePicker.pickFiles('song');
     if (!file) return;
 
     store.set(pendingFileAtom, file);

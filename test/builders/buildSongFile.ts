@@ -1,0 +1,44 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import {
+  AudioSample,
+  AudioSampleSource,
+  BufferTarget,
+  Mp4OutputFormat,
+  Output,
+  WavOutputFormat,
+} from 'mediabunny';
+
+const SAMPLE_RATE_HZ = 44_100;
+
+registerAacEncoder();
+
+/** A mono file at the sample rate of a CD. */
+export async function buildSongFile(
+  format: 'wav' | 'm4a',
+  signal: (timeS: number) => number,
+  durationS: number,
+) {
+  const output = new Output({
+    format: format === 'wav' ? new WavOutputFormat() : new Mp4OutputFormat(),
+    target: new BufferTarget(),
+  });
+  const source = new AudioSampleSource(
+    format === 'wav' ? { codec: 'pcm-s16' } : { codec: 'aac', bitrate: 96_000 },
+  );
+  output.addAudioTrack(source);
+  await output.start();
+  const data = new Float32Array(durationS * SAMPLE_RATE_HZ).map((_zero, index) =>
+    signal(index / SAMPLE_RATE_HZ),
+  );
+  const sample = new AudioSample({
+    data,
+    format: 'f32',
+    numberOfChannels: 1,
+    sampleRate: SAMPLE_RATE_HZ,
+    timestamp: 0,
+  });
+  await source.add(sample);
+  sample.close();
+  await output.finalize();
+  return Buffer.from(output.target.buffer);
+}
