@@ -18,7 +18,7 @@ const FRAME_COUNT = PROJECT.fixedS * FPS;
 
 /** Logs the frames given to the video encoder, across reloads, and provides the faults that arise inside the page. */
 const FAULT_SCRIPT = `
-  window.VideoEncoder = class extends VideoEncoder {
+  window.VideoEncoder &&= class extends VideoEncoder {
     constructor(callbacks) {
       super(callbacks);
       sessionStorage.removeItem('firstFrameIndex');
