@@ -17,7 +17,7 @@ const PULL_BACK_S = 2.8;
 /** 120 samples a second include every frame at 24, 30 and 60 fps. */
 const SUBSTEP_COUNT = 12;
 /** Over a shorter distance the terrain changes too little to matter to the line of sight. */
-const SUBSTEP_SPACING_M = 40;
+const SUBSTEP_SPACING_M = 20;
 
 /** The followed athlete at one knot. */
 export interface SubjectKnot extends WorldPoint {

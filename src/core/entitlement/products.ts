@@ -43,7 +43,10 @@ export function getYearlySavingPercent(products: readonly Product[]): number | n
   return percent > 0 ? percent : null;
 }
 
-/** The product that the paywall preselects: the single HD video when that is all the user lacks. */
-export function suggestProductId(locks: readonly Lock[]): ProductId {
-  return locks.length === 1 && locks[0]?.kind === 'resolution' ? 'hd_single' : 'pro_yearly';
+/** The paywall preselects the first: the yearly plan, or the single HD video when that is all the user lacks. */
+export function orderProducts(products: readonly Product[], locks: readonly Lock[]): Product[] {
+  const proIds = ['pro_yearly', 'pro_monthly', 'pro_lifetime'];
+  const needsOnlyHd = locks.length === 1 && locks[0]?.kind === 'resolution';
+  const orderedIds = needsOnlyHd ? ['hd_single', ...proIds] : [...proIds, 'hd_single'];
+  return orderedIds.flatMap((productId) => products.filter(({ id }) => id === productId));
 }

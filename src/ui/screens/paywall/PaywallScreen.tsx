@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { suggestProductId, type ProductId } from '../../../core/entitlement/products';
+import { orderProducts, type ProductId } from '../../../core/entitlement/products';
 import { Banner } from '../../kit/Banner';
 import { Screen } from '../../kit/Screen';
 import { Spinner } from '../../kit/Spinner';
@@ -30,8 +30,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   const isForExport = route.params.source === 'export';
   const isFinished = isForExport ? locks.length === 0 : tier === 'pro' || outcome === 'purchased';
-  const products = catalog.state === 'ready' ? catalog.products : [];
-  const product = products.find(({ id }) => id === (chosenId ?? suggestProductId(locks))) ?? products[0];
+  const products = catalog.state === 'ready' ? orderProducts(catalog.products, locks) : [];
+  const product = products.find(({ id }) => id === chosenId) ?? products[0];
 
   useEffect(() => void purchases.loadCatalog(), [purchases]);
   useEffect(() => {

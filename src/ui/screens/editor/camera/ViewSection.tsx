@@ -7,6 +7,7 @@ import {
 import { Section } from '../../../kit/Section';
 import { SegmentedControl } from '../../../kit/SegmentedControl';
 import { Slider } from '../../../kit/Slider';
+import { Text } from '../../../kit/Text';
 import { useTranslator } from '../../../shell/useTranslator';
 import { useOpenProject } from '../useOpenProject';
 
@@ -36,6 +37,9 @@ export function ViewSection() {
           applyEdit(setCameraDistance(distance), { coalesceKey: 'cameraDistance', seekTo: 'flight' })
         }
       />
+      <Text aria-hidden variant="strong">
+        {t('camera.heading')}
+      </Text>
       <SegmentedControl
         label={t('camera.heading')}
         value={headings.find((heading) => heading === project.cameraHeading) ?? 'auto'}
