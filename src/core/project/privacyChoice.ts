@@ -38,7 +38,7 @@ export function listVisibleIntervals(input: RouteInput, choice: PrivacyChoice) {
 }
 
 /** The owner's intervals that `choice` and the trim leave visible. */
-export function listOwnerIntervals(input: RouteInput, choice: PrivacyChoice): Interval<WorkoutS>[] {
+function listOwnerIntervals(input: RouteInput, choice: PrivacyChoice): Interval<WorkoutS>[] {
   const { range } = getEditedWorkout(input.project, input.workout);
   return clipIntervals(getAt(listVisibleIntervals(input, choice), 0), range);
 }

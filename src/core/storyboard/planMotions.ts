@@ -1,3 +1,4 @@
+import { applyTriangularFilter } from '../basics/applyTriangularFilter';
 import { clamp, getAt, lerp } from '../basics/interpolation';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import { resampleSeries } from '../basics/resampleSeries';
@@ -22,23 +23,13 @@ export interface Motion {
   getOpacity(videoS: VideoS): number;
 }
 
-/** A triangular filter, with the end values repeated. */
-function smoothSamples(values: readonly number[]): number[] {
-  return values.map((_value, index) => {
-    let sum = 0;
-    for (let offset = 1 - SMOOTHING_RADIUS_SAMPLES; offset < SMOOTHING_RADIUS_SAMPLES; offset++) {
-      sum +=
-        (SMOOTHING_RADIUS_SAMPLES - Math.abs(offset)) *
-        getAt(values, clamp(index + offset, 0, values.length - 1));
-    }
-    return sum / SMOOTHING_RADIUS_SAMPLES ** 2;
-  });
-}
-
 /** A null, where the athlete stands still, takes the previous value; before the first step, that step's value. */
 function createSampler(steps: readonly (number | null)[]): (videoS: VideoS) => number {
   let latest = steps.find((value) => value !== null) ?? 0;
-  const values = smoothSamples(steps.map((value) => (latest = value ?? latest)));
+  const filled = steps.map((value) => (latest = value ?? latest));
+  const values = applyTriangularFilter(filled, SMOOTHING_RADIUS_SAMPLES, (index) =>
+    getAt(filled, clamp(index, 0, filled.length - 1)),
+  );
   return (videoS) => {
     const position = clamp(videoS * SAMPLES_PER_SECOND - 0.5, 0, values.length - 1);
     return lerp(getAt(values, Math.floor(position)), getAt(values, Math.ceil(position)), position % 1);

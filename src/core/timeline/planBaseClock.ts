@@ -1,3 +1,4 @@
+import { applyTriangularFilter } from '../basics/applyTriangularFilter';
 import { getAt, interpolateSeries } from '../basics/interpolation';
 import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
@@ -70,19 +71,11 @@ function planLinearClock(paths: readonly RoutePath[], stops: readonly Interval<W
 
 type LinearClock = ReturnType<typeof planLinearClock>;
 
-/** A triangular filter. The values are mirrored through both end points, which therefore stay where they are. */
+/** The values are mirrored through both end points, which therefore stay where they are. */
 function smoothProgress(values: readonly number[]): number[] {
-  const lastIndex = values.length - 1;
-  const getMirrored = (index: number) => {
-    if (index < 0) return 2 * getAt(values, 0) - getAt(values, -index);
-    return values[index] ?? 2 * getAt(values, lastIndex) - getAt(values, 2 * lastIndex - index);
-  };
-  return values.map((_value, index) => {
-    let sum = 0;
-    for (let offset = 1 - SMOOTHING_RADIUS_KNOTS; offset < SMOOTHING_RADIUS_KNOTS; offset++) {
-      sum += (SMOOTHING_RADIUS_KNOTS - Math.abs(offset)) * getMirrored(index + offset);
-    }
-    return sum / SMOOTHING_RADIUS_KNOTS ** 2;
+  return applyTriangularFilter(values, SMOOTHING_RADIUS_KNOTS, (index) => {
+    const endIndex = index < 0 ? 0 : values.length - 1;
+    return 2 * getAt(values, endIndex) - getAt(values, 2 * endIndex - index);
   });
 }
 
