@@ -41,17 +41,17 @@ export interface Avatar {
 }
 
 const KIT_COLORS = [
+  '#F7F7F4',
+  '#23304F',
+  '#19C6E6',
+  '#D4FF3A',
   '#FF4D3D',
   '#FF9A1F',
   '#FFD52E',
-  '#D4FF3A',
   '#22C07A',
-  '#19C6E6',
   '#2F6BFF',
   '#8B5CF6',
   '#FF6FB5',
-  '#F7F7F4',
-  '#23304F',
   '#2A2C31',
 ];
 

@@ -27,8 +27,8 @@ const MARKER_HEIGHTS_U: Readonly<Record<MarkerKind, number>> = {
   icon: 12.4,
   arrow: 4.6,
   photo: 15.2,
-  avatar3d: 16,
-  avatar2d: 16,
+  avatar3d: 17,
+  avatar2d: 17,
 };
 
 const CROWD_ATHLETE_COUNT = 10;

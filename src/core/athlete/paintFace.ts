@@ -1,4 +1,4 @@
-import type { Point } from '../basics/frameGeometry';
+import { ORIGIN } from '../overlay/boxes';
 import type { Pen } from '../overlay/Pen';
 import type { Head } from './Avatar';
 import { HEAD_STYLES } from './headStyles';
@@ -11,7 +11,6 @@ export const CENTIMETRES_PER_METRE = 100;
 const INK = '#2A1D1B';
 
 const ROBOT_GLOW = '#54F0FF';
-const CENTER: Point = { xU: 0, yU: 0 };
 const LINE = { stroke: INK, strokeWidthU: 0.38 };
 
 /** Each painter draws the half at positive x; it is called again, mirrored, for the other half. */
@@ -24,7 +23,7 @@ interface FaceModel {
 }
 
 function paintBeadEye(pen: Pen): void {
-  pen.drawEllipse(CENTER, 1.5, 1.9, { fill: INK });
+  pen.drawEllipse(ORIGIN, 1.5, 1.9, { fill: INK });
   pen.drawEllipse({ xU: 0, yU: -0.8 }, 0.55, 0.55, { fill: '#FFFFFF' });
 }
 
@@ -36,7 +35,7 @@ function paintWhiskers(pen: Pen): void {
 export const FACE_MODELS: Readonly<Record<Head, FaceModel>> = {
   human: {
     paintEye(pen, { colors }) {
-      pen.drawEllipse(CENTER, 2.05, 2.05, { fill: '#FFFFFF' });
+      pen.drawEllipse(ORIGIN, 2.05, 2.05, { fill: '#FFFFFF' });
       pen.drawEllipse({ xU: -0.2, yU: 0 }, 1.45, 1.75, { fill: '#4A2C1C' });
       pen.drawEllipse({ xU: -0.2, yU: 0 }, 0.85, 1.05, { fill: '#140E0D' });
       pen.drawEllipse({ xU: -0.2, yU: -0.85 }, 0.45, 0.45, { fill: '#FFFFFF' });
@@ -58,7 +57,7 @@ export const FACE_MODELS: Readonly<Record<Head, FaceModel>> = {
   shark: {
     hasSideEyes: true,
     paintEye(pen) {
-      pen.drawEllipse(CENTER, 1.7, 2, { fill: '#FFFFFF' });
+      pen.drawEllipse(ORIGIN, 1.7, 2, { fill: '#FFFFFF' });
       pen.withTransform({ origin: { xU: -0.2, yU: 0 }, scale: 0.75 }, () => paintBeadEye(pen));
     },
   },
@@ -68,7 +67,7 @@ export const FACE_MODELS: Readonly<Record<Head, FaceModel>> = {
         ...LINE,
         fill: '#B8E04A',
       });
-      pen.drawEllipse(CENTER, 0.8, 1.75, { fill: INK });
+      pen.drawEllipse(ORIGIN, 0.8, 1.75, { fill: INK });
       pen.drawEllipse({ xU: 0, yU: -0.8 }, 0.4, 0.4, { fill: '#FFFFFF' });
     },
     paintMouth: paintWhiskers,
@@ -104,7 +103,7 @@ export function paintFace(pen: Pen, outfit: Outfit): void {
   const { faceAssetId } = outfit;
   if (faceAssetId) paintPhotoFace(pen, faceAssetId, { xU: 0, yU: 3 }, PHOTO_RADIUS_CM);
   for (const isMirrored of [false, true]) {
-    pen.withTransform({ origin: CENTER, isMirrored }, () => {
+    pen.withTransform({ origin: ORIGIN, isMirrored }, () => {
       if (!faceAssetId && !hasSideEyes) {
         pen.withTransform({ origin: eye }, () => paintEye(pen, outfit));
         paintMouth?.(pen);

@@ -8,6 +8,7 @@ import { paintDot } from './markers/paintDot';
 import { paintPhotoBadge, paintSportIcon } from './markers/paintPins';
 import { sortFarthestFirst } from './sortFarthestFirst';
 
+/** Draws about the athlete's ground point. */
 type MarkerPainter = (pen: Pen, athlete: AthleteFrame, videoS: VideoS) => void;
 
 const MARKER_PAINTERS: Readonly<Record<MarkerKind, MarkerPainter | null>> = {

@@ -1,11 +1,12 @@
 import type { UserAssetId } from '../basics/AssetId';
 import type { Box, Point } from '../basics/frameGeometry';
+import { centerBox } from '../overlay/boxes';
 import type { Pen } from '../overlay/Pen';
 
 const FACE_ZOOM = 1.25;
 
-function createSquare({ xU, yU }: Point, halfSideU: number): Box {
-  return { xU: xU - halfSideU, yU: yU - halfSideU, widthU: 2 * halfSideU, heightU: 2 * halfSideU };
+function createSquare(center: Point, halfSideU: number): Box {
+  return centerBox(center, { widthU: 2 * halfSideU, heightU: 2 * halfSideU });
 }
 
 export function paintRoundPhoto(

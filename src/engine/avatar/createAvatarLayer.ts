@@ -22,6 +22,7 @@ const CELL_SIZE_M = 2.75;
 /** The height of the ground point above the cell's lower edge. */
 const GROUND_HEIGHT_M = { land: 0.55, water: 1.2 };
 const DEPTH_RANGE_M = 4;
+const CROWD_FIGURE_COUNT = 7;
 
 /**
  * Draws each 3D avatar into its own cell of a supersampled atlas, then over the scene as a sprite. A figure thus has
@@ -32,7 +33,7 @@ export async function createAvatarLayer({ storyboard, assets }: Content): Promis
   const figures = await Promise.all(
     wearers.map(({ marker, activities }) => {
       const sports = [...new Set(activities.map(({ sport }) => sport))];
-      return createFigure(marker, sports, assets, 'video');
+      return createFigure(marker, sports, assets, wearers.length >= CROWD_FIGURE_COUNT ? 'crowd' : 'video');
     }),
   );
   const atlas = new WebGLRenderTarget();

@@ -11,7 +11,7 @@ import type { MeshDetail } from './mesh/PartMesh';
 export const FACE_SIZE_M = 0.3;
 
 /** Close to the size at which each is drawn, so that no mipmaps are needed. */
-const FACE_SIZES_PX: Readonly<Record<MeshDetail, number>> = { video: 64, closeUp: 384 };
+const FACE_SIZES_PX: Readonly<Record<MeshDetail, number>> = { crowd: 48, video: 64, closeUp: 384 };
 
 export async function createFaceTexture(
   outfit: Outfit,

@@ -1,4 +1,4 @@
-import { Group, Mesh, type Object3D } from 'three';
+import { BufferGeometry, Group, Mesh, type Object3D } from 'three';
 import { resolveOutfit, type Wearer } from '../../core/athlete/Outfit';
 import type { Motion } from '../../core/athlete/poses/computeMotion';
 import { WATER_LEVEL_M } from '../../core/athlete/poses/computeSwimPose';
@@ -47,29 +47,34 @@ export async function createFigure(
   const face = await createFaceTexture(firstOutfit, assets, detail);
   const bodyMaterial = createFigureMaterial(firstOutfit.colors, face);
   const bikeMaterial = createFigureMaterial(firstOutfit.colors, face);
-  const bodies = outfitMeshes.map((meshes) => new Mesh(mergeMeshes(meshes), bodyMaterial.material));
-  const bike = sports.includes('ride')
-    ? new Mesh(mergeMeshes(getBikeMeshes(detail)), bikeMaterial.material)
-    : null;
+  const bodyGeometries = outfitMeshes.map(mergeMeshes);
+  const body = new Mesh(getAt(bodyGeometries, 0), bodyMaterial.material);
+  const outline = new Mesh(body.geometry, bodyMaterial.outlineMaterial);
+  const bike = new Mesh(
+    sports.includes('ride') ? mergeMeshes(getBikeMeshes(detail)) : new BufferGeometry(),
+    bikeMaterial.material,
+  );
   const ground = createGroundMesh();
-
-  const leaningMeshes = bike ? [...bodies, bike] : bodies;
-  const leaningGroup = new Group().add(...leaningMeshes);
+  const leaningGroup = new Group().add(outline, body, bike);
   const object = new Group().add(ground.mesh, leaningGroup);
-  const meshes = [ground.mesh, ...leaningMeshes];
-  // The shaders move the vertices, so the geometries' bounds do not apply.
-  for (const mesh of meshes) mesh.frustumCulled = false;
+
+  outline.visible = detail !== 'closeUp';
+  for (const [renderOrder, mesh] of [ground.mesh, outline, body, bike].entries()) {
+    mesh.renderOrder = renderOrder;
+    // The shaders move the vertices, so the geometry's bounds do not apply.
+    mesh.frustumCulled = false;
+  }
 
   return {
     object,
     setPose(motion, { pitchDeg, yawDeg, leanDeg, rollDeg }, videoS) {
       object.quaternion.set(...createRotation({ leanDeg: pitchDeg, twistDeg: -yawDeg }));
       leaningGroup.quaternion.set(...createRotation({ leanDeg, rollDeg }));
-      bodies.forEach((body, index) => (body.visible = sports[index] === motion.sport));
+      body.geometry = getAt(bodyGeometries, sports.indexOf(motion.sport));
+      outline.geometry = body.geometry;
       bodyMaterial.setBones(BONES.map((bone) => motion.skeleton[bone]));
       bodyMaterial.setWaterLevel(lerp(DRY_WATER_LEVEL_M, WATER_LEVEL_M, motion.swimWeight));
       ground.setMotion(motion, videoS);
-      if (!bike) return;
       bike.visible = motion.bikeWeight > 0;
       bike.scale.setScalar(motion.bikeWeight);
       bikeMaterial.setBones(BIKE_BONES.map((bone) => motion.bike[bone]));
@@ -78,7 +83,7 @@ export async function createFigure(
     // program, which the figure of the next edit needs.
     dispose() {
       face.dispose();
-      for (const mesh of meshes) mesh.geometry.dispose();
+      for (const geometry of [...bodyGeometries, bike.geometry, ground.mesh.geometry]) geometry.dispose();
     },
   };
 }

@@ -7,6 +7,7 @@ import { parseHexColor } from '../../core/basics/Rgb';
 import { FACE_SIZE_M } from './createFaceTexture';
 
 const DUAL_QUATERNION_LENGTH = 8;
+const OUTLINE_WIDTH_M = 0.02;
 
 // Dual quaternions keep a bent joint's volume. The studio lights are fixed to the view, so the figure is as bright
 // on a night run as at noon.
@@ -14,6 +15,7 @@ const VERTEX_SHADER = /* glsl */ `
   uniform vec4 bones[${2 * BONES.length}];
   uniform vec3 palette[${COLOR_SLOTS.length}];
   uniform float waterLevel;
+  uniform float inflation;
   in vec4 tint;
   in vec3 finish;
   in vec3 boneIndices;
@@ -45,7 +47,7 @@ const VERTEX_SHADER = /* glsl */ `
     dual /= length(real);
     real = normalize(real);
     vec3 translation = 2.0 * (real.w * dual.xyz - dual.w * real.xyz + cross(real.xyz, dual.xyz));
-    vec3 posed = rotateVector(real, position) + translation;
+    vec3 posed = rotateVector(real, position + inflation * normal) + translation;
 
     vec3 fromHead = (position - vec3(${HEAD_CENTER.join(', ')})) / ${FACE_SIZE_M * HEAD_SCALE};
     facePosition = vec3(0.5 - fromHead.x, 0.5 + fromHead.z, finish.z * fromHead.y);
@@ -67,9 +69,9 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   const vec3 KEY_DIRECTION = normalize(vec3(0.42, 0.6, 0.68));
   const vec3 HALF_DIRECTION = normalize(KEY_DIRECTION + vec3(0.0, 0.0, 1.0));
-  const vec3 SHADE = vec3(0.6, 0.56, 0.64);
+  const vec3 SHADE = vec3(0.66, 0.61, 0.68);
   const vec3 LIGHT = vec3(1.07, 1.05, 1.01);
-  const vec3 RIM = vec3(0.66, 0.7, 0.76);
+  const vec3 RIM = vec3(0.34, 0.37, 0.42);
   const vec3 WATER = vec3(0.1, 0.56, 0.84);
 
   void main() {
@@ -91,15 +93,34 @@ const FRAGMENT_SHADER = /* glsl */ `
   }
 `;
 
+const OUTLINE_FRAGMENT_SHADER = /* glsl */ `
+  void main() {
+    gl_FragColor = vec4(1.0);
+  }
+`;
+
 export function createFigureMaterial(colors: Avatar['colors'], face: Texture | null) {
   const bones = new Float32Array(DUAL_QUATERNION_LENGTH * BONES.length);
   const waterLevel = { value: -1 };
   const palette = Float32Array.from(COLOR_SLOTS.flatMap((slot) => parseHexColor(colors[slot])));
+  const uniforms = {
+    bones: { value: bones },
+    palette: { value: palette },
+    face: { value: face },
+    waterLevel,
+  };
   return {
     material: new ShaderMaterial({
       vertexShader: VERTEX_SHADER,
       fragmentShader: FRAGMENT_SHADER,
-      uniforms: { bones: { value: bones }, palette: { value: palette }, face: { value: face }, waterLevel },
+      uniforms: { ...uniforms, inflation: { value: 0 } },
+    }),
+    /** Draws an inflated white copy. Behind the figure, it leaves a rim that sets it off from any ground. */
+    outlineMaterial: new ShaderMaterial({
+      vertexShader: VERTEX_SHADER,
+      fragmentShader: OUTLINE_FRAGMENT_SHADER,
+      uniforms: { ...uniforms, inflation: { value: OUTLINE_WIDTH_M } },
+      depthTest: false,
     }),
     setBones(transforms: readonly BoneTransform[]) {
       transforms.forEach(({ rotation, translation }, index) => {

@@ -61,7 +61,6 @@ export function createGroundMesh() {
       depthWrite: false,
     }),
   );
-  mesh.renderOrder = -1;
 
   function setMotion({ skeleton, bikeWeight, swimWeight }: Motion, videoS: VideoS): void {
     const setContact = (contact: Vector3, [x, y, z]: Vector, hub: Vector) =>

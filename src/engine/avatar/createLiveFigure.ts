@@ -12,6 +12,15 @@ const TURN_TIME_CONSTANT_S = 0.05;
 const ZOOM_TIME_CONSTANT_S = 0.14;
 const MAX_PIXEL_RATIO = 2;
 
+function clearPageCanvas(context: CanvasRenderingContext2D): void {
+  const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
+  const width = Math.max(1, Math.round(innerWidth * pixelRatio));
+  const height = Math.max(1, Math.round(innerHeight * pixelRatio));
+  if (context.canvas.width !== width || context.canvas.height !== height)
+    Object.assign(context.canvas, { width, height });
+  context.clearRect(0, 0, width, height);
+}
+
 /** The builder's animated figure, on a canvas that fills the page. */
 export function createLiveFigure() {
   const context = createContext(1, 1);
@@ -32,10 +41,7 @@ export function createLiveFigure() {
     closeness = lerp(closeness, shown.portrait.framing === 'head' ? 1 : 0, getEasing(ZOOM_TIME_CONSTANT_S));
     lastDrawS = nowS;
 
-    // Assigning the size also clears the canvas.
-    const pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
-    context.canvas.width = Math.max(1, Math.round(innerWidth * pixelRatio));
-    context.canvas.height = Math.max(1, Math.round(innerHeight * pixelRatio));
+    clearPageCanvas(context);
     shown.loaded.drawPortrait(context, { clips: shown.clips, videoS: nowS, yawDeg, closeness });
     requestAnimationFrame(drawFrame);
   }

@@ -31,7 +31,7 @@ const PITCH_DEG = 82;
 const SWIM_PITCH_DEG = 60;
 const DEPTH_RANGE_M = 4;
 /** The 2D avatar has a larger head, and is not foreshortened. */
-const CARTOON_SCALE = 0.96;
+const CARTOON_SCALE = 0.95;
 /** The side of the square that is in view, and the height of its centre. */
 const FRAMINGS = {
   figure: { sizeM: 2.4, centerHeightM: 0.95 },

@@ -1,7 +1,7 @@
-import { lerp } from '../../basics/interpolation';
 import type { VideoS } from '../../basics/units';
+import { ORIGIN } from '../../overlay/boxes';
 import type { Pen } from '../../overlay/Pen';
-import { ORIGIN, paintSoftShadow, RIM_COLOR } from '../markers/markerStyle';
+import { paintSoftShadow, RIM_COLOR } from '../markers/markerStyle';
 import type { Outfit } from '../Outfit';
 import { CENTIMETRES_PER_METRE } from '../paintFace';
 import { BIKE_RINGS, BIKE_TUBES } from '../parts/bike';
@@ -12,7 +12,8 @@ import { sampleWave } from '../poses/cycles';
 import { PELVIS } from '../rig/bones';
 import { createRotation } from '../rig/Rotation';
 import { rotateSkeleton, transformPoint } from '../rig/Skeleton';
-import { HEAD_DRAWINGS, paintDrawing } from './drawings';
+import { paintDrawing } from './Drawing';
+import { HEAD_DRAWINGS } from './headDrawings';
 import { paintArm, paintLeg, paintTorso } from './paintCartoonBody';
 import { paintCartoonFace, paintCartoonHead } from './paintCartoonHead';
 import { createOutlinePen, projectBone, projectPoint, type ShapePen } from './sideView';
@@ -50,19 +51,17 @@ function paintBike(pen: ShapePen, { colors }: Outfit, { bike, bikeWeight }: Moti
   });
 }
 
-function paintFigure(pen: ShapePen, outfit: Outfit, motion: Motion, paintFace?: () => void): void {
-  const { bikeWeight, moveWeight, celebrateWeight } = motion;
-  const turnDeg = REST_TURN_DEG * lerp(1 - moveWeight, celebrateWeight, bikeWeight);
-  const skeleton = rotateSkeleton(motion.skeleton, createRotation({ twistDeg: -turnDeg }));
+function paintFarSide(pen: ShapePen, outfit: Outfit, skeleton: Skeleton): void {
   paintArm(pen, outfit, skeleton, 'left');
   paintLeg(pen, outfit, skeleton, 'left');
-  if (bikeWeight > 0) paintBike(pen, outfit, motion);
+}
+
+function paintNearSide(pen: ShapePen, outfit: Outfit, skeleton: Skeleton, turnDeg: number): void {
   pen.withTransform(projectBone(skeleton.pelvis, PELVIS), () =>
     paintDrawing(pen, HEAD_DRAWINGS[outfit.head].tail, outfit.colors),
   );
   paintLeg(pen, outfit, skeleton, 'right');
   paintTorso(pen, outfit, skeleton, turnDeg);
-  paintCartoonHead(pen, outfit, skeleton, paintFace);
   paintArm(pen, outfit, skeleton, 'right');
 }
 
@@ -85,7 +84,17 @@ function paintWater(pen: Pen, videoS: VideoS): void {
 /** The 2D avatar as a sticker with a white edge. It faces right, in centimetres about its ground point. */
 export function paintCartoon(pen: Pen, outfit: Outfit, motion: Motion, videoS: VideoS): void {
   pen.withOpacity(1 - motion.swimWeight, () => paintSoftShadow(pen, ORIGIN, 52 + 45 * motion.bikeWeight, 11));
-  paintFigure(createOutlinePen(pen, RIM_COLOR, OUTLINE_CM), outfit, motion);
-  paintFigure(pen, outfit, motion, () => paintCartoonFace(pen, outfit));
+  const turnDeg = REST_TURN_DEG * motion.viewerWeight;
+  const skeleton = rotateSkeleton(motion.skeleton, createRotation({ twistDeg: -turnDeg }));
+
+  const outlinePen = createOutlinePen(pen, RIM_COLOR, OUTLINE_CM);
+  paintFarSide(outlinePen, outfit, skeleton);
+  paintNearSide(outlinePen, outfit, skeleton, turnDeg);
+  paintCartoonHead(outlinePen, outfit, skeleton);
+
+  paintFarSide(pen, outfit, skeleton);
+  if (motion.bikeWeight > 0) paintBike(pen, outfit, motion);
+  paintNearSide(pen, outfit, skeleton, turnDeg);
+  paintCartoonHead(pen, outfit, skeleton, () => paintCartoonFace(pen, outfit));
   pen.withOpacity(motion.swimWeight, () => paintWater(pen, videoS));
 }

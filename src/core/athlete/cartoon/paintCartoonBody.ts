@@ -10,16 +10,23 @@ import { BIND_POSE, HAND, HEAD_CENTER, mirrorToSide, type Side } from '../rig/bo
 import { getChestWeight } from '../rig/computeSkinWeights';
 import { getJoint, transformPoint, type Skeleton } from '../rig/Skeleton';
 import { lerpVectors } from '../rig/vectors';
-import { BARE_FOOT_DRAWING, paintDrawing, SHOE_DRAWING } from './drawings';
+import { paintDrawing, type Drawing } from './Drawing';
 import { projectBone, projectPoint, traceLimb, type ShapePen } from './sideView';
 
 /** The left side is the far one. */
-const SIDE_BRIGHTNESS: Readonly<Record<Side, number>> = { left: 0.8, right: 1 };
+const SIDE_BRIGHTNESS: Readonly<Record<Side, number>> = { left: 0.85, right: 1 };
 const SHADED_BRIGHTNESS = 0.88;
 const HEM_HEIGHT_M = 0.96;
 const COLLAR_HEIGHT_M = 1.455;
 const FABRIC_M = 0.014;
 const TORSO_STEP_M = 0.02;
+
+/** About the ankle. */
+const SHOE_DRAWING: Drawing = [
+  ['shoes', 'M-5 -2.4L4 -2.4Q8 2 15 3.2Q18.6 4.4 18.4 7H-6.4Q-7.2 2 -5 -2.4Z'],
+  [WHITE, 'M-5.6 7.2H17.4', 2.6],
+];
+const BARE_FOOT_DRAWING: Drawing = [['skin', 'M-3.6 -1H3.6Q8 3 15 4.6Q18 6 16 7.6H-3Q-6.4 6 -3.6 -1Z']];
 
 function darkenColor(color: HexColor, brightness: number): HexColor {
   return mixColors('#000000', color, brightness);

@@ -8,10 +8,14 @@ import { CHARCOAL } from '../parts/Part';
 import { HEAD_CENTER } from '../rig/bones';
 import type { Skeleton } from '../rig/Skeleton';
 import { addVectors } from '../rig/vectors';
-import { HAIR_DRAWINGS, HAT_DRAWINGS, HEAD_DRAWINGS, paintDrawing, type Drawing } from './drawings';
+import { paintDrawing, type Drawing } from './Drawing';
+import { HAIR_DRAWINGS } from './hairDrawings';
+import { HAT_DRAWINGS, ORNAMENT_DRAWINGS } from './hatDrawings';
+import { HEAD_DRAWINGS } from './headDrawings';
 import { projectBone, type ShapePen } from './sideView';
 
 const CARTOON_HEAD_SCALE = 1.25;
+const HAT_THICKNESS_CM = 2.6;
 const NEAR_EYE = { xU: 1, scale: 0.9, isMirrored: true };
 const FAR_EYE = { xU: 9, scale: 0.82, isMirrored: false };
 
@@ -38,18 +42,16 @@ export function paintCartoonHead(
   const hair = HAIR_DRAWINGS[outfit.hair];
   const isCrownCovered = hat !== null && HAT_MODELS[hat].coverage === 'crown';
   pen.withTransform(placeHead(skeleton), () => {
-    for (const drawing of [
-      head.ears,
-      isCrownCovered ? hair.coveredVolume : hair.volume,
-      hair.back,
-      head.skull,
-    ]) {
-      paintDrawing(pen, drawing, colors);
-    }
+    const earOrigin = { xU: 0, yU: isCrownCovered ? -HAT_THICKNESS_CM : 0 };
+    pen.withTransform({ origin: earOrigin }, () => paintDrawing(pen, head.ears, colors));
+    paintDrawing(pen, isCrownCovered ? hair.coveredVolume : hair.volume, colors);
+    paintDrawing(pen, hair.back, colors);
+    paintDrawing(pen, head.skull, colors);
     if (!outfit.faceAssetId) paintDrawing(pen, head.face, colors);
     paintDrawing(pen, hair.front, colors);
     paintFace?.();
     if (hat) paintDrawing(pen, HAT_DRAWINGS[hat], colors);
+    if (hat && outfit.head === 'human') paintDrawing(pen, ORNAMENT_DRAWINGS[hat], colors);
   });
 }
 

@@ -1,8 +1,6 @@
 import type { Point } from '../../basics/frameGeometry';
 import type { Pen } from '../../overlay/Pen';
 
-/** Marker painters draw about the athlete's ground point. */
-export const ORIGIN: Point = { xU: 0, yU: 0 };
 export const RIM_COLOR = '#FFFFFF';
 export const SHADOW_LAYER_COLOR = 'rgba(6, 10, 16, 0.1)';
 

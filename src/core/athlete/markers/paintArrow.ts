@@ -1,6 +1,7 @@
+import { ORIGIN } from '../../overlay/boxes';
 import type { Pen } from '../../overlay/Pen';
 import type { AthleteFrame } from '../AthleteFrame';
-import { ORIGIN, RIM_COLOR, SHADOW_LAYER_COLOR } from './markerStyle';
+import { RIM_COLOR, SHADOW_LAYER_COLOR } from './markerStyle';
 
 const ARROW = 'M0 -3.7L2.9 3L0 1.5L-2.9 3Z';
 const RIGHT_FACET = 'M0 -3.7L2.9 3L0 1.5Z';

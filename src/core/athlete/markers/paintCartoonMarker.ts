@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, type VideoS } from '../../basics/units';
+import { ORIGIN } from '../../overlay/boxes';
 import type { Pen } from '../../overlay/Pen';
 import type { AthleteFrame } from '../AthleteFrame';
 import { paintCartoon } from '../cartoon/paintCartoon';
@@ -7,7 +8,6 @@ import { resolveOutfit } from '../Outfit';
 import { CENTIMETRES_PER_METRE } from '../paintFace';
 import { computeLean } from '../poses/computeLean';
 import { computeMotion } from '../poses/computeMotion';
-import { ORIGIN } from './markerStyle';
 
 /** A following camera keeps the heading near straight up, so the figure turns left only when clearly heading left. */
 const LEFTWARD_SINE = -0.4;

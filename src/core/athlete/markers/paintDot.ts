@@ -1,8 +1,9 @@
 import { lerp } from '../../basics/interpolation';
 import type { VideoS } from '../../basics/units';
+import { ORIGIN } from '../../overlay/boxes';
 import type { Pen } from '../../overlay/Pen';
 import type { AthleteFrame } from '../AthleteFrame';
-import { ORIGIN, paintSoftShadow, RIM_COLOR } from './markerStyle';
+import { paintSoftShadow, RIM_COLOR } from './markerStyle';
 
 const RIM_RADIUS_U = 2.3;
 const CORE_RADIUS_U = 1.6;

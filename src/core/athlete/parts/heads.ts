@@ -186,9 +186,9 @@ export const HEAD_MODELS: Readonly<Record<Head, HeadModel>> = {
     snout: addNose(WHISKER_PADS, WHITE, SMALL_NOSE, PINK),
     ears: createEars(createLathe([0.068, 0, 0.08], [0.118, 0, 0.205], [0.062, 0.042, 0.008]), PINK),
     tail: {
-      solid: createCurve([0, -0.08, 0.95], [0, -0.42, 0.88], [0.04, -0.36, 1.27], [0.026, 0.032]),
+      solid: createCurve([0, -0.08, 0.95], [0, -0.42, 0.88], [0.2, -0.36, 1.27], [0.026, 0.032]),
       patches: [1.02, 1.14, 1.28].map((heightM) => ({
-        region: createBox([0, -0.36, heightM], [0.2, 0.2, 0.032]),
+        region: createBox([0, -0.36, heightM], [0.3, 0.2, 0.032]),
         tint: CAT_STRIPE,
       })),
     },
@@ -230,10 +230,10 @@ export const HEAD_MODELS: Readonly<Record<Head, HeadModel>> = {
       solid: createCurve(
         [0, -0.08, 0.96],
         [0, -0.36, 0.86],
-        [0, -0.56, 1.1],
+        [0.24, -0.52, 1.1],
         [0.028, 0.06, 0.095, 0.08, 0.014],
       ),
-      patches: [{ region: createSphere([0, -0.57, 1.11], 0.16), tint: WHITE }],
+      patches: [{ region: createSphere([0.25, -0.53, 1.11], 0.16), tint: WHITE }],
     },
   },
   robot: {

@@ -25,7 +25,7 @@ export function computeRidePose(phase: number): Pose {
     pelvis: [0, -0.26, 1],
     pelvisRotation: createRotation({ leanDeg: 32, rollDeg: 2 * sway }),
     chestRotation: createRotation({ leanDeg: 58, rollDeg: 2.5 * sway }),
-    headRotation: createRotation({ leanDeg: 14, rollDeg: -sway }),
+    headRotation: createRotation({ leanDeg: 10, rollDeg: -sway }),
     left: getTargets(phase + 0.5),
     right: getTargets(phase),
   };

@@ -18,10 +18,13 @@ export interface Motion {
   readonly bikeWeight: number;
   readonly swimWeight: number;
   readonly moveWeight: number;
-  readonly celebrateWeight: number;
+  /** How far the figure has turned to the viewer, as it does to celebrate or to rest on foot. */
+  readonly viewerWeight: number;
 }
 
-export const BLEND_S = 0.5;
+export const BLEND_S = 0.7;
+/** In a shorter rest, turning to the viewer and back would be a spin. */
+const MIN_TURNED_REST_S = 2;
 
 /** In video seconds, so the cadence does not depend on the speed-up. */
 export const CYCLE_S = { run: 0.7, walk: 1.05, ride: 0.75, swim: 1.6, stand: 6, celebrate: 0.75 } as const;
@@ -45,6 +48,12 @@ function countCrankTurns(clips: readonly ActivityClip[], videoS: VideoS): number
     if (action === 'move') movingS += clamp(videoS, startS, clips[index + 1]?.startS ?? Infinity) - startS;
   });
   return movingS / CYCLE_S.ride;
+}
+
+function facesViewer(clip: ActivityClip, clips: readonly ActivityClip[]): boolean {
+  if (clip.action !== 'stand') return clip.action === 'celebrate';
+  const endS = clips[clips.indexOf(clip) + 1]?.startS ?? Infinity;
+  return clip.sport !== 'ride' && endS - clip.startS >= MIN_TURNED_REST_S;
 }
 
 function computeClipPose({ action, sport }: ActivityClip, videoS: VideoS, crankTurns: number): Pose {
@@ -82,6 +91,6 @@ export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS): M
     bikeWeight: sumWeights(({ sport }) => sport === 'ride'),
     swimWeight: sumWeights(({ action, sport }) => action === 'move' && sport === 'swim'),
     moveWeight: sumWeights(({ action }) => action === 'move'),
-    celebrateWeight: sumWeights(({ action }) => action === 'celebrate'),
+    viewerWeight: sumWeights((clip) => facesViewer(clip, clips)),
   };
 }

@@ -12,10 +12,10 @@ const LEFT_TURN_YAW_DEG = -100;
 
 /**
  * The 3D figure's yaw: 0 faces away from the viewer, 90 to the viewer's right. The figure faces along
- * `screenHeadingDeg`, and turns to the viewer to celebrate.
+ * `screenHeadingDeg` unless it has turned to the viewer.
  */
-export function computeYawDeg(screenHeadingDeg: number, { celebrateWeight }: Motion): number {
+export function computeYawDeg(screenHeadingDeg: number, { viewerWeight }: Motion): number {
   const headingRad = screenHeadingDeg * RADIANS_PER_DEGREE;
   const yawDeg = Math.atan2(Math.sin(headingRad) * FORESHORTENING, Math.cos(headingRad)) / RADIANS_PER_DEGREE;
-  return lerp(yawDeg < LEFT_TURN_YAW_DEG ? yawDeg + 360 : yawDeg, PORTRAIT_YAW_DEG, celebrateWeight);
+  return lerp(yawDeg < LEFT_TURN_YAW_DEG ? yawDeg + 360 : yawDeg, PORTRAIT_YAW_DEG, viewerWeight);
 }

@@ -49,7 +49,7 @@ export function computeRunPose(phase: number): Pose {
       twistDeg: -14 * getLegSwing(phase),
     }),
     headRotation: createRotation({
-      leanDeg: 2 + 1.5 * sampleWave(2 * (phase - 0.2)),
+      leanDeg: -3 + 1.5 * sampleWave(2 * (phase - 0.2)),
       twistDeg: -3 * getLegSwing(phase),
     }),
     left: getTargets(phase + 0.5),
@@ -66,7 +66,7 @@ export function computeWalkPose(phase: number): Pose {
     pelvis: [0.016 * sampleWave(phase - 0.25), 0, 0.87 - 0.017 * sampleWave(2 * phase)],
     pelvisRotation: createRotation({ leanDeg: 2, twistDeg: 6 * sampleWave(phase) }),
     chestRotation: createRotation({ leanDeg: 3, twistDeg: -7 * sampleWave(phase) }),
-    headRotation: NO_ROTATION,
+    headRotation: createRotation({ leanDeg: -4 }),
     left: getTargets(phase + 0.5),
     right: getTargets(phase),
   };
@@ -83,7 +83,7 @@ export function computeStandPose(phase: number): Pose {
     pelvis: [0.008 * sampleWave(phase), 0, 0.891],
     pelvisRotation: NO_ROTATION,
     chestRotation: createRotation({ leanDeg: -1 - breath }),
-    headRotation: createRotation({ leanDeg: -1, twistDeg: 9 * sampleWave(phase - 0.25) }),
+    headRotation: createRotation({ leanDeg: -4, twistDeg: 9 * sampleWave(phase - 0.25) }),
     left: targets,
     right: targets,
   };

@@ -1,3 +1,4 @@
+import { getAt } from '../../basics/interpolation';
 import type { Vector } from '../../geo/CameraPose';
 import { BIND_POSE, BONES, HEEL_OFFSET, mapBones, SIDES, TOE_OFFSET, type Bone } from './bones';
 import { blendRotations, invertRotation, multiplyRotations, rotateVector, type Rotation } from './Rotation';
@@ -62,6 +63,7 @@ function liftAboveGround(skeleton: Skeleton): Skeleton {
 
 /** Blends joint rotations, so limbs keep their length. The weights must sum to 1. */
 export function blendSkeletons(terms: readonly { skeleton: Skeleton; weight: number }[]): Skeleton {
+  if (terms.length === 1) return getAt(terms, 0).skeleton;
   const pelvis = terms
     .map(({ skeleton, weight }) => scaleVector(getJoint(skeleton, 'pelvis'), weight))
     .reduce(addVectors);

@@ -1,8 +1,8 @@
 import type { Tint } from '../../../core/athlete/parts/Part';
 import type { Vector } from '../../../core/geo/CameraPose';
 
-/** `video` suits a figure of up to about 200 px; `closeUp` one that fills a screen. */
-export type MeshDetail = 'video' | 'closeUp';
+/** `crowd` suits a figure of up to about 120 px, `video` 200 px, and `closeUp` one that fills a screen. */
+export type MeshDetail = 'crowd' | 'video' | 'closeUp';
 
 /** A vertex in the bind pose. */
 export interface PartVertex {

@@ -1,5 +1,4 @@
 import {
-  CapsuleGeometry,
   CatmullRomCurve3,
   SphereGeometry,
   TorusGeometry,
@@ -13,27 +12,19 @@ import { getAt } from '../../../core/basics/interpolation';
 import type { MeshDetail, PartMesh, PartVertex } from './PartMesh';
 
 const SEGMENT_COUNTS = {
-  video: { around: 4, cap: 1, curve: 6, ring: 18 },
-  closeUp: { around: 12, cap: 3, curve: 28, ring: 56 },
+  crowd: { around: 3, perBend: 1, ring: 12 },
+  video: { around: 4, perBend: 1, ring: 18 },
+  closeUp: { around: 12, perBend: 5, ring: 56 },
 } as const;
 const BIKE_GLOSS = 0.6;
 
 function createTubeGeometries({ points, radiusM }: BikeTube, detail: MeshDetail): BufferGeometry[] {
-  const { around, cap, curve } = SEGMENT_COUNTS[detail];
-  const path = points.map((point) => new Vector3(...point));
-  const start = getAt(path, 0);
-  const end = getAt(path, path.length - 1);
-  if (path.length > 2) {
-    return [
-      new TubeGeometry(new CatmullRomCurve3(path), curve, radiusM, around),
-      new SphereGeometry(radiusM, around, 2 * cap).translate(end.x, end.y, end.z),
-    ];
-  }
-  const lengthM = start.distanceTo(end);
-  const capsuleAlongZ = new CapsuleGeometry(radiusM, lengthM, cap, around)
-    .translate(0, lengthM / 2, 0)
-    .rotateX(Math.PI / 2);
-  return [capsuleAlongZ.lookAt(end.sub(start)).translate(start.x, start.y, start.z)];
+  const { around, perBend } = SEGMENT_COUNTS[detail];
+  const curve = new CatmullRomCurve3(points.map((point) => new Vector3(...point)));
+  const tube = new TubeGeometry(curve, 1 + perBend * (points.length - 2), radiusM, around);
+  // In the video, an open end is smaller than a pixel or two.
+  const ends = detail === 'closeUp' ? [getAt(points, 0), getAt(points, points.length - 1)] : [];
+  return [tube, ...ends.map((end) => new SphereGeometry(radiusM, around, around).translate(...end))];
 }
 
 function createRingGeometry(

@@ -12,6 +12,7 @@ import { splitByRegions, type RegionMesh } from './splitByRegions';
 
 /** `maxErrorM` bounds how far simplification moves the surface. */
 const RESOLUTIONS = {
+  crowd: { head: { cellSizeM: 0.011, maxErrorM: 0.008 }, body: { cellSizeM: 0.02, maxErrorM: 0.014 } },
   video: { head: { cellSizeM: 0.009, maxErrorM: 0.0045 }, body: { cellSizeM: 0.016, maxErrorM: 0.006 } },
   closeUp: { head: { cellSizeM: 0.005, maxErrorM: 0.0007 }, body: { cellSizeM: 0.01, maxErrorM: 0.0014 } },
 } as const;

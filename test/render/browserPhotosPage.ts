@@ -1,0 +1,3 @@
+import { createBrowserPhotos } from '../../dev/standIns/photos/createBrowserPhotos';
+
+Object.assign(window, { photos: createBrowserPhotos() });
