@@ -49,7 +49,7 @@ async function startDev(): Promise<void> {
     EXPO_PUBLIC_MAPBOX_TOKEN: mapboxToken,
     TILE_PACK,
     PORT,
-  } = process.env;
+  } = process.env as NodeJS.Dict<string>;
   const realMaps = mapboxToken || (provider && provider !== 'mapbox') ? { provider, mapboxToken } : undefined;
 
   const [servers] = await Promise.all([

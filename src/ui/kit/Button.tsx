@@ -48,7 +48,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} size={18} color={color} />
       )}
-      <Text variant={textVariant} color={color} style={styles.label}>
+      <Text variant={textVariant} color={color} style={[styles.label, isCompact && styles.compactLabel]}>
         {label}
       </Text>
     </Touchable>
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: TARGET_SIZE, paddingHorizontal: SPACE.md },
+  compactLabel: { fontSize: 14, lineHeight: 18 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

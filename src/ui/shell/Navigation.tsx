@@ -20,6 +20,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { NoticeToast } from './NoticeToast';
 import type { Routes } from './routes';
+import { useNoticeLifetime } from './useNoticeLifetime';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -39,6 +40,7 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
 }
 
 export function Navigation() {
+  useNoticeLifetime();
   return (
     <NavigationContainer theme={THEME}>
       <Stack.Navigator screenOptions={DEFAULT_OPTIONS} screenLayout={renderScreenLayout}>

@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../kit/Banner';
 import { COLORS, GUTTER } from '../kit/tokens';
 import { useFlows } from './useFlows';
 import { useTranslator } from './useTranslator';
 
-const TIMEOUTS_MS = { info: 3500, error: 8000 };
 const HEADER_HEIGHT = 56;
 
 /** Each screen has one, because on iOS a modal screen covers everything that is mounted outside the navigator. */
@@ -18,13 +16,6 @@ export function NoticeToast() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const notice = useAtomValue(notices.noticeAtom);
-
-  useEffect(() => {
-    if (!notice || !isFocused) return;
-    AccessibilityInfo.announceForAccessibility(t(notice.messageKey, notice.parameters));
-    const timeout = setTimeout(notices.dismissNotice, TIMEOUTS_MS[notice.tone]);
-    return () => clearTimeout(timeout);
-  }, [notice, notices, isFocused, t]);
 
   if (!notice || !isFocused) return null;
   return (

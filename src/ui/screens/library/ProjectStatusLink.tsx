@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getProjectStatus } from '../../../flows/library/getProjectStatus';
 import { Icon } from '../../kit/Icon';
 import { Text } from '../../kit/Text';
-import { SPACE, TARGET_SIZE } from '../../kit/tokens';
+import { TARGET_SIZE } from '../../kit/tokens';
 import { Touchable } from '../../kit/Touchable';
 import { useAppNavigation } from '../../shell/routes';
 import { useTranslator } from '../../shell/useTranslator';
@@ -27,7 +27,7 @@ export function ProjectStatusLink({ projectId }: { readonly projectId: string })
 
   if (status.kind === 'draft') {
     return (
-      <Text variant="section" color="muted" style={styles.draft}>
+      <Text variant="tiny" color="muted" style={[styles.label, styles.draft]}>
         {t('library.status.draft')}
       </Text>
     );
@@ -39,7 +39,7 @@ export function ProjectStatusLink({ projectId }: { readonly projectId: string })
       style={styles.link}
     >
       <Icon icon={icon} size={16} color={color} />
-      <Text variant="section" color={color} numberOfLines={2} style={styles.label}>
+      <Text variant="tiny" color={color} numberOfLines={2} style={styles.label}>
         {status.kind === 'done'
           ? t('common.videoCount', { count: status.videoCount })
           : t(`library.status.${status.kind}`, { percent: Math.floor(100 * status.progress) })}
@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingRight: SPACE.sm,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 13, lineHeight: 15 },
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ASPECT_RATIOS } from '../../../../core/basics/frameGeometry';
 import { COLORS, RADIUS } from '../../../kit/tokens';
+import { useIsKeyboardVisible } from '../../../kit/useIsKeyboardVisible';
 import { EngineView } from '../../../shell/EngineView';
 import { useFlows } from '../../../shell/useFlows';
 import { useTranslator } from '../../../shell/useTranslator';
@@ -21,6 +22,7 @@ export function PreviewStage() {
   const { project } = useOpenProject();
   const { state } = useAtomValue(editor.preview.statusAtom);
   const activeTab = useAtomValue(activeTabAtom);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [stage, setStage] = useState<ViewSize>({ width: 0, height: 0 });
   const [isGuideOn, setIsGuideOn] = useState(false);
   // The export needs the memory that the preview's textures take.
@@ -59,7 +61,13 @@ export function PreviewStage() {
         {isGuideOn && <DestinationGuide aspect={project.aspect} destination={project.destination} />}
         {project.mode === 'advanced' && activeTab === 'decor' && <DecorPreviewLayer {...picture} />}
       </View>
-      <StageRails isVertical={hasSideRails} isGuideOn={isGuideOn} onGuideChange={changeGuide} />
+      {!isKeyboardVisible && (
+        <StageRails
+          isVertical={hasSideRails && stage.height > 2 * RAIL_HEIGHT}
+          isGuideOn={isGuideOn}
+          onGuideChange={changeGuide}
+        />
+      )}
       <PreviewStatusLayer />
     </View>
   );
