@@ -1,6 +1,7 @@
 import type { Box } from '../basics/frameGeometry';
 import type { MapStyle } from '../maps/MapProvider';
 import type { StatContext } from '../stats/Stat';
+import type { StatId } from '../stats/StatId';
 import type { OverlaySpec } from './OverlaySpec';
 import { createPlatePalette, type Palette } from './palettes';
 import type { TextMeasurer, TextStyle } from './Pen';
@@ -29,6 +30,12 @@ export interface Stage extends StatContext {
 export function getAccentStage(stage: Stage): Stage {
   const palette = createPlatePalette(stage.spec.accentColor, stage.spec.accentColor);
   return { ...stage, palette: { ...palette, mutedText: palette.text } };
+}
+
+/** For the parts of a theme that must not repeat a stat which it shows elsewhere. */
+export function omitStat(stage: Stage, omittedId: StatId): Stage {
+  const statIds = stage.spec.statIds.filter((statId) => statId !== omittedId);
+  return { ...stage, spec: { ...stage.spec, statIds } };
 }
 
 export function applyTitleCase({ typography }: Stage, text: string): string {

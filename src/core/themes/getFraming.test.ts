@@ -17,7 +17,7 @@ test.each(THEME_IDS)(
   'with the default stats, %s leaves the route a quarter of the short side in every aspect',
   (themeId) => {
     for (const aspect of ASPECTS) {
-      for (const [name, box] of Object.entries(getFraming({ ...overlay, themeId, aspect }))) {
+      for (const [name, box] of Object.entries(getFraming({ ...overlay, themeId, aspect }, 3))) {
         expect.soft(Math.min(box.widthU, box.heightU), `${aspect} ${name}`).toBeGreaterThanOrEqual(25);
       }
     }
@@ -34,7 +34,7 @@ test('any choice leaves the camera boxes inside the frame', () => {
     crew: fc.constantFrom([], Array(21).fill(member)),
   });
   const property = fc.property(choice, (choices) => {
-    for (const box of Object.values(getFraming({ ...overlay, ...choices }))) {
+    for (const box of Object.values(getFraming({ ...overlay, ...choices }, 16))) {
       expect(measureMarginU(box, getFrameBox(choices.aspect))).toBeGreaterThan(0);
       expect(Math.min(box.widthU, box.heightU)).toBeGreaterThan(12);
     }

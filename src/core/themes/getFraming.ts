@@ -18,7 +18,7 @@ function addHeadroom(route: Box, markerHeightU: number): Box {
 }
 
 /** `markerHeightU` is that of the tallest marker. */
-export function getFraming(spec: OverlaySpec, markerHeightU = 0): Framing {
+export function getFraming(spec: OverlaySpec, markerHeightU: number): Framing {
   const { intro, outro } = THEMES[spec.themeId];
   return {
     introRoute: addHeadroom(intro.layOut(spec).route, markerHeightU),

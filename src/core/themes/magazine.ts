@@ -143,7 +143,7 @@ export const magazine: Theme = {
       ),
     createDrawing(stage, regions) {
       const { frame, spec, t } = stage;
-      const [mastheadArea, folioBox] = splitBottom(regions.head, FOLIO_HEIGHT_U);
+      const [mastheadArea, folioBox] = splitBottom(regions.head, FOLIO_HEIGHT_U, 0.6);
       const mastheadStyle = { ...getFigureStyle(stage, 25), shadow: undefined };
       const mastheadOptions = { minSizeU: 6, leadingEm: 0.1, alignX: 'center', alignY: 'end' } as const;
       const masthead = fitText(

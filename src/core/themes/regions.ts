@@ -33,7 +33,7 @@ const SECTION_GAP_U = 3;
 const ROUTE_SIDE_MARGIN_U = 9;
 /** Markers stand above their ground point, so the route keeps further from what is above it. */
 const ROUTE_TOP_MARGIN_U = 6;
-const ROUTE_BOTTOM_MARGIN_U = 4;
+const ROUTE_BOTTOM_MARGIN_U = 4.2;
 
 export const getPosterArrangement = (aspect: Aspect): Arrangement => (aspect === '16:9' ? 'column' : 'split');
 

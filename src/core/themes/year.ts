@@ -12,7 +12,7 @@ import {
 import { getShownDate, getSportName } from '../overlay/headings';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
-import { getFigureStyle, type Stage } from '../overlay/Stage';
+import { getFigureStyle, omitStat, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
 import { createSummary, createTotals, getSummaryHeight } from '../overlay/summary/createSummary';
 import { fitText, type Block } from '../overlay/text/fitText';
@@ -56,6 +56,9 @@ function describeYear(stage: Stage): { numerals: string; caption: string; month:
   const { value, unit } = formatSportDistance(totals.distanceM, spec.summary.sport, stage);
   return { numerals: value, caption: unit, month: null };
 }
+
+const getTotalsStage = (stage: Stage) =>
+  isStatShown(stage.spec, 'date') ? stage : omitStat(stage, 'distance');
 
 /** As large as `area` allows, resting on its bottom edge. The digits rise one after another, like a counter's. */
 function createNumerals(stage: Stage, numerals: string, area: Box): Block {
@@ -117,7 +120,7 @@ export const year: Theme = {
         addRise(date.box, date.draw),
         month === null ? null : createMonthStrip(stage, month, stripBox),
         addRise(title.box, title.draw),
-        createTotals(stage, totalsBox, 'compact'),
+        createTotals(getTotalsStage(stage), totalsBox, 'compact'),
       ];
       return groupDrawings([createRegionScrims(stage, regions, 0.7), staggerDrawings(parts, 0.8)]);
     },
@@ -146,7 +149,7 @@ export const year: Theme = {
         addSlide(0, 3, fitText(stage, caption.toUpperCase(), dateArea, dateStyle).draw),
         addSlide(0, 3, fitTitle(stage, titleArea, 6, { leadingEm: 0.2, alignY: 'end' }).draw),
       ]);
-      const summary = createSummary(stage, foot, CHART_STYLE);
+      const summary = createSummary(getTotalsStage(stage), foot, CHART_STYLE);
       return groupDrawings([createRegionScrims(stage, regions), staggerDrawings([headline, summary], 0.7)]);
     },
   },

@@ -3,7 +3,7 @@ import { getBottom, getCenter, getRight } from '../../../src/core/overlay/boxes'
 import type { CardContent } from '../../../src/core/overlay/Card';
 import type { OverlayFrame } from '../../../src/core/overlay/OverlayFrame';
 import type { OverlaySpec } from '../../../src/core/overlay/OverlaySpec';
-import { getFraming } from '../../../src/core/themes/getFraming';
+import { layOutTravel } from '../../../src/core/overlay/layOutTravel';
 import { buildOverlayFrame } from '../../builders/buildOverlayFrame';
 
 function listCards({ summary, crew }: OverlaySpec): CardContent[] {
@@ -35,7 +35,7 @@ function listCards({ summary, crew }: OverlaySpec): CardContent[] {
 /** The poster, the summary, and every card with the tallest marker in the corners and the middle of its box. */
 export function buildFrames(spec: OverlaySpec): Record<string, OverlayFrame> {
   const { totals, sport } = spec.summary;
-  const box = getFraming(spec).athlete;
+  const box = layOutTravel(spec).athlete;
   const points = [
     getCenter(box),
     box,

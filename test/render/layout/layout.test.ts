@@ -1,16 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { launchChromium } from '../../../dev/headless/launchChromium';
-import { buildEnginePage } from '../../../scripts/buildEnginePage';
-import { getAssetPath } from '../../../src/core/basics/AssetId';
 import { ASPECTS } from '../../../src/core/basics/frameGeometry';
 import { LANGUAGES } from '../../../src/core/language/Language';
 import { PANEL_THEME_IDS, THEME_IDS, type OverlaySpec } from '../../../src/core/overlay/OverlaySpec';
-import { FONTS } from '../../../src/core/overlay/text/fonts';
 import { STAT_IDS } from '../../../src/core/stats/StatId';
 import { buildStoryboard } from '../../builders/buildStoryboard';
 import { buildWorkout } from '../../builders/buildWorkout';
 import { buildFrames } from './buildFrames';
+import { openLayoutPage } from './openLayoutPage';
 
 const LONG_TITLE = 'Jungfrau Mountain Marathon, from Interlaken up to the Eiger glacier with my club';
 
@@ -72,13 +69,7 @@ let page;
 
 beforeAll(async () => {
   browser = await launchChromium();
-  page = await browser.newPage();
-  await page.setContent(await buildEnginePage('test/render/layout/layoutPage.ts'));
-  const fonts = Object.values(FONTS).map(async ({ assetId }) => [
-    assetId,
-    await readFile(getAssetPath(assetId), 'base64'),
-  ]);
-  await page.evaluate((files) => window.loadFonts(files), Object.fromEntries(await Promise.all(fonts)));
+  page = await openLayoutPage(browser);
 });
 
 afterAll(() => browser.close());

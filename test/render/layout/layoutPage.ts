@@ -7,8 +7,10 @@ import { getSafeArea } from '../../../src/core/overlay/safeArea';
 import { FONTS } from '../../../src/core/overlay/text/fonts';
 import { createOverlay } from '../../../src/core/themes/createOverlay';
 import { listFontIds } from '../../../src/core/themes/listFontAssets';
+import { createContext } from '../../../src/engine/canvas/createContext';
 import { createTypesetter } from '../../../src/engine/canvas/createTypesetter';
 import { loadFonts } from '../../../src/engine/canvas/loadFonts';
+import { paintWithPen } from '../../../src/engine/canvas/paintWithPen';
 import { recordTexts, type Outline } from './recordTexts';
 
 /** The separating axis test. */
@@ -70,8 +72,24 @@ function inspectLayout(spec: OverlaySpec, frames: Record<string, OverlayFrame>) 
   return { faults, texts };
 }
 
+/** Paints the overlay over two colours, so that a blur has an edge to work on, and returns a PNG data URL. */
+function paintOverlay(spec: OverlaySpec, frame: OverlayFrame): string {
+  const context = createContext(180, 320);
+  const typesetter = createTypesetter(spec.language);
+  const overlay = createOverlay(spec, 'satellite', typesetter);
+  paintWithPen({ context, pxPerU: 1.8 }, { typesetter, images: { getImage: () => undefined } }, (pen) => {
+    pen.drawBox({ xU: 0, yU: 0, widthU: 100, heightU: 180 }, { fill: '#FFFFFF' });
+    pen.drawBox({ xU: 0, yU: 0, widthU: 30 + frame.videoS, heightU: 180 }, { fill: '#204020' });
+    overlay.paintBelowMarkers(pen, frame);
+    overlay.paintAboveMarkers(pen, frame);
+  });
+  return context.canvas.toDataURL();
+}
+
 // JSON strings cross into the page many times faster than Playwright's own serialization.
 Object.assign(window, {
+  paintOverlay,
+  measureText: createTypesetter('en').measureText,
   loadFonts: (base64ByAssetId) =>
     loadFonts(Object.keys(FONTS), {
       getBlob: (assetId) => new Blob([toByteArray(base64ByAssetId[assetId])]),

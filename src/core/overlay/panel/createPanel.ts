@@ -1,17 +1,15 @@
-import type { Box } from '../../basics/frameGeometry';
 import { getAt, getFraction } from '../../basics/interpolation';
 import type { LiveValues } from '../../stats/LiveValues';
 import { getShownProfile } from '../../stats/stats';
-import { createBox, getBottom, getRight, insetBox } from '../boxes';
-import { addSlide, addWipe, groupDrawings, staggerDrawings, type Drawing } from '../Drawing';
+import { addSlide, staggerDrawings, type Drawing } from '../Drawing';
 import { createProfile } from '../createProfile';
 import { layOutFigureRow, paintFigure } from '../figures';
 
-import { createSlantedPlate } from '../createSlantedPlate';
 import { getAccentStage, type Stage } from '../Stage';
-import { layOutPanel, PLATE_PADDING_U, type PanelLayout, type PanelRow } from './layOutPanel';
+import { createPanelBacking } from './createPanelBacking';
+import { layOutPanel, type PanelLayout, type PanelRow } from './layOutPanel';
 import { listWidestValues } from './listWidestValues';
-import { getPlateStage, paintPlate, PANEL_THEMES } from './panelThemes';
+import { getPlateStage, PANEL_THEMES } from './panelThemes';
 
 const MAX_FIGURE_GAP_U = 16;
 
@@ -38,22 +36,6 @@ function layOutCells(stage: Stage, { rows }: PanelLayout) {
   return [...layOutGrid(heroStage, rows.slice(0, 1)), ...layOutGrid(stage, rows.slice(1))];
 }
 
-function createPlate(stage: Stage, panelBox: Box, heroBox: Box | undefined, contentRightU: number): Drawing {
-  const rightU = Math.min(getRight(panelBox), contentRightU + 2 * PLATE_PADDING_U);
-  const box = { ...panelBox, widthU: rightU - panelBox.xU };
-  const plate: Drawing = (pen) => paintPlate(pen, stage, box);
-  if (!heroBox || !PANEL_THEMES[stage.spec.panelTheme].hasAccentBlock) return addWipe(box, plate);
-
-  const isOnlyLine = getBottom(box) - getBottom(heroBox) < 2 * PLATE_PADDING_U;
-  const blockBottomU = isOnlyLine ? getBottom(box) : getBottom(heroBox) + 1.2;
-  const blockBox = createBox(box.xU - 3, box.yU, getRight(heroBox) + 2 * PLATE_PADDING_U, blockBottomU);
-  const block = createSlantedPlate(blockBox, stage.spec.accentColor);
-  return addWipe(
-    box,
-    groupDrawings([plate, (pen, progress) => pen.withClip(box, 0, () => block(pen, progress))]),
-  );
-}
-
 /** Returns the function that gives the stat panel for one frame's values. */
 export function createPanel(pictureStage: Stage, widestLayout: PanelLayout): (live: LiveValues) => Drawing {
   const { spec } = pictureStage;
@@ -62,15 +44,14 @@ export function createPanel(pictureStage: Stage, widestLayout: PanelLayout): (li
   const heroWidthU = layOutCells(stage, widestLayout)[0]?.cell.box.widthU;
   const layout = layOutPanel(spec, heroWidthU) ?? widestLayout;
   const cells = layOutCells(stage, layout);
+  const backing = createPanelBacking(
+    stage,
+    layout,
+    cells.map(({ cell }) => cell.box),
+  );
   const profileM = getShownProfile(spec);
   const profile =
-    profileM &&
-    layout.profileBox &&
-    createProfile(profileM, insetBox(layout.profileBox, 0, 0.9), stage.palette);
-  const contentRightU = profile
-    ? getRight(layout.box)
-    : Math.max(...cells.map(({ cell }) => getRight(cell.box)));
-  const plate = hasPlate ? createPlate(stage, layout.box, cells[0]?.cell.box, contentRightU) : null;
+    profileM && backing.profileBox && createProfile(profileM, backing.profileBox, backing.profilePalette);
 
   return (live) => {
     const fraction = getFraction(live.distanceM, 0, spec.summary.totals.distanceM);
@@ -82,7 +63,7 @@ export function createPanel(pictureStage: Stage, widestLayout: PanelLayout): (li
       return (pen) => paintFigure(pen, stat.readLive(live, stage, spec.summary), cell);
     });
     return staggerDrawings(
-      [plate, staggerDrawings([...figures, drawProfile].map((part) => addSlide(0, 2, part)))],
+      [backing.draw, staggerDrawings([...figures, drawProfile].map((part) => addSlide(0, 2, part)))],
       0.7,
     );
   };

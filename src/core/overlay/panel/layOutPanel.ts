@@ -18,14 +18,14 @@ export interface PanelLayout {
   readonly profileBox: Box | null;
 }
 
-export const PLATE_PADDING_U = 1.7;
+export const PLATE_PADDING_U = 1.5;
 const ROW_GAP_U = 1.7;
 const COLUMN_GAP_U = 4.5;
 const MAX_HERO_WIDTH_U = 33;
 const MAX_ROW_LENGTH = 5;
 
 const ROW_HEIGHTS_U: Readonly<Record<Aspect, { hero: number; small: number }>> = {
-  '9:16': { hero: 10.6, small: 7.4 },
+  '9:16': { hero: 9.8, small: 7.2 },
   '4:5': { hero: 10, small: 7 },
   '1:1': { hero: 9.5, small: 6.5 },
   '16:9': { hero: 11.5, small: 8.2 },

@@ -34,7 +34,7 @@ export const PANEL_THEMES: Readonly<Record<PanelThemeId, PanelTheme>> = {
     radiusU: 0,
     hasAccentBlock: true,
     paintPlate(pen, box, accentColor) {
-      pen.drawBox(box, { fill: this.plateColor });
+      pen.drawBox(box, { fill: setAlpha(this.plateColor, 0.88) });
       pen.drawBox(splitBottom(box, 0.35)[1], { fill: accentColor });
     },
   },

@@ -30,7 +30,11 @@ function createRow(stage: Stage, { name, color, values }: TableRow, box: Box): D
   const valueWidthU = Math.max(MIN_VALUE_WIDTH_EM * style.sizeU, textBox.widthU / 4);
   const [nameBox, valuesBox] = splitRight(textBox, valueCount * valueWidthU);
   return groupDrawings([
-    createBoxDrawing(insetBox(colorBox, 0, 0.16 * box.heightU), { fill: color }),
+    createBoxDrawing(insetBox(colorBox, 0, 0.16 * box.heightU), {
+      fill: color,
+      stroke: stage.palette.faint,
+      strokeWidthU: 0.1,
+    }),
     fitText(stage, name, insetBox(nameBox, 0.2, 0), style, { minSizeU: 0.85 * style.sizeU }).draw,
     ...splitColumns(valuesBox, valueCount, 0.6).map(
       (valueBox, index) => fitText(stage, getAt(values, index), valueBox, style, { alignX: 'end' }).draw,

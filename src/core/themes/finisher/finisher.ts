@@ -4,11 +4,11 @@ import { addSlide, groupDrawings, staggerDrawings, type Drawing } from '../../ov
 import { getRaceTitle, getShownDate, joinWithDots } from '../../overlay/headings';
 import type { OverlaySpec } from '../../overlay/OverlaySpec';
 import { getContentArea, getOutroArea } from '../../overlay/safeArea';
-import { getLabelStyle, getTitleStyle, type Stage } from '../../overlay/Stage';
+import { getLabelStyle, getTitleStyle, omitStat, type Stage } from '../../overlay/Stage';
 import type { ChartStyle } from '../../overlay/summary/createSplitBars';
 import { createSummary, getSummaryHeight } from '../../overlay/summary/createSummary';
 import { fitText } from '../../overlay/text/fitText';
-import { isStatShown } from '../../stats/stats';
+
 import { centerArea, createRegionScrims, divideArea, getSummaryArrangement } from '../regions';
 import type { Theme } from '../Theme';
 import { createBib } from './createBib';
@@ -40,9 +40,7 @@ const CHART_STYLE: ChartStyle = {
 };
 
 function getFinishTime(spec: OverlaySpec): number | null {
-  const finishTimeS =
-    spec.race.finishTimeS ?? (isStatShown(spec, 'time') ? spec.summary.totals.elapsedS : null);
-  return finishTimeS === 0 ? null : finishTimeS;
+  return spec.race.finishTimeS === 0 ? null : spec.race.finishTimeS;
 }
 
 const splitIntroTape = (spec: OverlaySpec) =>
@@ -112,10 +110,7 @@ export const finisher: Theme = {
       const finishTimeS = getFinishTime(spec);
       const [headingBox, clockBox] = splitLeft(head, 0.47 * head.widthU, 2.5);
       // The clock shows the time, and the official time can differ from the recording's.
-      const summaryStage = {
-        ...stage,
-        spec: { ...spec, statIds: spec.statIds.filter((statId) => statId !== 'time') },
-      };
+      const summaryStage = omitStat(stage, 'time');
       const parts = [
         createTape(stage, splitOutroTape(spec)[0]),
         addSlide(0, 5, createRaceHeading(stage, finishTimeS === null ? head : headingBox)),
