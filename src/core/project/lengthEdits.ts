@@ -8,7 +8,7 @@ export const FIXED_LENGTH_RANGE_S = { min: 10, max: 600 };
 
 type DestinationPreset = Pick<ExportSettings, 'aspect' | 'lengthMode'> & { readonly fixedS?: number };
 
-export const DESTINATION_PRESETS: Readonly<Record<Destination, DestinationPreset>> = {
+const DESTINATION_PRESETS: Readonly<Record<Destination, DestinationPreset>> = {
   story: { aspect: '9:16', lengthMode: 'fixed', fixedS: 30 },
   reels: { aspect: '9:16', lengthMode: 'fixed', fixedS: 45 },
   shorts: { aspect: '9:16', lengthMode: 'fixed', fixedS: 60 },

@@ -29,7 +29,8 @@ export function spreadMarkers(
     if (nearCount === 0) return athlete;
 
     const radiusU = spreadShare * spacingU * (nearCount < 1 ? nearCount : Math.sqrt((nearCount + 1) / 2));
-    const angleRad = (athleteIndex - 1) * GOLDEN_ANGLE_RAD;
+    // The first member moves left, which is the side of their name tag.
+    const angleRad = Math.PI + (athleteIndex - 1) * GOLDEN_ANGLE_RAD;
     const downU = radiusU * Math.sin(angleRad);
     // A marker that moves down the screen comes nearer, and is painted over those above it.
     const depthM = point.depthM * (1 - downU / 100);

@@ -14,8 +14,8 @@ const HALT = { minSpeed: 0.15, closeUpStrength: 0 };
 const SLOWDOWNS = {
   start: { ...HALT, minSpeed: 0.4, easeS: 0.3, holdS: 0.05 },
   finish: { ...HALT, minSpeed: 0.4, easeS: 0.3, holdS: 0.2 },
-  leg: { ...HALT, easeS: 0.3, holdS: 1.7 },
-  transition: { ...HALT, easeS: 0.5, holdS: 1.2 },
+  leg: { ...HALT, easeS: 0.2, holdS: 2.1 },
+  transition: { ...HALT, easeS: 0.4, holdS: 1.5 },
   rest: { ...HALT, easeS: 0.7, holdS: 0.7 },
   wait: { ...HALT, easeS: 0.5, holdS: 2.4 },
   photo: { easeS: 2.2, minSpeed: 0.35, holdS: 0, closeUpStrength: 0 },

@@ -18,6 +18,8 @@ const MAX_SKIP_SHARE = 0.4;
 const HALT = { minS: 0.05, maxSpeed: 0.2 };
 /** Progress also grows a little with time alone, so that it can be inverted where nobody moves. */
 const TIME_WEIGHT = 0.02;
+/** The mean progress of more athletes is no smoother, and only slows an edit. */
+const MAX_PACING_ATHLETES = 5;
 
 /** The clock of the travel phase before any slow-down, from the owner's first visible point to the last. */
 export interface BaseClock {
@@ -130,7 +132,7 @@ export const planBaseClock = memoizePerObject(
 
     const haltTimesS = listHaltTimes(getAt(paths, 0), linear);
     const timesS = [...evenWorkoutS, ...linear.workoutS, ...haltTimesS].sort((a, b) => a - b);
-    const progress = measureProgress(paths, linear, timesS);
+    const progress = measureProgress(paths.slice(0, MAX_PACING_ATHLETES), linear, timesS);
     const evenProgress = smoothProgress(resampleSeries(timesS, progress, evenWorkoutS));
 
     const knotProgress = [...evenProgress, ...progress].sort((a, b) => a - b);
