@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '../basics/units';
 import { getFocalLength } from '../geo/CameraPose';
 
 /** Wide enough that the horizon lies inside the frame at the travel pitch. */
-const VERTICAL_FOVS_DEG: Readonly<Record<Aspect, number>> = { '9:16': 72, '4:5': 66, '1:1': 64, '16:9': 58 };
+const VERTICAL_FOVS_DEG: Readonly<Record<Aspect, number>> = { '9:16': 72, '4:5': 66, '1:1': 64, '16:9': 62 };
 
 /** One lens films the whole video. */
 export interface Lens {

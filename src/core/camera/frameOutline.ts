@@ -20,12 +20,14 @@ const CLEARANCE_MARGIN_DEG = 8;
 const PULL_BACK_RATIO = 1.25;
 const MAX_PULL_BACK_COUNT = 20;
 const PROBE_COUNT = 16;
+/** Probes float about 1 U above the route, since a lower bank hides nothing visible from this far. */
+const PROBE_HEIGHT_RATIO = 0.008;
 const SIGHT_SAMPLE_COUNT = 7;
 const SWING_SAMPLE_COUNT = 5;
 
 /** Costs are relative to the logarithm of the distance: 0.1 is as bad as a route drawn 10% smaller. */
 const GRAZING_COST = 2;
-const COST_PER_RISE_DEG = 0.022;
+const COST_PER_RISE_DEG = 0.032;
 
 /** How a shot of the whole route should look. */
 export interface Composition {
@@ -78,7 +80,8 @@ function measureGrazingCost({ ground, outline }: FlightContext, shot: Shot): num
   let grazingCostSum = 0;
   for (let index = 0; index < PROBE_COUNT; index++) {
     const point = getAt(outline.points, Math.floor(((index + 0.5) / PROBE_COUNT) * outline.points.length));
-    grazingCostSum += getGrazingCost(measureSightLiftDeg(ground, point, eye, SIGHT_SAMPLE_COUNT));
+    const probe = { ...point, zM: point.zM + PROBE_HEIGHT_RATIO * shot.distanceM };
+    grazingCostSum += getGrazingCost(measureSightLiftDeg(ground, probe, eye, SIGHT_SAMPLE_COUNT));
   }
   return (GRAZING_COST * grazingCostSum) / PROBE_COUNT;
 }
