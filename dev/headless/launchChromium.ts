@@ -56,6 +56,7 @@ export function launchChromium(): Promise<Browser> {
       ...graphicsFlags,
       '--enable-unsafe-swiftshader',
       '--disable-quic',
+      '--disable-lcd-text',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   });
