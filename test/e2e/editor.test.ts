@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { buildGpxText } from '../builders/buildGpx';
 import { buildWorkout } from '../builders/buildWorkout';
 import { launchApp } from './support/launchApp';
 
@@ -77,4 +78,20 @@ test('the preview says when it needs a connection, and recovers when it returns'
 
   const readStatus = () => app.evaluate(({ flows }) => flows.store.get(flows.editor.preview.statusAtom));
   await expect.poll(readStatus, POLL).toEqual({ state: 'sharp' });
+});
+
+test('a file shared while Make Video is open replaces the open project', async () => {
+  const app = await launchEditor();
+  await app.pressButton('Make Video');
+  await app.getButton('Close').waitFor();
+
+  await app.evaluate(
+    ({ standIns }, text) => standIns.importing.shareFiles([new File([text], 'run.gpx')]),
+    buildGpxText(),
+  );
+
+  await app.getButton(/^Chur run: edit/).waitFor();
+  await app.waitForPreview();
+  await app.pressButton('Back');
+  await expect.poll(() => app.getButton(/^More options/).count(), POLL).toBe(2);
 });
