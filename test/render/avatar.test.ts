@@ -7,7 +7,7 @@ import { buildTriathlonOptions } from '../builders/buildTriathlonOptions';
 import { buildWorkout } from '../builders/buildWorkout';
 import { createStandInProvider } from '../tileServer/createStandInProvider';
 import { startTileServer } from '../tileServer/startTileServer';
-import { findColor } from '../video/findColor';
+import { measureMagenta } from '../video/measureMagenta';
 import { getMeanDifference } from '../video/pictures';
 import { renderPicture } from '../video/renderPicture';
 
@@ -49,7 +49,7 @@ describe.each(['avatar3d', 'avatar2d'])('%s', (marker) => {
       buildTriathlonStoryboard({ marker, colors: MAGENTA_COLORS, ...choices }),
       'run',
     );
-    const heightShare = findColor(picture, 'magenta').heightPx / SHORT_SIDE_PX;
+    const heightShare = measureMagenta(picture).heightPx / SHORT_SIDE_PX;
     expect(heightShare).toBeGreaterThan(0.11);
     expect(heightShare).toBeLessThan(0.17);
   });
@@ -57,11 +57,7 @@ describe.each(['avatar3d', 'avatar2d'])('%s', (marker) => {
   test("has its bike in a triathlon's ride and in no other leg", async () => {
     const storyboard = buildTriathlonStoryboard({ marker, camera: 'overview', colors: { bike: '#FF00FF' } });
     const pictures = await Promise.all(['swim', 'ride', 'run'].map((sport) => renderLeg(storyboard, sport)));
-    expect(pictures.map((picture) => findColor(picture, 'magenta').pixelCount > 0)).toEqual([
-      false,
-      true,
-      false,
-    ]);
+    expect(pictures.map((picture) => measureMagenta(picture).pixelCount > 0)).toEqual([false, true, false]);
   });
 
   test('is drawn the same whichever frame came before', async () => {

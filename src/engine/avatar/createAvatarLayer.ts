@@ -60,7 +60,7 @@ export async function createAvatarLayer({ storyboard, assets }: Content): Promis
     atlas.setSize(columnCount * cellPx * SUPERSAMPLING, rowCount * cellPx * SUPERSAMPLING);
 
     // The sprite snaps to whole pixels, and the figure moves within its cell by the remainder.
-    const motion = computeMotion(athlete.activities, videoS);
+    const motion = computeMotion(athlete.activities, videoS, athlete.athleteIndex);
     const xPx = athlete.point.xU * pxPerU;
     const yPx = size.heightPx - athlete.point.yU * pxPerU;
     const leftPx = Math.round(xPx - cellPx / 2);

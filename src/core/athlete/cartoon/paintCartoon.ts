@@ -11,7 +11,7 @@ import { WATER_LEVEL_M } from '../poses/computeSwimPose';
 import { sampleWave } from '../poses/cycles';
 import { PELVIS } from '../rig/bones';
 import { createRotation } from '../rig/Rotation';
-import { rotateSkeleton, transformPoint } from '../rig/Skeleton';
+import { rotateSkeleton, transformPoint, type Skeleton } from '../rig/Skeleton';
 import { paintDrawing } from './Drawing';
 import { HEAD_DRAWINGS } from './headDrawings';
 import { paintArm, paintLeg, paintTorso } from './paintCartoonBody';

@@ -15,7 +15,7 @@ const LEFTWARD_SINE = -0.4;
 const FORESHORTENING = 0.9;
 
 export function paintCartoonMarker(pen: Pen, athlete: AthleteFrame, videoS: VideoS): void {
-  const motion = computeMotion(athlete.activities, videoS);
+  const motion = computeMotion(athlete.activities, videoS, athlete.athleteIndex);
   const isMirrored = Math.sin(athlete.screenHeadingDeg * RADIANS_PER_DEGREE) < LEFTWARD_SINE;
   const { leanDeg } = computeLean(athlete, motion);
   const scale = (FORESHORTENING * AVATAR_U_PER_M) / CENTIMETRES_PER_METRE;

@@ -27,6 +27,8 @@ export interface Part {
   readonly gloss?: number;
   /** Whether the face is projected on this part. */
   readonly hasFace?: boolean;
+  /** Whether the lower end of this head part lies on the back and moves with it. */
+  readonly isDraped?: boolean;
 }
 
 export function resolveTint(tint: Tint, colors: Avatar['colors']): HexColor {

@@ -20,7 +20,7 @@ import {
   type Solid,
 } from './solids';
 
-interface HairModel {
+interface HairModel extends Pick<Part, 'isDraped'> {
   /** Headwear presses it against the head. */
   readonly volume: Solid;
   /** A ponytail or a bun, which keeps its shape. `root` is where it leaves the head. */
@@ -136,6 +136,7 @@ const HAIR_MODELS: Readonly<Record<Exclude<Hairstyle, 'bald'>, HairModel>> = {
     ),
   },
   long: {
+    isDraped: true,
     volume: uniteSolids(
       [
         subtractSolid(
@@ -194,9 +195,9 @@ function pressHair(hair: Solid, coverage: HatCoverage): Solid {
 }
 
 export function createHairPart(hairstyle: Exclude<Hairstyle, 'bald'>, coverage: HatCoverage | null): Part {
-  const { volume, createKnot } = HAIR_MODELS[hairstyle];
+  const { volume, createKnot, isDraped } = HAIR_MODELS[hairstyle];
   const solid = coverage ? pressHair(volume, coverage) : volume;
-  const part: Part = { attachment: 'head', solid, tint: 'hair', gloss: 0.25 };
+  const part: Part = { attachment: 'head', solid, tint: 'hair', gloss: 0.25, isDraped };
   if (!createKnot) return part;
   const root = coverage === 'crown' ? LOW_KNOT_ROOT : HIGH_KNOT_ROOT;
   const tie = createSphere(root, 0.036);

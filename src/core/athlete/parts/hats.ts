@@ -38,7 +38,7 @@ const createBand = (cranium: Solid) =>
 /** The bill of a cap, which curves down at its sides. */
 const BILL = intersectSolids(
   [
-    (x, _y, z) => Math.abs(z - 0.07 + 1.7 * x * x) - BRIM_HALF_THICKNESS_M,
+    (x, y, z) => Math.abs(z - 0.054 - 0.13 * y + 1.5 * x * x) - BRIM_HALF_THICKNESS_M,
     createEllipsoid([0, 0.135, 0.06], [0.118, 0.125, 0.2]),
   ],
   EDGE_ROUNDING_M,

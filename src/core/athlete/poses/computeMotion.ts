@@ -25,6 +25,7 @@ export interface Motion {
 export const BLEND_S = 0.7;
 /** In a shorter rest, turning to the viewer and back would be a spin. */
 const MIN_TURNED_REST_S = 2;
+const CREW_OFFSET_S = 0.27;
 
 /** In video seconds, so the cadence does not depend on the speed-up. */
 export const CYCLE_S = { run: 0.7, walk: 1.05, ride: 0.75, swim: 1.6, stand: 6, celebrate: 0.75 } as const;
@@ -42,12 +43,12 @@ function weighClips(clips: readonly ActivityClip[], videoS: VideoS) {
 }
 
 /** The cranks and wheels turn only while the athlete moves. */
-function countCrankTurns(clips: readonly ActivityClip[], videoS: VideoS): number {
+function sumMovingTimeS(clips: readonly ActivityClip[], videoS: VideoS): number {
   let movingS = 0;
   clips.forEach(({ action, startS }, index) => {
     if (action === 'move') movingS += clamp(videoS, startS, clips[index + 1]?.startS ?? Infinity) - startS;
   });
-  return movingS / CYCLE_S.ride;
+  return movingS;
 }
 
 function facesViewer(clip: ActivityClip, clips: readonly ActivityClip[]): boolean {
@@ -74,16 +75,18 @@ function computeClipPose({ action, sport }: ActivityClip, videoS: VideoS, crankT
   }
 }
 
-export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS): Motion {
+/** `athleteIndex` offsets the cycles, so that a crew does not move in lockstep. */
+export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS, athleteIndex = 0): Motion {
+  const offsetS = athleteIndex * CREW_OFFSET_S;
   const weightedClips = weighClips(clips, videoS);
-  const crankTurns = countCrankTurns(clips, videoS);
+  const crankTurns = (sumMovingTimeS(clips, videoS) + offsetS) / CYCLE_S.ride;
   const sumWeights = (isIncluded: (clip: ActivityClip) => boolean) =>
     weightedClips.reduce((sum, { clip, weight }) => (isIncluded(clip) ? sum + weight : sum), 0);
   return {
     sport: getCurrentSport(clips, videoS),
     skeleton: blendSkeletons(
       weightedClips.map(({ clip, weight }) => ({
-        skeleton: solvePose(computeClipPose(clip, videoS, crankTurns)),
+        skeleton: solvePose(computeClipPose(clip, videoS + offsetS, crankTurns)),
         weight,
       })),
     ),

@@ -1,11 +1,10 @@
 import { MeshoptSimplifier } from 'meshoptimizer/simplifier';
 import type { Part } from '../../../core/athlete/parts/Part';
 import type { Solid } from '../../../core/athlete/parts/solids';
-import { BONES, HEAD_CENTER, HEAD_SCALE } from '../../../core/athlete/rig/bones';
-import { computeSkinWeights } from '../../../core/athlete/rig/computeSkinWeights';
 import { addVectors, normalizeVector, scaleVector } from '../../../core/athlete/rig/vectors';
 import { clamp, getAt, smoothstep } from '../../../core/basics/interpolation';
 import type { Vector } from '../../../core/geo/CameraPose';
+import { bindToBones } from './bindToBones';
 import { extractSurface } from './extractSurface';
 import type { MeshDetail, PartMesh, PartVertex } from './PartMesh';
 import { splitByRegions, type RegionMesh } from './splitByRegions';
@@ -47,24 +46,6 @@ function computeOpenness(solid: Solid, point: Vector, normal: Vector): number {
     clamp(solid(...addVectors(point, scaleVector(normal, probeM))) / probeM, 0, 1),
   );
   return ratios.reduce((sum, ratio) => sum + ratio) / ratios.length;
-}
-
-function bindToBones(
-  { attachment }: Part,
-  point: Vector,
-): Pick<PartVertex, 'position' | 'boneIndices' | 'boneWeights'> {
-  if (attachment !== 'body') {
-    const position = attachment === 'head' ? addVectors(scaleVector(point, HEAD_SCALE), HEAD_CENTER) : point;
-    return { position, boneIndices: [BONES.indexOf(attachment), 0, 0], boneWeights: [1, 0, 0] };
-  }
-  const strongestFirst = computeSkinWeights(point).sort((first, second) => second[1] - first[1]);
-  const getIndex = (rank: number) => BONES.indexOf(getAt(strongestFirst, rank)[0]);
-  const getWeight = (rank: number) => getAt(strongestFirst, rank)[1];
-  return {
-    position: point,
-    boneIndices: [getIndex(0), getIndex(1), getIndex(2)],
-    boneWeights: [getWeight(0), getWeight(1), getWeight(2)],
-  };
 }
 
 /** The skin weights count towards the error, so that a limb keeps the vertices that it needs to bend. */
