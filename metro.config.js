@@ -1,6 +1,10 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { execFileSync } = require('node:child_process');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getDefaultConfig(__dirname);
+// Xcode and Gradle start Metro themselves. Building here keeps a stale engine page out of their bundles.
+execFileSync(process.execPath, ['--require', 'tsx/cjs', 'scripts/writeEnginePage.ts'], { cwd: __dirname });
+
+const config = getSentryExpoConfig(__dirname);
 config.resolver.assetExts.push('gpx', 'txt');
 
 module.exports = config;
