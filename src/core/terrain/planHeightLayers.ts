@@ -11,11 +11,14 @@ export interface HeightLayer {
 }
 
 /** Finer samples than this add nothing that the terrain mesh can show. */
-const MIN_SAMPLE_SPACING_M = 6;
+const MIN_SAMPLE_SPACING_M = 9;
 /** Bounds the download and the memory for a route of any length. */
 const MAX_FINEST_LAYER_SAMPLES = 20 * 512 * 512;
 /** Each layer has a quarter of the previous layer's resolution and reaches four times as far. */
-const LAYER_ZOOM_OFFSETS = [0, 2, 4, 6];
+const LAYER_ZOOM_STEP = 2;
+/** The coarsest layer reaches to where the haze hides the ground, also when the whole route is in view. */
+const MIN_REACH_M = 35_000;
+const REACH_PER_ROUTE_RADIUS = 20;
 const POINTS_PER_TILE = 4;
 
 /** Points at most about `spacingM` apart, across hidden stretches too, since the camera flies over them. */
@@ -53,6 +56,12 @@ function createLayer(paths: readonly RoutePath[], world: WorldSpace, zoom: numbe
   return { zoom, tiles: [...tiles.values()] };
 }
 
+function getRouteRadiusM(paths: readonly RoutePath[]): number {
+  return Math.max(
+    ...paths.flatMap((path) => [path.xM, path.yM]).map((valuesM) => Math.max(...valuesM.map(Math.abs))),
+  );
+}
+
 /** All the heights that a video needs, finest layer first. They depend on the routes alone, not on the camera. */
 export function planHeightLayers(routes: RouteSet, source: TerrainSource): HeightLayer[] {
   const world = createWorldSpace(routes.origin);
@@ -64,7 +73,12 @@ export function planHeightLayers(routes: RouteSet, source: TerrainSource): Heigh
   let finestZoom = maxZoom;
   while (finestZoom > 0 && createLayer(routes.paths, world, finestZoom).tiles.length > maxTileCount)
     finestZoom--;
-  return LAYER_ZOOM_OFFSETS.filter((offset) => offset <= finestZoom).map((offset) =>
-    createLayer(routes.paths, world, finestZoom - offset),
-  );
+
+  const reachM = Math.max(MIN_REACH_M, REACH_PER_ROUTE_RADIUS * getRouteRadiusM(routes.paths));
+  const layers: HeightLayer[] = [];
+  for (let zoom = finestZoom; zoom >= 0; zoom -= LAYER_ZOOM_STEP) {
+    layers.push(createLayer(routes.paths, world, zoom));
+    if (world.worldSizeM / 2 ** zoom / 2 >= reachM) break;
+  }
+  return layers;
 }
