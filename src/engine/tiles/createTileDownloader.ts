@@ -2,7 +2,7 @@ import { clamp } from '../../core/basics/interpolation';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import type { MapFailure } from '../../core/maps/MapProvider';
 import type { TileBytes } from './createTileCache';
-import { requestTile } from './requestTile';
+import { createTileRequester } from './createTileRequester';
 
 const RETRY_DELAYS_MS = [250, 750, 2_000];
 /** A 429 reply that names no time pauses for this multiple of the retry delay. */
@@ -19,6 +19,7 @@ function waitMilliseconds(durationMs: number): Promise<unknown> {
 
 /** Returns a function that downloads one tile, with retries. A 429 reply pauses all of its downloads. */
 export function createTileDownloader(): (url: string) => Promise<Result<TileBytes, MapFailure>> {
+  const requestTile = createTileRequester();
   let pausedUntilMs = 0;
 
   return async function downloadTile(url) {

@@ -7,7 +7,7 @@ export type TileReply =
   | { readonly kind: 'rateLimited'; readonly retryAfterMs: number }
   | { readonly kind: 'refused' | 'serverError' | 'networkError' };
 
-const HEADERS_TIMEOUT_MS = 8_000;
+const STALL_TIMEOUT_MS = 8_000;
 /** Long, because parallel downloads share what may be a slow connection. */
 const TOTAL_TIMEOUT_MS = 45_000;
 const IMAGE_SIGNATURES = ['\x89PNG', '\xff\xd8\xff', 'RIFF'];
@@ -37,22 +37,33 @@ async function readResponse(response: Response): Promise<TileReply> {
   return isImage(bytes) ? { kind: 'tile', bytes } : { kind: 'networkError' };
 }
 
-/** Makes one attempt. */
-export async function requestTile(url: string): Promise<TileReply> {
-  const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const headersTimeout = AbortSignal.timeout(HEADERS_TIMEOUT_MS);
-  const totalTimeout = AbortSignal.timeout(TOTAL_TIMEOUT_MS);
-  headersTimeout.addEventListener('abort', abortRequest);
-  totalTimeout.addEventListener('abort', abortRequest);
-  try {
-    // The HTTP cache would hold a second copy, which `clearCache` could not delete.
-    const response = await fetch(url, { signal: controller.signal, cache: 'no-store', credentials: 'omit' });
-    headersTimeout.removeEventListener('abort', abortRequest);
-    return await readResponse(response);
-  } catch {
-    return { kind: 'networkError' };
-  } finally {
-    totalTimeout.removeEventListener('abort', abortRequest);
-  }
+/** Returns a function that makes one attempt. Its timeouts do not use `setTimeout`. */
+export function createTileRequester(): (url: string) => Promise<TileReply> {
+  let responseCount = 0;
+
+  return async function requestTile(url) {
+    const controller = new AbortController();
+    let response: Response | undefined;
+
+    // On a slow connection a request queues behind the others, so it has not stalled while they are being answered.
+    function abortWhenStalled() {
+      const initialResponseCount = responseCount;
+      AbortSignal.timeout(STALL_TIMEOUT_MS).addEventListener('abort', () => {
+        if (response) return;
+        if (responseCount === initialResponseCount) controller.abort();
+        else abortWhenStalled();
+      });
+    }
+
+    abortWhenStalled();
+    AbortSignal.timeout(TOTAL_TIMEOUT_MS).addEventListener('abort', () => controller.abort());
+    try {
+      // The HTTP cache would hold a second copy, which `clearCache` could not delete.
+      response = await fetch(url, { signal: controller.signal, cache: 'no-store', credentials: 'omit' });
+      responseCount++;
+      return await readResponse(response);
+    } catch {
+      return { kind: 'networkError' };
+    }
+  };
 }
