@@ -53,8 +53,8 @@ export function computeLandCover(
   const mottle = createBand(15, Math.max(64, 8 * grid.step), 4, 0.85);
   const slopes = computeGradient(heightsM, grid);
   const valleySlopes = computeGradient(riverOffsets, grid);
-  const regionNoise = createBand(19, 131_072, 8192, 0.9);
-  const unresolvedForest = 0.15 * (1 - getOctaveWeight(1024, grid));
+  const regionNoise = createBand(19, 524_288, 8192, 0.8);
+  const forestBlur = 0.5 * smoothstep(128, 2048, grid.step);
   // A coarse grid flattens the slopes, which would turn distant mountains into farmland.
   const unresolvedSlopePerM = 0.00012 * smoothstep(200, 2000, grid.step);
   const strataWeight = getOctaveWeight(40, grid);
@@ -78,6 +78,8 @@ export function computeLandCover(
     const south = slopes.south[index] ?? 0;
     const slope = Math.sqrt(east * east + south * south) + unresolvedSlopePerM * (summitsM[index] ?? 0);
     const soil = soilNoise[index] ?? 0;
+    const humidity = regionNoise[index] ?? 0;
+    const lowland = smoothstep(900, 600, summitsM[index] ?? 0);
     const detail = mottle[index] ?? 0;
     const aboveTreesKm = ((heightsM[index] ?? 0) - treeLineM) / 1000;
     const layer = (aboveTreesKm + 0.035 * soil + 0.012 * detail) / STRATUM_THICKNESS_KM;
@@ -90,7 +92,11 @@ export function computeLandCover(
       AMBIENT_LIGHT +
       (1 - AMBIENT_LIGHT) * Math.max(0, sunlight) * (1 + 0.16 * stratum * smoothstep(-0.1, 0.2, rock));
     cover.dryness[index] = clamp(
-      0.25 + 0.5 * smoothstep(-0.4, 0.3, aboveTreesKm) + 0.45 * soil + 0.14 * detail,
+      0.25 +
+        0.5 * smoothstep(-0.4, 0.3, aboveTreesKm) +
+        0.45 * soil -
+        0.6 * lowland * humidity +
+        0.14 * detail,
       0,
       1,
     );
@@ -98,7 +104,6 @@ export function computeLandCover(
     cover.snow[index] =
       aboveTreesKm - 0.52 - 0.3 * slope + 0.2 * south - 0.2 * soil + 0.09 * detail - 0.06 * stratum;
 
-    const lowland = smoothstep(900, 600, summitsM[index] ?? 0);
     const farmland = smoothstep(0.5, 0.2, slope) * smoothstep(-0.2, -0.4, aboveTreesKm);
     const town =
       clamp(
@@ -110,15 +115,18 @@ export function computeLandCover(
       farmland;
     const woodiness =
       (forestNoise[index] ?? 0) +
-      0.2 * (regionNoise[index] ?? 0) +
+      0.35 * lowland * humidity +
       0.06 * detail -
       0.3 +
       0.55 * smoothstep(0.15, 0.55, slope) +
       0.2 * south -
       0.3 * town;
-    const forest = smoothstep(-0.12, 0.08, woodiness - 1.2 * smoothstep(-0.35, 0.2, aboveTreesKm));
-    const scatteredTrees =
-      (unresolvedForest + 0.04 * smoothstep(-0.4, 0, woodiness)) * smoothstep(0.1, -0.1, aboveTreesKm);
+    const forest = smoothstep(
+      -0.12 - forestBlur,
+      0.08 + forestBlur,
+      woodiness - 1.2 * smoothstep(-0.35, 0.2, aboveTreesKm),
+    );
+    const scatteredTrees = 0.04 * smoothstep(-0.4, 0, woodiness) * smoothstep(0.1, -0.1, aboveTreesKm);
     cover.forest[index] = Math.max(forest, scatteredTrees) * smoothstep(0.1, -0.1, rock);
     cover.farmland[index] = farmland;
     cover.town[index] = town;

@@ -4,11 +4,13 @@ import {
   createField,
   getCoveringGrid,
   resampleSmoothly,
+  sampleField,
   toMapUnits,
   WORLD_SIZE,
   type Field,
   type Grid,
 } from './Grid';
+import { createNoise } from './noise';
 
 type Position = readonly [latDeg: number, lonDeg: number];
 type MountainRange = readonly [from: Position, to: Position, radiusKm: number, summitM: number];
@@ -38,7 +40,7 @@ const MOUNTAIN_RANGES: Readonly<Record<string, MountainRange>> = {
   coastMountains: [[61, -142], [50.5, -123], 170, 2600],
   cascades: [[49, -121.2], [42, -122.1], 75, 2200],
   sierraNevada: [[39.6, -120.5], [36.4, -118.3], 80, 3300],
-  californiaCoastRanges: [[41, -123.6], [34.6, -119.8], 90, 900],
+  californiaCoastRanges: [[40.5, -123.8], [35.2, -120.6], 80, 1200],
   northernRockies: [[55, -122], [44, -110], 230, 2900],
   southernRockies: [[41, -106.8], [36.5, -106.3], 170, 3900],
   sierraMadre: [[29, -108], [18.5, -98.5], 190, 2800],
@@ -50,6 +52,9 @@ const MOUNTAIN_RANGES: Readonly<Record<string, MountainRange>> = {
 
 const EQUATOR_KM = 40_075;
 const CELL_SIZE = 8192;
+/** A range has its full height within this fraction of its radius. */
+const CORE_EXTENT = 0.4;
+const OUTLINE_NOISE = { seed: 5, maxWavelength: 262_144, minWavelength: 32_768, persistence: 0.9 };
 
 const SEGMENTS = Object.values(MOUNTAIN_RANGES).map(([from, to, radiusKm, summitM]) => {
   const start = toMapUnits({ latDeg: from[0], lonDeg: from[1] });
@@ -58,7 +63,8 @@ const SEGMENTS = Object.values(MOUNTAIN_RANGES).map(([from, to, radiusKm, summit
   return { start, spanX: end.x - start.x, spanY: end.y - start.y, radius, summitM };
 });
 
-function getSummitHeightM(x: number, y: number): number {
+/** `extent` scales the radius of every range. */
+function getSummitHeightM(x: number, y: number, extent: number): number {
   let heightM = 0;
   for (const { start, spanX, spanY, radius, summitM } of SEGMENTS) {
     const fraction = clamp(
@@ -69,7 +75,8 @@ function getSummitHeightM(x: number, y: number): number {
     const offsetX = x - start.x - fraction * spanX;
     const offsetY = y - start.y - fraction * spanY;
     const distance = Math.sqrt(offsetX * offsetX + offsetY * offsetY);
-    if (distance < radius) heightM = Math.max(heightM, summitM * smoothstep(radius, radius * 0.4, distance));
+    if (distance < radius * extent)
+      heightM = Math.max(heightM, summitM * smoothstep(radius * extent, radius * CORE_EXTENT, distance));
   }
   return heightM;
 }
@@ -77,5 +84,9 @@ function getSummitHeightM(x: number, y: number): number {
 /** The rough height of the nearby summits: 0 away from the Earth's main mountain ranges. */
 export function computeSummitHeights(grid: Grid): Field {
   const cells = getCoveringGrid(grid, Math.max(CELL_SIZE, 4 * grid.step), 1);
-  return resampleSmoothly(createField(cells, getSummitHeightM), cells, grid);
+  const extents = createNoise(cells, OUTLINE_NOISE).map(
+    (value) => CORE_EXTENT + (1 - CORE_EXTENT) * Math.exp(0.7 * value),
+  );
+  const heightsM = createField(cells, (x, y) => getSummitHeightM(x, y, sampleField(extents, cells, x, y)));
+  return resampleSmoothly(heightsM, cells, grid);
 }

@@ -15,8 +15,9 @@ const HEDGE_WIDTH = 9;
 const SHADOW_LENGTH = 3;
 /** Above this pixel size, patterns are sampled at a random point of each pixel, which avoids moiré. */
 const MAX_FILTER_SIZE = 8;
+/** From the greenest to the driest. */
 const CROP_COLORS = [
-  0x557a3e, 0x648745, 0x4a6c3a, 0x74904e, 0x5c8044, 0x8d9560, 0xa39f6c, 0xb3a77c, 0x8a7a5c, 0x6b884a,
+  0x4a6c3a, 0x648745, 0x557a3e, 0x74904e, 0x5c8044, 0x8d9560, 0xa39f6c, 0x8a7a5c, 0xb3a77c, 0xa8956c,
 ];
 
 /** `u` and `v` are map units from the corner of a district. */
@@ -47,7 +48,7 @@ function paintField(
   blendPixel(
     pixels,
     index,
-    pickColor(CROP_COLORS, hash),
+    pickColor(CROP_COLORS, 0.65 * hash + 0.34 * (cover.dryness[index] ?? 0)),
     opacity * (0.5 + 0.3 * lowland) * contrast,
     brightness,
   );
