@@ -79,6 +79,7 @@ export function createMusicFlow({
     const [file] = await ports.filePicker.pickFiles('song');
     if (!file) return;
 
+    notices.dismissNotice();
     store.set(pendingFileAtom, file);
     try {
       const song = await importSong(file);

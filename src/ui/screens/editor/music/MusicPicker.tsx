@@ -5,7 +5,7 @@ import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   BUNDLED_TRACK_IDS,
   type BundledTrackId,
@@ -17,6 +17,8 @@ import type { IconComponent } from '../../../kit/Icon';
 import { SPACE } from '../../../kit/tokens';
 import { useFlows } from '../../../shell/useFlows';
 import { useTranslator } from '../../../shell/useTranslator';
+
+const THREE_COLUMN_WIDTH = 370;
 
 const TRACK_ICONS: Readonly<Record<BundledTrackId, IconComponent>> = {
   stride: Footprints,
@@ -30,6 +32,11 @@ export function MusicPicker({ music }: { readonly music: MusicChoice }) {
   const { chooseMusic, pickSong } = useFlows().music;
   // The user can compare their song with the bundled tracks without picking its file again.
   const [previousSong, setPreviousSong] = useState<OwnSong | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const chipStyle = [
+    styles.chip,
+    width / fontScale >= THREE_COLUMN_WIDTH ? styles.threeColumns : styles.twoColumns,
+  ];
 
   function replaceMusic(choice: MusicChoice) {
     if (music.kind === 'own') setPreviousSong(music);
@@ -51,7 +58,7 @@ export function MusicPicker({ music }: { readonly music: MusicChoice }) {
           icon={TRACK_ICONS[trackId]}
           isSelected={music.kind === 'bundled' && music.trackId === trackId}
           onPress={() => replaceMusic({ kind: 'bundled', trackId })}
-          style={styles.chip}
+          style={chipStyle}
         />
       ))}
       <Chip
@@ -60,7 +67,7 @@ export function MusicPicker({ music }: { readonly music: MusicChoice }) {
         icon={FileMusic}
         isSelected={music.kind === 'own'}
         onPress={chooseOwnSong}
-        style={styles.chip}
+        style={chipStyle}
       />
       <Chip
         role="radio"
@@ -68,7 +75,7 @@ export function MusicPicker({ music }: { readonly music: MusicChoice }) {
         icon={VolumeOff}
         isSelected={music.kind === 'none'}
         onPress={() => replaceMusic({ kind: 'none' })}
-        style={styles.chip}
+        style={chipStyle}
       />
     </View>
   );
@@ -76,5 +83,7 @@ export function MusicPicker({ music }: { readonly music: MusicChoice }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { flexGrow: 1, minWidth: 112, paddingHorizontal: SPACE.xs },
+  threeColumns: { minWidth: '31.5%' },
+  twoColumns: { minWidth: '48.5%' },
+  chip: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });
