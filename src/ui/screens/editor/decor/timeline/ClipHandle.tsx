@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { COLORS, RADIUS, TARGET_SIZE } from '../../../../kit/tokens';
+import { useClipDrag, type ClipDragHandlers } from './useClipDrag';
+
+interface ClipHandleProps extends ClipDragHandlers {
+  readonly side: 'start' | 'end';
+  /** The clip's edge and top, in points. The handle lies outside the clip, so a short clip can still be moved. */
+  readonly edgeX: number;
+  readonly top: number;
+}
+
+export function ClipHandle({ side, edgeX, top, ...handlers }: ClipHandleProps) {
+  const gesture = useClipDrag(side, handlers);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        testID={`clip-handle-${side}`}
+        style={[styles.target, { top, left: side === 'start' ? edgeX - TARGET_SIZE : edgeX }]}
+      >
+        <View style={[styles.grip, styles[side]]}>
+          <View style={styles.notch} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { position: 'absolute', zIndex: 1, width: TARGET_SIZE, height: TARGET_SIZE, paddingVertical: 2 },
+  grip: {
+    flex: 1,
+    width: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: COLORS.accent,
+  },
+  start: {
+    alignSelf: 'flex-end',
+    borderTopLeftRadius: RADIUS.control,
+    borderBottomLeftRadius: RADIUS.control,
+  },
+  end: { borderTopRightRadius: RADIUS.control, borderBottomRightRadius: RADIUS.control },
+  notch: { width: 2, height: 14, borderRadius: 1, backgroundColor: COLORS.onAccent },
+});
