@@ -1,3 +1,4 @@
+import { getAt } from './interpolation';
 import type { Interval } from './units';
 
 export function getDurationS({ startS, endS }: Interval<number>): number {
@@ -35,17 +36,41 @@ export function clipIntervals<Part extends Interval<number>>(
     }));
 }
 
-/** The non-empty parts of `range`, in order, that none of `removed` covers. `removed` may be unsorted and overlap. */
+/** The union of `intervals`, sorted and disjoint. */
+export function mergeIntervals(intervals: readonly Interval<number>[]): Interval<number>[] {
+  const merged: { startS: number; endS: number }[] = [];
+  for (const { startS, endS } of [...intervals].sort((left, right) => left.startS - right.startS)) {
+    const previous = merged.at(-1);
+    if (previous && startS <= previous.endS) previous.endS = Math.max(previous.endS, endS);
+    else merged.push({ startS, endS });
+  }
+  return merged;
+}
+
+/** The non-empty parts of `range`, in order, that none of `removed` covers. `removed` must be sorted and disjoint. */
 export function subtractIntervals(
   range: Interval<number>,
   removed: readonly Interval<number>[],
 ): Interval<number>[] {
   const remaining: Interval<number>[] = [];
   let startS = range.startS;
-  for (const interval of clipIntervals(removed, range).sort((a, b) => a.startS - b.startS)) {
-    if (interval.startS > startS) remaining.push({ startS, endS: interval.startS });
-    startS = Math.max(startS, interval.endS);
+  for (let index = findFirstEndingAfter(removed, startS); index < removed.length; index++) {
+    const interval = getAt(removed, index);
+    if (interval.startS >= range.endS) break;
+    remaining.push({ startS, endS: interval.startS });
+    startS = interval.endS;
   }
-  if (range.endS > startS) remaining.push({ startS, endS: range.endS });
-  return remaining;
+  remaining.push({ startS, endS: range.endS });
+  return remaining.filter((interval) => getDurationS(interval) > 0);
+}
+
+function findFirstEndingAfter(sortedIntervals: readonly Interval<number>[], timeS: number): number {
+  let low = 0;
+  let high = sortedIntervals.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getAt(sortedIntervals, middle).endS > timeS) high = middle;
+    else low = middle + 1;
+  }
+  return low;
 }

@@ -1,5 +1,5 @@
 import { getAt } from '../basics/interpolation';
-import { clipIntervals, subtractIntervals } from '../basics/intervals';
+import { clipIntervals, mergeIntervals, subtractIntervals } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { getSpan } from '../workout/Series';
@@ -30,7 +30,7 @@ function cutTrack(track: Track, privacyM: number, circles: readonly Circle[]): I
     startS: findHiddenEnd(track, 'start', privacyM).cutS,
     endS: findHiddenEnd(track, 'finish', privacyM).cutS,
   };
-  const passes = circles.flatMap((circle) => findPasses(track, circle, betweenEnds));
+  const passes = mergeIntervals(circles.flatMap((circle) => findPasses(track, circle, betweenEnds)));
   return clipIntervals(findDrawnIntervals(track), betweenEnds)
     .flatMap((interval) => subtractIntervals(interval, passes))
     .filter((interval) => sumDistancesM(track, [interval]) >= MIN_STRETCH_M);

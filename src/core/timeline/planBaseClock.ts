@@ -1,6 +1,6 @@
 import { applyTriangularFilter } from '../basics/applyTriangularFilter';
 import { getAt, interpolateSeries } from '../basics/interpolation';
-import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import { getDurationS, mergeIntervals, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import { resampleSeries } from '../basics/resampleSeries';
 import type { Interval, WorkoutS } from '../basics/units';
@@ -48,7 +48,7 @@ function getTravelledM(path: RoutePath, { startS, endS }: Interval<WorkoutS>): n
 function planLinearClock(paths: readonly RoutePath[], stops: readonly Interval<WorkoutS>[], travelS: number) {
   const ownerPath = getAt(paths, 0);
   const range = getPathInterval(ownerPath);
-  const movingIntervals = subtractIntervals(range, [...listPathBreaks(ownerPath), ...stops]);
+  const movingIntervals = subtractIntervals(range, mergeIntervals([...listPathBreaks(ownerPath), ...stops]));
   const flown = movingIntervals.length > 0 ? movingIntervals : [range];
   const flownM = flown.reduce((sumM, interval) => sumM + getTravelledM(ownerPath, interval), 0);
   const groundSpeedMps = Math.max(1, flownM) / travelS;

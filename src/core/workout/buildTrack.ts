@@ -1,6 +1,6 @@
 import { getAt } from '../basics/interpolation';
+import type { Interval, WorkoutS } from '../basics/units';
 import { accumulateSteps, createColumn } from './columnMath';
-import type { TimeRange } from './intervals';
 import { findRows, type Path, type Series } from './Series';
 import { LINK, MAX_TRACK_POINTS, type Track } from './Track';
 
@@ -16,7 +16,7 @@ export function buildTrack(series: Series, path: Path): Track {
 }
 
 /** Keeps at most `MAX_TRACK_POINTS`: the maxima, the ends of gaps and stops, and the rest evenly by distance. */
-export function thinTrack(track: Track, stops: readonly TimeRange[]): Track {
+export function thinTrack(track: Track, stops: readonly Interval<WorkoutS>[]): Track {
   const pointCount = track.timeS.length;
   if (pointCount <= MAX_TRACK_POINTS) return track;
   const requiredIndexes = new Set(listRequiredIndexes(track, stops).slice(0, MAX_REQUIRED_POINTS));
@@ -51,7 +51,7 @@ export function thinTrack(track: Track, stops: readonly TimeRange[]): Track {
 }
 
 /** In order of importance. */
-function listRequiredIndexes(track: Track, stops: readonly TimeRange[]): number[] {
+function listRequiredIndexes(track: Track, stops: readonly Interval<WorkoutS>[]): number[] {
   const indexes = [0, track.timeS.length - 1];
   for (const column of [track.speedMps, track.elevationM, track.heartRateBpm]) {
     if (column) indexes.push(column.indexOf(column.reduce((max, value) => Math.max(max, value))));

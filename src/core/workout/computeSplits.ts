@@ -1,8 +1,8 @@
 import { interpolateSeries } from '../basics/interpolation';
-import { METRES_PER_UNIT } from '../basics/units';
+import { subtractIntervals, sumDurationsS } from '../basics/intervals';
+import { METRES_PER_UNIT, type Interval, type WorkoutS } from '../basics/units';
 import type { Analysis, Split } from './Analysis';
 import type { AnalysisInput } from './computeTotals';
-import { subtractRanges, sumDurationsS, type TimeRange } from './intervals';
 import type { Lap } from './Recording';
 import { getChange } from './Series';
 
@@ -15,7 +15,7 @@ const LAP_TOLERANCE_FRACTION = 0.005;
 /** The device's `laps` are the splits of the unit at which it lapped automatically. Durations leave out pauses. */
 export function computeSplits(
   input: AnalysisInput,
-  range: TimeRange,
+  range: Interval<WorkoutS>,
   laps: readonly Lap[] = [],
 ): Analysis['splits'] {
   const totalM = getChange(input.series.timeS, input.series.distanceM, range);
@@ -39,7 +39,7 @@ function convertAutomaticLaps(allLaps: readonly Lap[], totalM: number, unitM: nu
 
 function measureSplits(
   { series, pauses }: AnalysisInput,
-  range: TimeRange,
+  range: Interval<WorkoutS>,
   totalM: number,
   unitM: number,
 ): Split[] {
@@ -51,7 +51,7 @@ function measureSplits(
     const isLast = index === splitCount - 1;
     const endM = isLast ? totalM : (index + 1) * unitM;
     const endS = isLast ? range.endS : interpolateSeries(series.distanceM, series.timeS, originM + endM);
-    const durationS = sumDurationsS(subtractRanges({ startS, endS }, pauses));
+    const durationS = sumDurationsS(subtractIntervals({ startS, endS }, pauses));
     splits.push({ distanceM: isLast ? endM - index * unitM : unitM, durationS });
     startS = endS;
   }

@@ -1,7 +1,8 @@
 import { getAt } from '../basics/interpolation';
+import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import type { Totals } from './Analysis';
 import { findMaximum, findTopSpeed } from './findMaxima';
-import { clipRanges, getDurationS, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
 import type { DeviceTotals } from './Recording';
 import { getChange, visitWeightedRows, type Series } from './Series';
 import type { Segment } from './Workout';
@@ -9,21 +10,25 @@ import type { Segment } from './Workout';
 export interface AnalysisInput {
   readonly series: Series;
   readonly segments: readonly Segment[];
-  readonly pauses: readonly TimeRange[];
+  readonly pauses: readonly Interval<WorkoutS>[];
   readonly isTimed: boolean;
 }
 
 /** The totals of `range`. A figure in `device` replaces the computed one. */
-export function computeTotals(input: AnalysisInput, range: TimeRange, device: DeviceTotals = {}): Totals {
+export function computeTotals(
+  input: AnalysisInput,
+  range: Interval<WorkoutS>,
+  device: DeviceTotals = {},
+): Totals {
   const { series, segments, pauses, isTimed } = input;
   const { timeS } = series;
-  const movingRanges = subtractRanges(range, pauses);
+  const movingRanges = subtractIntervals(range, pauses);
   const distanceM = device.distanceM ?? getChange(timeS, series.distanceM, range);
   const movingS = device.timerS ?? sumDurationsS(movingRanges);
   const averageSpeedMps = isTimed && movingS > 0 ? distanceM / movingS : null;
   const topSpeed = isTimed ? findTopSpeed(series, segments, [range]) : null;
   // Steps, strokes and revolutions have no common average.
-  const hasOneSport = new Set(clipRanges(segments, range).map((segment) => segment.sport)).size === 1;
+  const hasOneSport = new Set(clipIntervals(segments, range).map((segment) => segment.sport)).size === 1;
   const getAverage = (column: Float32Array | null, minValue: number) =>
     column && computeAverage(timeS, column, movingRanges, minValue);
   return {
@@ -45,7 +50,7 @@ export function computeTotals(input: AnalysisInput, range: TimeRange, device: De
 function computeAverage(
   timeS: Float64Array,
   column: Float32Array,
-  ranges: readonly TimeRange[],
+  ranges: readonly Interval<WorkoutS>[],
   minValue: number,
 ): number | null {
   let weightedSum = 0;

@@ -1,3 +1,5 @@
+import { clipIntervals, mergeIntervals, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import type { Totals } from './Analysis';
 import { getWorkoutRange } from './analyzeRange';
 import { computeSpeed } from './computeSpeed';
@@ -6,14 +8,13 @@ import { computeTotals } from './computeTotals';
 import { convertCadence } from './convertCadence';
 import { getOverallSport } from './createWorkout';
 import { findStops, MIN_GAP_S } from './findStops';
-import { clipRanges, mergeRanges, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
 import { listGaps } from './Series';
 import type { Segment, Workout } from './Workout';
 
 /** The workout under the user's own sport or legs. Cadence, stops and top speeds follow; the device's totals stay. */
 export function correctSegments(workout: Workout, segments: readonly Segment[]): Workout {
   const { analysis, isTimed } = workout;
-  const findOriginalIndex = ({ startS, endS }: TimeRange) =>
+  const findOriginalIndex = ({ startS, endS }: Interval<WorkoutS>) =>
     workout.segments.findIndex((original) => original.startS === startS && original.endS === endS);
   const isUnchanged =
     segments.length === workout.segments.length &&
@@ -28,9 +29,9 @@ export function correctSegments(workout: Workout, segments: readonly Segment[]):
   const stops = isTimed ? findStops(track, segments) : [];
   const pauses = removeFormerStops(workout, stops);
   const input = { series: track, segments, pauses, isTimed };
-  const getRestoredS = (range: TimeRange) =>
-    sumDurationsS(clipRanges(analysis.pauses, range)) - sumDurationsS(clipRanges(pauses, range));
-  const recomputeTotals = (range: TimeRange, known: Totals | undefined) =>
+  const getRestoredS = (range: Interval<WorkoutS>) =>
+    sumDurationsS(clipIntervals(analysis.pauses, range)) - sumDurationsS(clipIntervals(pauses, range));
+  const recomputeTotals = (range: Interval<WorkoutS>, known: Totals | undefined) =>
     computeTotals(input, range, known && { ...known, timerS: (known.movingS ?? 0) + getRestoredS(range) });
   const workoutRange = getWorkoutRange(workout);
   const totals = recomputeTotals(workoutRange, analysis.totals);
@@ -52,8 +53,11 @@ export function correctSegments(workout: Workout, segments: readonly Segment[]):
 }
 
 /** What was a stop and is now part of a swim or a transition is moving time, unless the device was paused. */
-function removeFormerStops({ track, analysis }: Workout, stops: readonly TimeRange[]): TimeRange[] {
-  const stillPaused = mergeRanges([...stops, ...listGaps(track.timeS, MIN_GAP_S)]);
-  const formerStops = analysis.stops.flatMap((stop) => subtractRanges(stop, stillPaused));
-  return analysis.pauses.flatMap((pause) => subtractRanges(pause, formerStops));
+function removeFormerStops(
+  { track, analysis }: Workout,
+  stops: readonly Interval<WorkoutS>[],
+): Interval<WorkoutS>[] {
+  const stillPaused = mergeIntervals([...stops, ...listGaps(track.timeS, MIN_GAP_S)]);
+  const formerStops = analysis.stops.flatMap((stop) => subtractIntervals(stop, stillPaused));
+  return analysis.pauses.flatMap((pause) => subtractIntervals(pause, formerStops));
 }

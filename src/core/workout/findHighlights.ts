@@ -1,6 +1,6 @@
 import { getAt } from '../basics/interpolation';
+import type { Interval, WorkoutS } from '../basics/units';
 import { findMaximum, findTopSpeed, type Maximum } from './findMaxima';
-import type { TimeRange } from './intervals';
 import { findRows } from './Series';
 import { LINK, type Track } from './Track';
 import type { Workout } from './Workout';
@@ -19,7 +19,7 @@ const BASE_GRADE = 0.015;
 const MAX_CLIMB_DIP_M = 25;
 
 /** The moments worth a callout within `visibleRanges`, in time order. No position is read. */
-export function findHighlights(workout: Workout, visibleRanges: readonly TimeRange[]): Highlight[] {
+export function findHighlights(workout: Workout, visibleRanges: readonly Interval<WorkoutS>[]): Highlight[] {
   const { track, segments, isTimed } = workout;
   const maxima = [
     { kind: 'maxSpeed', maximum: isTimed ? findTopSpeed(track, segments, visibleRanges) : null },
@@ -32,7 +32,7 @@ export function findHighlights(workout: Workout, visibleRanges: readonly TimeRan
   ].sort((left, right) => left.workoutS - right.workoutS);
 }
 
-function findPeak({ timeS, elevationM }: Track, ranges: readonly TimeRange[]): Maximum | null {
+function findPeak({ timeS, elevationM }: Track, ranges: readonly Interval<WorkoutS>[]): Maximum | null {
   const highest = findMaximum(timeS, elevationM, ranges);
   const deepest = findMaximum(timeS, elevationM?.map((value) => -value) ?? null, ranges);
   return highest && deepest && highest.value + deepest.value >= MIN_PEAK_RELIEF_M ? highest : null;
@@ -46,7 +46,7 @@ interface Rise {
   topM: number;
 }
 
-function findClimbs({ timeS, distanceM, elevationM, link }: Track, range: TimeRange): Highlight[] {
+function findClimbs({ timeS, distanceM, elevationM, link }: Track, range: Interval<WorkoutS>): Highlight[] {
   if (!elevationM) return [];
   const { startIndex, endIndex } = findRows(timeS, range);
   const rises: Rise[] = [];

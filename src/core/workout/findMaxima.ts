@@ -1,6 +1,6 @@
 import { getAt } from '../basics/interpolation';
-import type { WorkoutS } from '../basics/units';
-import { clipRanges, mergeRanges, subtractRanges, type TimeRange } from './intervals';
+import { clipIntervals, mergeIntervals, subtractIntervals } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { findRows, getChange, type Series } from './Series';
 import { SPORT_PROFILES } from './sports';
 import type { Segment } from './Workout';
@@ -17,7 +17,7 @@ const FAULT_MARGIN_S = 30;
 export function findMaximum(
   timeS: Float64Array,
   column: Float32Array | null,
-  ranges: readonly TimeRange[],
+  ranges: readonly Interval<WorkoutS>[],
 ): Maximum | null {
   if (!column) return null;
   let maximum: Maximum | null = null;
@@ -35,27 +35,27 @@ export function findMaximum(
 export function findTopSpeed(
   series: Series,
   segments: readonly Segment[],
-  ranges: readonly TimeRange[],
+  ranges: readonly Interval<WorkoutS>[],
 ): Maximum | null {
-  const sumDistanceM = (parts: readonly TimeRange[]) =>
+  const sumDistanceM = (parts: readonly Interval<WorkoutS>[]) =>
     parts.reduce((sumM, part) => sumM + getChange(series.timeS, series.distanceM, part), 0);
   const believableRanges = ranges
-    .flatMap((range) => clipRanges(segments, range))
+    .flatMap((range) => clipIntervals(segments, range))
     .flatMap((segment) => {
       const faults = findSpeedFaults(series, segment);
-      return sumDistanceM(faults) > sumDistanceM([segment]) / 2 ? [] : subtractRanges(segment, faults);
+      return sumDistanceM(faults) > sumDistanceM([segment]) / 2 ? [] : subtractIntervals(segment, faults);
     });
   return findMaximum(series.timeS, series.speedMps, believableRanges);
 }
 
-function findSpeedFaults({ timeS, speedMps }: Series, segment: Segment): TimeRange[] {
+function findSpeedFaults({ timeS, speedMps }: Series, segment: Segment): Interval<WorkoutS>[] {
   const { maxSpeedMps } = SPORT_PROFILES[segment.sport ?? 'run'];
   const { startIndex, endIndex } = findRows(timeS, segment);
-  const faults: TimeRange[] = [];
+  const faults: Interval<WorkoutS>[] = [];
   for (let index = startIndex; index < endIndex; index++) {
     if (getAt(speedMps, index) <= maxSpeedMps) continue;
     const faultS = getAt(timeS, index);
     faults.push({ startS: faultS - FAULT_MARGIN_S, endS: faultS + FAULT_MARGIN_S });
   }
-  return mergeRanges(faults);
+  return mergeIntervals(faults);
 }

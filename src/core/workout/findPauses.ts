@@ -1,8 +1,8 @@
+import { clipIntervals, getDurationS, mergeIntervals, subtractIntervals } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { getIntervalQuantileS } from './columnMath';
 import type { RecordedSegment } from './findLegs';
-
 import { MIN_MOVING_SPEED_MPS } from './Fix';
-import { clipRanges, getDurationS, mergeRanges, subtractRanges, type TimeRange } from './intervals';
 import { getChange, getSpan, listGaps, type Series } from './Series';
 
 const MIN_PAUSE_S = 5;
@@ -15,26 +15,26 @@ const PAUSE_INTERVAL_FACTOR = 3;
 export function findPauses(
   series: Series,
   segments: readonly RecordedSegment[],
-  stops: readonly TimeRange[],
-): TimeRange[] {
+  stops: readonly Interval<WorkoutS>[],
+): Interval<WorkoutS>[] {
   const { timeS, distanceM } = series;
   const intervalS = getIntervalQuantileS(timeS, 0.9);
   const idleGaps = listGaps(timeS, Math.max(MIN_PAUSE_S, PAUSE_INTERVAL_FACTOR * intervalS)).filter(
     (gap) => getChange(timeS, distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap),
   );
-  const recordedStops = stops.flatMap((stop) => subtractRanges(stop, idleGaps));
-  const betweenSegments = subtractRanges(getSpan(timeS), segments);
+  const recordedStops = stops.flatMap((stop) => subtractIntervals(stop, idleGaps));
+  const betweenSegments = subtractIntervals(getSpan(timeS), segments);
   const withinSegments = segments.flatMap((segment) => {
     const candidates = [idleGaps, recordedStops].flatMap((ranges) =>
-      clipRanges(ranges, segment).sort((left, right) => getDurationS(right) - getDurationS(left)),
+      clipIntervals(ranges, segment).sort((left, right) => getDurationS(right) - getDurationS(left)),
     );
     return takeDuration(candidates, getDurationS(segment) - (segment.device.timerS ?? 0));
   });
-  return mergeRanges([...betweenSegments, ...withinSegments]);
+  return mergeIntervals([...betweenSegments, ...withinSegments]);
 }
 
-function takeDuration(ranges: readonly TimeRange[], durationS: number): TimeRange[] {
-  const taken: TimeRange[] = [];
+function takeDuration(ranges: readonly Interval<WorkoutS>[], durationS: number): Interval<WorkoutS>[] {
+  const taken: Interval<WorkoutS>[] = [];
   let remainingS = durationS;
   for (const range of ranges) {
     if (remainingS < MIN_PAUSE_S) break;

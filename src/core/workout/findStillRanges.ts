@@ -1,8 +1,9 @@
 import { findFloorIndex, getAt, getFraction, lerp } from '../basics/interpolation';
+import { mergeIntervals } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { getDistanceM, type LatLon } from '../geo/LatLon';
 import { getPosition } from './buildPath';
 import { MIN_MOVING_SPEED_MPS } from './Fix';
-import { mergeRanges, type TimeRange } from './intervals';
 import { findRows, type Path } from './Series';
 
 const WINDOW_S = 30;
@@ -11,9 +12,9 @@ const WINDOW_STRIDE_S = 3;
 const PROBE_OFFSETS_S = [WINDOW_S, 19, 11];
 
 /** Where net displacement stays below the moving speed. Step speeds would not do: GPS wanders while one stands. */
-export function findStillRanges(path: Path): TimeRange[] {
+export function findStillRanges(path: Path): Interval<WorkoutS>[] {
   const lastStartS = getAt(path.timeS, path.timeS.length - 1) - WINDOW_S;
-  const windows: TimeRange[] = [];
+  const windows: Interval<WorkoutS>[] = [];
   let nextStartS = -Infinity;
   path.timeS.forEach((startS, index) => {
     if (startS > lastStartS) return;
@@ -27,7 +28,7 @@ export function findStillRanges(path: Path): TimeRange[] {
     );
     if (isStill) windows.push({ startS, endS });
   });
-  return mergeRanges(windows).map((range) => trimMovingEnds(path, range));
+  return mergeIntervals(windows).map((range) => trimMovingEnds(path, range));
 }
 
 export function interpolatePosition(path: Path, timeS: number): LatLon {
@@ -40,7 +41,7 @@ export function interpolatePosition(path: Path, timeS: number): LatLon {
 }
 
 /** The first and last windows of a range include the final steps of the arrival and the first of the departure. */
-function trimMovingEnds(path: Path, range: TimeRange): TimeRange {
+function trimMovingEnds(path: Path, range: Interval<WorkoutS>): Interval<WorkoutS> {
   const isApproaching = (target: LatLon, fromIndex: number, toIndex: number) => {
     const gainM =
       getDistanceM(getPosition(path, fromIndex), target) - getDistanceM(getPosition(path, toIndex), target);

@@ -1,7 +1,8 @@
+import { getDurationS, mergeIntervals, subtractIntervals } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { getDistanceM } from '../geo/LatLon';
 import { findStillRanges, interpolatePosition } from './findStillRanges';
 import { MIN_MOVING_SPEED_MPS } from './Fix';
-import { getDurationS, mergeRanges, subtractRanges, type TimeRange } from './intervals';
 import { getChange, listGaps } from './Series';
 import type { Track } from './Track';
 import type { Segment } from './Workout';
@@ -15,26 +16,26 @@ const MIN_CLIMB_RATE_MPS = 0.042;
 const MIN_CLIMB_PROGRESS_MPS = 0.12;
 
 /** Rests of over two minutes. A steep climb, a swim and a transition are not rests, however slow. */
-export function findStops(track: Track, segments: readonly Segment[]): TimeRange[] {
+export function findStops(track: Track, segments: readonly Segment[]): Interval<WorkoutS>[] {
   const gaps = listGaps(track.timeS, MIN_GAP_S);
   // The distance column, unlike displacement, is flat across a jump and counts what a foot pod or a pool leg adds.
-  const isIdle = (gap: TimeRange) =>
+  const isIdle = (gap: Interval<WorkoutS>) =>
     getChange(track.timeS, track.distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap);
-  const isLongEnough = (range: TimeRange) => getDurationS(range) > MIN_STOP_S;
-  const candidates = mergeRanges([...findStillRanges(track), ...gaps.filter(isIdle)]).filter(isLongEnough);
+  const isLongEnough = (range: Interval<WorkoutS>) => getDurationS(range) > MIN_STOP_S;
+  const candidates = mergeIntervals([...findStillRanges(track), ...gaps.filter(isIdle)]).filter(isLongEnough);
   const longGaps = gaps.filter(isLongEnough);
-  const exemptRanges = mergeRanges([
+  const exemptRanges = mergeIntervals([
     ...segments.filter((segment) => segment.sport === null || segment.sport === 'swim'),
     ...longGaps.filter((gap) => !isIdle(gap)),
     ...candidates
-      .flatMap((candidate) => subtractRanges(candidate, longGaps))
+      .flatMap((candidate) => subtractIntervals(candidate, longGaps))
       .flatMap((range) => findClimbingWindows(track, range)),
   ]);
-  return candidates.flatMap((candidate) => subtractRanges(candidate, exemptRanges)).filter(isLongEnough);
+  return candidates.flatMap((candidate) => subtractIntervals(candidate, exemptRanges)).filter(isLongEnough);
 }
 
-function findClimbingWindows(track: Track, range: TimeRange): TimeRange[] {
-  const windows: TimeRange[] = [];
+function findClimbingWindows(track: Track, range: Interval<WorkoutS>): Interval<WorkoutS>[] {
+  const windows: Interval<WorkoutS>[] = [];
   if (!track.elevationM) return windows;
   for (let startS = range.startS; startS + CLIMB_WINDOW_S <= range.endS; startS += CLIMB_WINDOW_S / 4) {
     const endS = startS + CLIMB_WINDOW_S;

@@ -1,6 +1,7 @@
 import { findFloorIndex, getAt } from '../basics/interpolation';
+import { subtractIntervals } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { getWorkoutRange } from './analyzeRange';
-import { subtractRanges, type TimeRange } from './intervals';
 import { visitWeightedRows } from './Series';
 import type { Workout } from './Workout';
 
@@ -21,13 +22,13 @@ export function getZoneIndex(heartRateBpm: number, maxHeartRateBpm: number): num
 /** The moving time in each zone; null when the workout has no heart rate. */
 export function getZoneDurationsS(
   workout: Workout,
-  range: TimeRange | null,
+  range: Interval<WorkoutS> | null,
   maxHeartRateBpm: number,
 ): number[] | null {
   const { timeS, heartRateBpm } = workout.track;
   if (!heartRateBpm) return null;
   const durationsS = ZONE_START_FRACTIONS.map(() => 0);
-  const movingRanges = subtractRanges(range ?? getWorkoutRange(workout), workout.analysis.pauses);
+  const movingRanges = subtractIntervals(range ?? getWorkoutRange(workout), workout.analysis.pauses);
   visitWeightedRows(timeS, movingRanges, (index, weightS) => {
     const zoneIndex = getZoneIndex(getAt(heartRateBpm, index), maxHeartRateBpm);
     durationsS[zoneIndex] = getAt(durationsS, zoneIndex) + weightS;

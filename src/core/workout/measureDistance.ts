@@ -1,9 +1,10 @@
 import { getAt } from '../basics/interpolation';
+import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import type { Interval, WorkoutS } from '../basics/units';
 import { measurePath } from './buildPath';
 import type { CleanRecording } from './cleanRecording';
 import { resampleColumn } from './columnMath';
 import type { DistanceBounds } from './deviceTotals';
-import { clipRanges, getDurationS, subtractRanges, sumDurationsS, type TimeRange } from './intervals';
 import { getChange, getSpan, listGaps } from './Series';
 import { SPORT_PROFILES } from './sports';
 
@@ -18,16 +19,16 @@ export interface MeasuredDistance {
   /** Cumulative, for each sample: by the device's odometer where that agrees with the path, else along the path. */
   readonly distanceM: Float64Array;
   /** The distances that a device could truthfully report for `range`. */
-  getBounds(range: TimeRange): DistanceBounds;
+  getBounds(range: Interval<WorkoutS>): DistanceBounds;
 }
 
 export function measureDistance(recording: CleanRecording): MeasuredDistance {
   const { path, timeS } = recording;
   const pathDistanceM = measurePath(path);
-  const positionedRanges = subtractRanges(getSpan(path.timeS), listGaps(path.timeS, MIN_UNPOSITIONED_S));
-  const getBounds = (range: TimeRange) => {
+  const positionedRanges = subtractIntervals(getSpan(path.timeS), listGaps(path.timeS, MIN_UNPOSITIONED_S));
+  const getBounds = (range: Interval<WorkoutS>) => {
     const lengthM = getChange(path.timeS, pathDistanceM, range);
-    const unpositionedS = getDurationS(range) - sumDurationsS(clipRanges(positionedRanges, range));
+    const unpositionedS = getDurationS(range) - sumDurationsS(clipIntervals(positionedRanges, range));
     return {
       minM: Math.max(0, MIN_PATH_RATIO * lengthM - TOLERANCE_M),
       maxM: MAX_PATH_RATIO * lengthM + TOLERANCE_M + unpositionedS * SPORT_PROFILES.ride.maxSpeedMps,
