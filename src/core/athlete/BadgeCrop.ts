@@ -10,7 +10,7 @@ export interface BadgeCrop {
 }
 
 /** In diameters of the circle, rightwards and downwards. */
-export interface CropOffset {
+interface CropOffset {
   readonly x: number;
   readonly y: number;
 }

@@ -16,7 +16,7 @@ import { mergeMeshes } from './mesh/mergeMeshes';
 import { getBikeMeshes, getOutfitMeshes } from './mesh/meshCache';
 import type { MeshDetail } from './mesh/PartMesh';
 
-export interface FigureAngles {
+interface FigureAngles {
   /** Of the view: 0 looks straight down, 90 at the horizon. */
   readonly pitchDeg: number;
   /** Clockwise as seen from above: 0 faces away from the viewer, 90 to the viewer's right. */

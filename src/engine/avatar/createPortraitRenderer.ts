@@ -13,7 +13,7 @@ import type { Assets } from '../EngineContext';
 import { createFigure } from './createFigure';
 import { loadBadgeResources } from './loadBadgeResources';
 
-export interface PortraitView {
+interface PortraitView {
   readonly clips: readonly ActivityClip[];
   readonly videoS: VideoS;
   readonly yawDeg: number;

@@ -16,7 +16,6 @@ import {
   sliceSolid,
   translateSolid,
   uniteSolids,
-  type Solid,
 } from './solids';
 
 interface Build {

@@ -7,7 +7,7 @@ import { createBox, inflateSolid, intersectSolids, mirrorSolid, uniteSolids, typ
 function createSkull(head: Head, hasSnout: boolean): Solid {
   const { cranium, cheeks, snout } = HEAD_MODELS[head];
   const skull = uniteSolids([cranium, cheeks.solid], 0.025);
-  return snout && hasSnout ? uniteSolids([skull, snout.solid], 0.014) : skull;
+  return snout?.solid && hasSnout ? uniteSolids([skull, snout.solid], 0.014) : skull;
 }
 
 export function createHeadPart(head: Head, hasSnout: boolean): Part {

@@ -28,7 +28,7 @@ interface HeadModel {
   readonly cranium: Solid;
   readonly cheeks: Feature;
   /** Left out under a photo face. */
-  readonly snout?: Feature;
+  readonly snout?: Partial<Feature>;
   /** Ears, a fin or an antenna. Headwear has an opening wherever they pass through it. */
   readonly ears: Feature;
   /** In the body's space. */
@@ -202,7 +202,7 @@ export const HEAD_MODELS: Readonly<Record<Head, HeadModel>> = {
       createEllipsoid([0, 0.172, -0.046], [0.025, 0.016, 0.016]),
       DARK_BROWN,
     ),
-    ears: createEars(createLathe([0.098, 0, 0.11], [0.122, 0, 0.142], [0.044, 0.054]), CREAM),
+    ears: createEars(createSphere([0.11, 0, 0.126], 0.052), CREAM),
     tail: { solid: createSphere([0, -0.145, 0.95], 0.05) },
   },
   fox: {
@@ -240,8 +240,10 @@ export const HEAD_MODELS: Readonly<Record<Head, HeadModel>> = {
     cranium: createBox([0, 0, -0.002], [0.132, 0.122, 0.122], 0.05),
     cheeks: {
       solid: ROBOT_BOLTS,
+      patches: [{ region: mirrorSolid(createHalfSpace([0.146, 0, 0], [1, 0, 0])), tint: ROBOT_RED }],
+    },
+    snout: {
       patches: [
-        { region: mirrorSolid(createHalfSpace([0.146, 0, 0], [1, 0, 0])), tint: ROBOT_RED },
         { region: createBox([0, 0.14, -0.025], [0.102, 0.08, 0.07], 0.03), tint: '#151B26', reliefM: -0.005 },
       ],
     },

@@ -51,7 +51,7 @@ export const PELVIS: Vector = [0, 0, 0.89];
 const WAIST: Vector = [0, 0, 1.06];
 const NECK: Vector = [0, 0, 1.48];
 export const SHOULDER: Vector = [0.175, 0, 1.365];
-export const ELBOW = addVectors(SHOULDER, scaleVector(ARM.direction, ARM.upperLengthM));
+const ELBOW = addVectors(SHOULDER, scaleVector(ARM.direction, ARM.upperLengthM));
 /** The centre of the fist. */
 export const HAND = addVectors(ELBOW, scaleVector(ARM.direction, ARM.lowerLengthM));
 export const HIP: Vector = [0.085, 0, 0.89];

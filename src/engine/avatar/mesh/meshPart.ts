@@ -45,7 +45,8 @@ function computeOpenness(solid: Solid, point: Vector, normal: Vector): number {
   const ratios = OCCLUSION_PROBES_M.map((probeM) =>
     clamp(solid(...addVectors(point, scaleVector(normal, probeM))) / probeM, 0, 1),
   );
-  return ratios.reduce((sum, ratio) => sum + ratio) / ratios.length;
+  // Slight occlusion is ignored, since on a face it reads as a stain.
+  return smoothstep(0, 0.9, ratios.reduce((sum, ratio) => sum + ratio) / ratios.length);
 }
 
 /** The skin weights count towards the error, so that a limb keeps the vertices that it needs to bend. */
