@@ -69,6 +69,8 @@ export interface Pen extends TextMeasurer {
   withOpacity(opacity: number, paint: () => void): void;
   withTransform(transform: Transform, paint: () => void): void;
   withClip(box: Box, radiusU: number, paint: () => void): void;
+  /** Paints everywhere except inside `box`. */
+  withCutout(box: Box, paint: () => void): void;
   drawBox(box: Box, style: ShapeStyle, radiusU?: number): void;
   drawEllipse(center: Point, radiusXU: number, radiusYU: number, style: ShapeStyle): void;
   drawPolyline(points: readonly Point[], style: ShapeStyle): void;

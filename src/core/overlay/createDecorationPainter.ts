@@ -9,7 +9,7 @@ import { fitText } from './text/fitText';
 
 /** A decoration wraps at this width, and shrinks to this height. */
 export const MAX_DECORATION_SIZE = { widthU: 76, heightU: 76 };
-const FRAME_MARGIN_U = 3;
+export const FRAME_MARGIN_U = 3;
 const TRANSITION_S = 0.35;
 
 function createDecoration(stage: Stage, { content, style, sizeU, x, y }: Decoration): Drawing {

@@ -11,7 +11,7 @@ const BASE_FRACTION = 0.14;
 const MAX_POINT_COUNT = 100;
 const HEAD_RADIUS_U = 0.85;
 
-export interface Profile {
+interface Profile {
   /** Fills the chart up to `fraction` of the distance. */
   paintChart(pen: Pen, fraction: number): void;
   paintHead(pen: Pen, fraction: number): void;

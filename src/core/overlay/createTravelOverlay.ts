@@ -7,6 +7,7 @@ import { createNameTags } from './crew/createNameTags';
 import { createOwnerTab } from './crew/createOwnerTab';
 import { createStandings } from './crew/createStandings';
 import { getPresence } from './Drawing';
+import { getFollowedMarkerBox } from './getMarkerBox';
 import { layOutTravel } from './layOutTravel';
 import type { OverlayFrame } from './OverlayFrame';
 import { createHeader } from './panel/createHeader';
@@ -56,7 +57,11 @@ export function createTravelOverlay(stage: Stage): Overlay {
       if (progress === 0) return;
       scrim?.(pen, progress);
       pen.withOpacity(progress, () => paintPhotoPins(pen, frame, pinArea));
-      presentCard(frame)?.paintLeader?.(pen);
+      // A 3D avatar is in the picture already, so a card's leader must leave it out.
+      const card = presentCard(frame);
+      const markerBox = card?.paintLeader && getFollowedMarkerBox(frame);
+      if (markerBox) pen.withCutout(markerBox, () => card.paintLeader?.(pen));
+      else card?.paintLeader?.(pen);
     },
     paintAboveMarkers(pen, frame) {
       const progress = getTravelProgress(frame);

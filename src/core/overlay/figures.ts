@@ -17,12 +17,12 @@ interface FigureStyle {
 }
 
 /** Where and how one figure is drawn: its label above, its value and unit below. */
-export interface FigureCell {
+interface FigureCell {
   readonly box: Box;
   readonly style: FigureStyle;
 }
 
-export interface FigureRowOptions {
+interface FigureRowOptions {
   readonly align?: Align;
   readonly isTabular?: boolean;
   /** Limits the gaps of a short row, which then does not fill its box. */

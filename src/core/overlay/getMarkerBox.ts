@@ -1,5 +1,7 @@
 import type { Box, Point } from '../basics/frameGeometry';
+import { getAt } from '../basics/interpolation';
 import { createBox, getBottom, getBounds, getRight } from './boxes';
+import type { OverlayFrame } from './OverlayFrame';
 
 const MIN_RADIUS_U = 3;
 
@@ -13,4 +15,14 @@ export function getMarkerBox(points: readonly Point[], markerHeightU: number): B
     getRight(bounds) + radiusU,
     getBottom(bounds) + MIN_RADIUS_U,
   );
+}
+
+/** Null while the followed athlete is hidden. */
+export function getFollowedMarkerBox({
+  athletePoints,
+  markerHeightsU,
+  followedIndex,
+}: OverlayFrame): Box | null {
+  const point = athletePoints[followedIndex];
+  return point ? getMarkerBox([point], getAt(markerHeightsU, followedIndex)) : null;
 }

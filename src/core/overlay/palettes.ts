@@ -16,6 +16,8 @@ export interface Palette {
   /** Rules, and the unfilled part of a chart. */
   readonly faint: string;
   readonly accent: HexColor;
+  /** For emphasis in small text. On the picture it is white, since no colour reads over snow. */
+  readonly accentText: HexColor;
   readonly shadow?: TextShadow;
 }
 
@@ -24,7 +26,7 @@ const MIN_ACCENT_CONTRAST = 3;
 /** The picture under a scrim, which is lighter than a solid dark plate. */
 const SHADED_PICTURE = '#444B50';
 
-export const TEXT_SHADOW: TextShadow = { color: 'rgba(4, 8, 14, 0.7)', blurEm: 0.2, offsetYEm: 0.03 };
+const TEXT_SHADOW: TextShadow = { color: 'rgba(4, 8, 14, 0.7)', blurEm: 0.2, offsetYEm: 0.03 };
 
 const toBytes = (rgb: Rgb) => rgb.map((channel) => Math.round(255 * channel));
 
@@ -64,11 +66,13 @@ export function ensureContrast(color: HexColor, background: HexColor): HexColor 
 /** For a plate of one solid colour. */
 export function createPlatePalette(background: HexColor, accentColor: HexColor): Palette {
   const text = pickTextColor(background);
+  const accent = ensureContrast(accentColor, background);
   return {
     text,
-    mutedText: setAlpha(text, 0.72),
+    mutedText: setAlpha(text, 0.8),
     faint: setAlpha(text, 0.2),
-    accent: ensureContrast(accentColor, background),
+    accent,
+    accentText: accent,
   };
 }
 
@@ -83,6 +87,7 @@ export function createPicturePalette(accentColor: HexColor, mapStyle: MapStyle):
     mutedText: '#F1F4F7',
     faint: setAlpha(WHITE, 0.32),
     accent: ensureContrast(accentColor, SHADED_PICTURE),
+    accentText: WHITE,
     shadow: TEXT_SHADOW,
   };
 }

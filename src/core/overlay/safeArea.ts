@@ -23,7 +23,7 @@ export function getSafeArea(aspect: Aspect): Box {
 }
 
 /** The safe area less room for glyphs that overhang their advance width. */
-export function getLayoutArea(aspect: Aspect): Box {
+function getLayoutArea(aspect: Aspect): Box {
   return insetBox(getSafeArea(aspect), 1, 0.5);
 }
 

@@ -28,7 +28,7 @@ export const STATS: Readonly<Record<StatId, Stat>> = {
   },
 };
 
-export interface StatSelection {
+interface StatSelection {
   readonly statIds: readonly StatId[];
   readonly summary: Summary;
 }

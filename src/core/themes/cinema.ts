@@ -55,7 +55,12 @@ const CHART_STYLE: ChartStyle = {
 
 /** Its text is light on black, whatever the map. */
 function getCinemaStage(stage: Stage): Stage {
-  const palette = { ...createPicturePalette(GOLD, 'satellite'), text: '#F6F0E1', mutedText: '#D9D2C0' };
+  const palette = {
+    ...createPicturePalette(GOLD, 'satellite'),
+    text: '#F6F0E1',
+    mutedText: '#D9D2C0',
+    accentText: GOLD,
+  };
   return { ...stage, mapStyle: 'satellite', palette };
 }
 

@@ -7,7 +7,7 @@ import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { THEMES } from './themes';
 
 /** A theme's regions leave this much above the route already. */
-const BUILT_IN_HEADROOM_U = 5;
+const BUILT_IN_HEADROOM_U = 6;
 const MAX_HEADROOM_FRACTION = 0.3;
 
 function addHeadroom(route: Box, markerHeightU: number): Box {

@@ -23,7 +23,6 @@ import {
   type Drawing,
 } from '../overlay/Drawing';
 import { getShownDate, getSportName, LONG_DATE } from '../overlay/headings';
-import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { createPlatePalette, NEAR_BLACK, PAPER, WHITE } from '../overlay/palettes';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, getLabelStyle, type Stage } from '../overlay/Stage';
@@ -73,7 +72,7 @@ function createFolio(stage: Stage, section: string, box: Box): Drawing {
     box,
     groupDrawings([
       createBoxDrawing(rule, { fill: stage.palette.text }),
-      fitText(stage, section.toUpperCase(), sectionBox, { ...style, color: stage.palette.accent }).draw,
+      fitText(stage, section.toUpperCase(), sectionBox, { ...style, color: stage.palette.accentText }).draw,
       fitText(stage, getShownDate(stage.spec, LONG_DATE).toUpperCase(), dateBox, style, { alignX: 'end' })
         .draw,
     ]),
@@ -81,7 +80,7 @@ function createFolio(stage: Stage, section: string, box: Box): Drawing {
 }
 
 function createCoverLines(stage: Stage, box: Box, lineCount: number): Drawing[] {
-  const valueStyle = { ...getFigureStyle(stage, 3.4), color: stage.palette.accent };
+  const valueStyle = { ...getFigureStyle(stage, 3.4), color: stage.palette.accentText };
   return listTotals(stage.spec, stage)
     .slice(0, lineCount)
     .map((figure, index) => {

@@ -23,7 +23,6 @@ import {
   type Drawing,
 } from '../overlay/Drawing';
 import { getShownDate, joinWithDots } from '../overlay/headings';
-import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { NEAR_BLACK, setAlpha, type Palette } from '../overlay/palettes';
 import type { Pen } from '../overlay/Pen';
 import { getContentArea, getFrameBox, getOutroArea } from '../overlay/safeArea';
@@ -55,6 +54,7 @@ const INK: Palette = {
   mutedText: '#4A5578',
   faint: 'rgba(31, 47, 92, 0.18)',
   accent: '#C8372D',
+  accentText: '#C8372D',
 };
 
 /** Bars that are outlined and hatched with a pen. */

@@ -10,7 +10,6 @@ import {
   type Drawing,
 } from '../overlay/Drawing';
 import { getShownDate, getSportName } from '../overlay/headings';
-import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { getContentArea, getOutroArea } from '../overlay/safeArea';
 import { getFigureStyle, omitStat, type Stage } from '../overlay/Stage';
 import type { ChartStyle } from '../overlay/summary/createSplitBars';
@@ -143,7 +142,7 @@ export const year: Theme = {
       const numeralBlock = createNumerals(stage, numerals, splitLeft(head, 0.53 * head.widthU)[0]);
       const [, besideNumerals] = splitLeft(head, getRight(numeralBlock.box) - head.xU, 2.5);
       const [dateArea, titleArea] = splitTop(besideNumerals, 4.2);
-      const dateStyle = { ...getFigureStyle(stage, 2.8), color: stage.palette.accent };
+      const dateStyle = { ...getFigureStyle(stage, 2.8), color: stage.palette.accentText };
       const headline = staggerDrawings([
         numeralBlock.draw,
         addSlide(0, 3, fitText(stage, caption.toUpperCase(), dateArea, dateStyle).draw),

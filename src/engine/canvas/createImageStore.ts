@@ -5,7 +5,7 @@ import type { Assets } from '../EngineContext';
 
 const THUMBNAIL_WIDTH_PX = 192;
 
-export type ImageRequest = Readonly<Record<ImageDetail, readonly AssetId[]>>;
+type ImageRequest = Readonly<Record<ImageDetail, readonly AssetId[]>>;
 
 export interface ImageStore {
   /** Decodes the requested images and closes every other full-size one. */

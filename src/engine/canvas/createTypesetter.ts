@@ -10,7 +10,7 @@ import { getFontFamily } from './loadFonts';
 export const EM_PX = 100;
 
 /** One line, as pieces at offsets in pixels at `EM_PX`. WebKit's canvas has no letter spacing or font features. */
-export interface TextLine {
+interface TextLine {
   /** Identifies the text and everything that shapes it. */
   readonly key: string;
   readonly pieces: readonly { readonly text: string; readonly offsetPx: number }[];

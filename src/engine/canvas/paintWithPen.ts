@@ -9,10 +9,13 @@ import { drawText } from './drawText';
 import { getScrimSprite, getShadowSprite } from './sprites';
 import { drawSprite, type Surface } from './Surface';
 
-export interface PenResources {
+interface PenResources {
   readonly typesetter: Typesetter;
   readonly images: Pick<ImageStore, 'getImage'>;
 }
+
+/** Beyond every edge of the frame. */
+const CUTOUT_EXTENT_U = 400;
 
 const parsedPaths = new LRUCache<string, Path2D>({
   max: 256,
@@ -94,6 +97,14 @@ function createPen(surface: Surface, { typesetter, images }: PenResources): Pen 
     withClip(box, radiusU, paint) {
       context.save();
       context.clip(createBoxPath(box, radiusU));
+      paint();
+      context.restore();
+    },
+    withCutout(box, paint) {
+      const path = createBoxPath(box, 0);
+      path.rect(-CUTOUT_EXTENT_U, -CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U);
+      context.save();
+      context.clip(path, 'evenodd');
       paint();
       context.restore();
     },

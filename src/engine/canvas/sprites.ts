@@ -27,7 +27,7 @@ function getSprite(key: string, size: PixelSize, paint: (context: CanvasRenderin
   return sprite;
 }
 
-export interface ShadowCaster extends PixelSize {
+interface ShadowCaster extends PixelSize {
   /** Identifies the shape and its size. */
   readonly key: string;
   /** Fills the shape, with the top left corner of its bounds at the origin. */

@@ -41,6 +41,7 @@ export function recordTexts(typesetter: Typesetter, paint: (pen: Pen) => void): 
     measureText: typesetter.measureText,
     withOpacity: (opacity, paintInside) => opacity > 0 && paintInside(),
     withClip: (_box, _radiusU, paintInside) => paintInside(),
+    withCutout: (_box, paintInside) => paintInside(),
     withTransform({ origin, rotationDeg = 0, scale = 1 }, paintInside) {
       const outerMatrix = matrix;
       matrix = matrix.translate(origin.xU, origin.yU).rotateSelf(rotationDeg).scaleSelf(scale);

@@ -27,7 +27,7 @@ import { findShowingCard, getPinBox } from './photoPins';
 import { placeCard } from './placeCard';
 
 /** The card of one frame. `box` is where it stands once it is open. */
-export interface PresentedCard {
+interface PresentedCard {
   readonly box: Box;
   readonly progress: number;
   /** Paints the line to its anchor, which belongs under the markers. */

@@ -6,7 +6,7 @@ import { getFigureStyle, type Stage } from '../Stage';
 import { fitText } from '../text/fitText';
 import type { CardFace } from './CardFace';
 
-export type PhotoCard = Extract<Card, { kind: 'photo' }>;
+type PhotoCard = Extract<Card, { kind: 'photo' }>;
 
 const LONG_SIDE_U = 66;
 const BORDER_U = 1.4;

@@ -1,9 +1,9 @@
 import type { AssetId } from '../../basics/AssetId';
 import type { Box, Point } from '../../basics/frameGeometry';
-import { getAt, smoothstep } from '../../basics/interpolation';
+import { smoothstep } from '../../basics/interpolation';
 import { getBottom, getCenter, insetBox, measureGapU, measureMarginU } from '../boxes';
 import { addPop, getPresence } from '../Drawing';
-import { getMarkerBox } from '../getMarkerBox';
+import { getFollowedMarkerBox } from '../getMarkerBox';
 import type { OverlayFrame, ProjectedCard } from '../OverlayFrame';
 import { NEAR_BLACK, setAlpha, WHITE } from '../palettes';
 import type { ImageDetail, Pen } from '../Pen';
@@ -62,12 +62,11 @@ function paintPin(pen: Pen, assetId: AssetId, point: Point): void {
 
 /** Thumbnails that stand on the route. Each fades before it would leave `area` or cover the followed athlete. */
 export function paintPhotoPins(pen: Pen, frame: OverlayFrame, area: Box): void {
-  const athletePoint = frame.athletePoints[frame.followedIndex];
+  const athleteBox = getFollowedMarkerBox(frame);
   const farToNear = listPins(frame).sort((first, second) => first.point.yU - second.point.yU);
   for (const { assetId, point, presence } of farToNear) {
     const box = getPinBox(point);
-    const athleteBox =
-      athletePoint && getMarkerBox([athletePoint], getAt(frame.markerHeightsU, frame.followedIndex));
+
     const clearanceU = Math.min(
       measureMarginU(box, area),
       athleteBox ? measureGapU(box, athleteBox) : Infinity,

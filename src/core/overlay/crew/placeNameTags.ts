@@ -9,10 +9,10 @@ const ROW_PITCH_U = TAG_HEIGHT_U + 0.4;
 /** More tags would hide the route. The crew card and the summary name everyone. */
 const MAX_TAG_COUNT = 7;
 /** A marker further than this to the side belongs to another group. */
-const GROUP_REACH_U = 16;
+const GROUP_REACH_U = 24;
 const FADE_DISTANCE_U = 0.6;
 
-export interface TagPlacement {
+interface TagPlacement {
   readonly athleteIndex: number;
   readonly box: Box;
   readonly markerTop: Point;

@@ -7,7 +7,7 @@ import type { Pen } from '../Pen';
 import type { Stage } from '../Stage';
 
 /** The material of the stat panel, the title, the cards and the standings. */
-export interface PanelTheme {
+interface PanelTheme {
   /** `scrim` sets the panel straight on the picture; the title and the cards always have a plate. */
   readonly backing: 'scrim' | 'plate';
   /** The plate's approximate colour, which decides the colours on it. */
@@ -45,7 +45,7 @@ export const PANEL_THEMES: Readonly<Record<PanelThemeId, PanelTheme>> = {
     hasAccentBlock: false,
     paintPlate(pen, box) {
       pen.withClip(box, this.radiusU, () => pen.drawBlurredBackdrop(box));
-      const tint = { fill: setAlpha('#141C28', 0.5), stroke: setAlpha(WHITE, 0.35), strokeWidthU: 0.15 };
+      const tint = { fill: setAlpha('#101826', 0.6), stroke: setAlpha(WHITE, 0.35), strokeWidthU: 0.15 };
       pen.drawBox(box, tint, this.radiusU);
     },
   },

@@ -12,7 +12,7 @@ import { fitText } from '../text/fitText';
 import { groupSplits } from './groupSplits';
 
 /** Paints one bar in a theme's manner. */
-export type BarPainter = (pen: Pen, box: Box, color: string) => void;
+type BarPainter = (pen: Pen, box: Box, color: string) => void;
 
 export interface ChartStyle {
   readonly paintBar: BarPainter;
@@ -72,7 +72,8 @@ export function createSplitBars(stage: Stage, box: Box, { paintBar, align = 'sta
   const bars = groups.map(({ endM }, index) => {
     const [barArea, distanceBox] = splitBottom(getAt(columns, index), TEXT_HEIGHT_U);
     const [aboveBar, bar] = splitBottom(barArea, getAt(fractions, index) * fullHeightU);
-    const color = index === speedsMps.indexOf(fastestMps) ? palette.accent : palette.text;
+    const isFastest = index === speedsMps.indexOf(fastestMps);
+    const color = isFastest ? palette.accent : palette.text;
     const distance = endM / METRES_PER_UNIT[units];
     const hasDecimal = distance < 100 && Math.abs(distance - Math.round(distance)) >= 0.05;
     const distanceText = formatNumber(distance, t.language, hasDecimal ? 1 : 0);
@@ -81,7 +82,7 @@ export function createSplitBars(stage: Stage, box: Box, { paintBar, align = 'sta
       stage,
       getAt(paces, index).value,
       paceBox,
-      { ...paceStyle, color },
+      { ...paceStyle, color: isFastest ? palette.accentText : palette.text },
       { alignX: 'center', leadingEm: 0.3 },
     );
     return groupDrawings([

@@ -6,7 +6,7 @@ import { addSlide, createBoxDrawing, groupDrawings, staggerDrawings, type Drawin
 import { getBodyStyle, type Stage } from '../Stage';
 import { fitText } from '../text/fitText';
 
-export interface TableRow {
+interface TableRow {
   readonly name: string;
   readonly color: HexColor;
   /** In order of importance: a narrow column shows only the first. */

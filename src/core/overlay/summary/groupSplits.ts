@@ -1,6 +1,6 @@
 import type { Split } from '../../workout/Analysis';
 
-export interface SplitGroup {
+interface SplitGroup {
   /** The distance from the start at which the group ends. */
   readonly endM: number;
   readonly speedMps: number;

@@ -5,7 +5,7 @@ const CLOSING_PATTERN = /^[\s.,:;!?)\]、。，．：；！？）」』】〉》
 const OPENING_PATTERN = /[([（「『【〈《]$/u;
 const ELLIPSIS = '…';
 
-export type MeasureWidth = (text: string) => number;
+type MeasureWidth = (text: string) => number;
 
 // Created on first use: the app imports this module but never lays out text, and Hermes has no Intl.Segmenter.
 const segmenters: { grapheme?: Intl.Segmenter; word?: Intl.Segmenter } = {};

@@ -20,7 +20,7 @@ const OUTRO_TAPE_HEIGHT_U = 5;
 const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
   '9:16': 16,
   '4:5': 15,
-  '1:1': 11.5,
+  '1:1': 11,
   '16:9': 16,
 };
 const LARGE_SIZES = { bib: { widthU: 54, heightU: 31 }, clock: { widthU: 46, heightU: 14.5 } };
@@ -54,7 +54,7 @@ function createRaceHeading(stage: Stage, box: Box): Drawing {
   const detail = joinWithDots([bib && `#${bib}`, getShownDate(spec)]).toUpperCase();
   const nameOptions = { maxLineCount: 4, minSizeU: 2.3, leadingEm: 0.3, alignY: 'start' } as const;
   return groupDrawings([
-    fitText(stage, detail, detailBox, { ...getLabelStyle(stage, 2.6), color: stage.palette.accent }).draw,
+    fitText(stage, detail, detailBox, { ...getLabelStyle(stage, 2.6), color: stage.palette.accentText }).draw,
     fitText(stage, getRaceTitle(spec).toUpperCase(), nameBox, getTitleStyle(stage, 4.6), nameOptions).draw,
   ]);
 }
