@@ -9,6 +9,9 @@ export interface PluralMessage {
 
 export type MessageKey = keyof typeof en;
 
-export type Catalogue = {
-  readonly [Key in MessageKey]: (typeof en)[Key] extends string ? string : PluralMessage;
+/** The keys of `Source`, each with a string or with plural forms as in `Source`. */
+export type Translation<Source> = {
+  readonly [Key in keyof Source]: Source[Key] extends string ? string : PluralMessage;
 };
+
+export type Catalogue = Translation<typeof en>;

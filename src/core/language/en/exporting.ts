@@ -1,6 +1,7 @@
 export const exporting = {
+  'export.setup.title': 'Make Video',
   'export.setup.presets': 'Preset',
-  'export.setup.aspect': 'Shape',
+  'export.setup.aspect': 'Aspect ratio',
   'export.setup.quality': 'Quality',
   'export.setup.resolution': 'Resolution',
   'export.setup.resolution.freeCredit': 'Your first 1080p video is free.',
@@ -14,7 +15,7 @@ export const exporting = {
   'export.setup.length.auto': 'Auto',
   'export.setup.length.speedup': 'Speed-up',
   'export.setup.length.fixed': 'Fixed',
-  'export.setup.length.times': 'Times faster than real life',
+  'export.setup.length.times': 'Speed-up factor',
   'export.setup.length.seconds': 'Seconds',
   'export.setup.length.speed': 'Your workout plays {speedup}× faster than real life.',
   'export.setup.length.spedUp': 'Sped up to {speedup}× to fit in {length}.',

@@ -6,7 +6,7 @@ export const route = {
   'route.privacy.passes.hint': 'Also hides the route each time it comes near a start or finish.',
   'route.privacy.nothingVisible': 'The privacy zone hides this whole route',
   'route.privacy.nothingVisible.hint':
-    'The preview shows more for now. You will choose what to show before the video is made.',
+    'For now, the preview shows it anyway. You will choose what to show before the video is made.',
 
   'route.map': 'Map of the route, with the hidden parts in grey',
   'route.map.start': 'Start',
@@ -41,7 +41,7 @@ export const route = {
     one: '{count} stop of {duration} is cut and gets a Rest card.',
     other: '{count} stops, {duration} in all, are cut. The longest get a Rest card.',
   },
-  'route.stops.shown': 'You wait for a moment at each longer stop, while the clock runs.',
+  'route.stops.shown': 'Your marker waits for a moment at each longer stop while the clock runs.',
 
   'route.legs': 'Multisport',
   'route.legs.hint': 'Recorded a triathlon or a brick as one workout? Split it into legs.',

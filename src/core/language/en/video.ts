@@ -48,7 +48,7 @@ export const video = {
   'stats.colorBy': 'Colour the route by',
   'stats.colorBy.hint': 'The line runs from blue at the lowest to red at the highest.',
   'stats.colorBy.solid': 'One colour',
-  'stats.colorBy.gradient': 'Gradient',
+  'stats.colorBy.gradient': 'Slope',
 
   'stat.title': 'Title',
   'stat.date': 'Date',

@@ -36,7 +36,7 @@ export function MakeVideoScreen({ navigation }: ScreenProps<'MakeVideo'>) {
 
   return (
     <SheetScreen
-      title={t('editor.makeVideo')}
+      title={t('export.setup.title')}
       onClose={() => navigation.goBack()}
       footer={
         <>

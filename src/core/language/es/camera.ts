@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': 'Cámara',
+  'camera.mode.follow': 'Seguir',
+  'camera.mode.follow.hint': 'Vuela detrás de ti.',
+  'camera.mode.orbit': 'Órbita',
+  'camera.mode.orbit.hint': 'Gira a tu alrededor.',
+  'camera.mode.overview': 'Vista general',
+  'camera.mode.overview.hint': 'Mantiene toda la ruta a la vista.',
+  'camera.mapStyle': 'Mapa',
+  'camera.mapColoring': 'Colores del mapa',
+  'camera.view': 'Vista',
+  'camera.distance': 'Distancia',
+  'camera.distance.closer': '{percent} % más cerca',
+  'camera.distance.auto': 'Auto',
+  'camera.distance.wider': '{percent} % más lejos',
+  'camera.heading': 'Orientación',
+  'camera.heading.auto': 'Auto',
+  'camera.heading.free': 'Libre',
+  'camera.heading.north': 'Norte arriba',
+  'camera.heading.labelsHint': 'En este mapa, Auto mira casi al norte para que los nombres se lean bien.',
+  'camera.highlights': 'Momentos destacados',
+  'camera.emphasis': 'Ralentizar y acercar',
+  'camera.emphasis.value': '{percent} %',
+  'camera.highlight.maxSpeed': 'Velocidad máxima',
+  'camera.highlight.peak': 'Punto más alto',
+  'camera.highlight.hrMax': 'FC máxima',
+  'camera.highlight.climb': 'Subidas',
+  'camera.highlight.km': 'Marcas de distancia',
+  'camera.highlight.none': 'No hay en este vídeo',
+};

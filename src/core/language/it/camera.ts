@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': 'Ripresa',
+  'camera.mode.follow': 'Segui',
+  'camera.mode.follow.hint': 'Vola dietro di te.',
+  'camera.mode.orbit': 'Orbita',
+  'camera.mode.orbit.hint': 'Gira intorno a te.',
+  'camera.mode.overview': 'Panoramica',
+  'camera.mode.overview.hint': 'Inquadra sempre tutto il percorso.',
+  'camera.mapStyle': 'Mappa',
+  'camera.mapColoring': 'Colori della mappa',
+  'camera.view': 'Vista',
+  'camera.distance': 'Distanza',
+  'camera.distance.closer': '{percent}% più vicino',
+  'camera.distance.auto': 'Auto',
+  'camera.distance.wider': '{percent}% più lontano',
+  'camera.heading': 'Orientamento',
+  'camera.heading.auto': 'Auto',
+  'camera.heading.free': 'Libero',
+  'camera.heading.north': 'Nord in alto',
+  'camera.heading.labelsHint': 'Su questa mappa, Auto resta vicino al nord per rendere leggibili i nomi.',
+  'camera.highlights': 'Momenti salienti',
+  'camera.emphasis': 'Rallenta e avvicina',
+  'camera.emphasis.value': '{percent}%',
+  'camera.highlight.maxSpeed': 'Velocità massima',
+  'camera.highlight.peak': 'Punto più alto',
+  'camera.highlight.hrMax': 'FC massima',
+  'camera.highlight.climb': 'Salite',
+  'camera.highlight.km': 'Tappe di distanza',
+  'camera.highlight.none': 'Non presente nel video',
+};

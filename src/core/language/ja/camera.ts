@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': 'カメラ',
+  'camera.mode.follow': '追跡',
+  'camera.mode.follow.hint': '後ろから追いかけます。',
+  'camera.mode.orbit': '旋回',
+  'camera.mode.orbit.hint': '周りを旋回します。',
+  'camera.mode.overview': '全体',
+  'camera.mode.overview.hint': 'ルート全体を映し続けます。',
+  'camera.mapStyle': '地図',
+  'camera.mapColoring': '地図の色合い',
+  'camera.view': '視点',
+  'camera.distance': '距離',
+  'camera.distance.closer': '{percent}%寄る',
+  'camera.distance.auto': '自動',
+  'camera.distance.wider': '{percent}%引く',
+  'camera.heading': '向き',
+  'camera.heading.auto': '自動',
+  'camera.heading.free': '自由に回転',
+  'camera.heading.north': '北が上',
+  'camera.heading.labelsHint': 'この地図では、地名が読みやすいよう「自動」はほぼ北向きを保ちます。',
+  'camera.highlights': 'ハイライト',
+  'camera.emphasis': 'スローとズーム',
+  'camera.emphasis.value': '{percent}%',
+  'camera.highlight.maxSpeed': '最高速度',
+  'camera.highlight.peak': '最高地点',
+  'camera.highlight.hrMax': '最大心拍数',
+  'camera.highlight.climb': '登り',
+  'camera.highlight.km': '距離表示',
+  'camera.highlight.none': 'この動画にはありません',
+};

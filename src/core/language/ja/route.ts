@@ -1,0 +1,86 @@
+import type { Translation } from '../Catalogue';
+import type { route as english } from '../en/route';
+
+export const route: Translation<typeof english> = {
+  'route.privacy': 'プライバシーゾーン',
+  'route.privacy.radius': '{metres} m',
+  'route.privacy.hint':
+    'スタートとゴールの場所を隠します。この地図はあなただけに表示され、グレーの部分は動画に映りません。',
+  'route.privacy.offHint': 'スタートとゴールの正確な場所が動画に映ります。',
+  'route.privacy.passes.hint': 'スタートやゴールの近くを通る区間もすべて隠します。',
+  'route.privacy.nothingVisible': 'ルート全体がゾーンに隠れています',
+  'route.privacy.nothingVisible.hint':
+    '今はプレビューにルートを表示しています。動画を作成する前に、表示する範囲を選べます。',
+
+  'route.map': '隠す部分をグレーで示したルート図',
+  'route.map.start': 'スタート',
+  'route.map.finish': 'ゴール',
+  'route.map.startAndFinish': 'スタート・ゴール',
+
+  'route.choice': '隠す範囲',
+  'route.choice.passes': 'このルートはスタートやゴールを複数回通ります。動画に映す範囲を選んでください。',
+  'route.choice.tooShort':
+    'プライバシーゾーンでルート全体が隠れます。すべて表示するか、ルートタブに戻ってゾーンやトリミングを変更してください。',
+  'route.choice.hidePasses': '通過するたびに隠す',
+  'route.choice.hidePasses.hint': '自宅から出発する場合に最も安全です。ラインは途切れます。',
+  'route.choice.hideEnds': '最初と最後だけ隠す',
+  'route.choice.hideEnds.hint': '周回やレース向け。途中の通過でスタート地点がわかる場合があります。',
+  'route.choice.showAll': 'すべて表示',
+  'route.choice.showAll.hint': 'スタートとゴールの場所が誰にでもわかります。',
+  'route.choice.crewHint': '仲間のスタートとゴールにも適用されます。',
+  'route.choice.continue': '続ける',
+
+  'route.trim': 'トリミング',
+  'route.trim.start': 'トリミングの開始位置',
+  'route.trim.end': 'トリミングの終了位置',
+  'route.trim.reset': 'リセット',
+  'route.driveHome': '最後に車で移動したようです',
+  'route.driveHome.hint': '最後の{distance}は車での移動に見えます。',
+  'route.driveHome.trim': '車の区間をカット',
+
+  'route.stops': '停止',
+  'route.stops.skip': '停止をスキップ',
+  'route.stops.none': '2分を超える停止はありません。',
+  'route.stops.skipped': {
+    other: '{count}回の停止（計{duration}）をカットします。長い停止には休憩カードが表示されます。',
+  },
+  'route.stops.shown': '長い停止では、時計が進む間マーカーが少し止まります。',
+
+  'route.legs': 'マルチスポーツ',
+  'route.legs.hint': 'トライアスロンやブリック練習を1つの記録にした場合は、種目ごとの区間に分けられます。',
+  'route.legs.add': '区間を追加',
+  'route.leg': '区間{number}',
+  'route.leg.sport': '種目',
+  'route.leg.transition': 'トランジション',
+  'route.leg.name': '名前',
+  'route.leg.start': '開始位置',
+  'route.leg.start.hint': 'グラフは速度を示しています。',
+  'route.leg.start.earlier': '開始を早める',
+  'route.leg.start.later': '開始を遅らせる',
+  'route.leg.joinPrevious': '前の区間と結合',
+  'route.leg.joinNext': '次の区間と結合',
+
+  'route.crew': '仲間',
+  'route.crew.hint': '友達の記録を同じ動画で再生したり、過去の自分と競ったりできます。',
+  'route.crew.me': '自分',
+  'route.crew.defaultName': '友達{number}',
+  'route.crew.addFiles': 'ファイル追加',
+  'route.crew.addFromLibrary': 'ライブラリから',
+  'route.crew.library': '仲間に追加',
+  'route.crew.library.empty':
+    'ライブラリに他の記録がありません。読み込むか、友達のファイルを追加してください。',
+  'route.crew.reading': 'ファイルを読み込み中',
+  'route.crew.notAdded': '{name}を追加できませんでした',
+  'route.crew.duplicate': 'この記録はすでに動画に入っています',
+  'route.crew.full': '追加できる仲間は{max}人までです',
+  'route.crew.byClock': '同じ時間の記録',
+  'route.crew.fromZero': '同時スタートで競います',
+  'route.crew.notDrawn': '非表示：ルートから遠いか、隠れています',
+  'route.crew.name': '名前',
+  'route.crew.ownerName': '動画に表示する自分の名前',
+  'route.crew.color': 'カラー',
+  'route.crew.marker': 'マーカー',
+  'route.crew.remove': '仲間から外す',
+  'route.crew.follow': 'カメラが追う人',
+  'route.crew.follow.leader': '先頭',
+};

@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': '카메라',
+  'camera.mode.follow': '따라가기',
+  'camera.mode.follow.hint': '뒤에서 따라 날아요.',
+  'camera.mode.orbit': '회전',
+  'camera.mode.orbit.hint': '내 주위를 돌아요.',
+  'camera.mode.overview': '전체 보기',
+  'camera.mode.overview.hint': '경로 전체를 한눈에 보여 줘요.',
+  'camera.mapStyle': '지도',
+  'camera.mapColoring': '지도 색감',
+  'camera.view': '시점',
+  'camera.distance': '거리',
+  'camera.distance.closer': '{percent}% 가깝게',
+  'camera.distance.auto': '자동',
+  'camera.distance.wider': '{percent}% 멀게',
+  'camera.heading': '방향',
+  'camera.heading.auto': '자동',
+  'camera.heading.free': '자유 회전',
+  'camera.heading.north': '북쪽 고정',
+  'camera.heading.labelsHint': '이 지도에서 자동은 지명을 읽기 쉽도록 북쪽에 가깝게 유지해요.',
+  'camera.highlights': '하이라이트',
+  'camera.emphasis': '느리게, 가깝게',
+  'camera.emphasis.value': '{percent}%',
+  'camera.highlight.maxSpeed': '최고 속도',
+  'camera.highlight.peak': '최고 고도',
+  'camera.highlight.hrMax': '최대 심박수',
+  'camera.highlight.climb': '오르막',
+  'camera.highlight.km': '거리 표시',
+  'camera.highlight.none': '이 영상에는 없음',
+};

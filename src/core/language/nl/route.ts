@@ -1,0 +1,87 @@
+import type { Translation } from '../Catalogue';
+import type { route as english } from '../en/route';
+
+export const route: Translation<typeof english> = {
+  'route.privacy': 'Privacyzone',
+  'route.privacy.radius': '{metres} m',
+  'route.privacy.hint':
+    'Verbergt je start en finish. Alleen jij ziet deze kaart: grijs komt niet in de video.',
+  'route.privacy.offHint': 'De video laat precies zien waar je start en finisht.',
+  'route.privacy.passes.hint': 'Verbergt de route ook telkens als die langs een start of finish komt.',
+  'route.privacy.nothingVisible': 'De privacyzone verbergt de hele route',
+  'route.privacy.nothingVisible.hint':
+    'Het voorbeeld toont hem voorlopig toch. Voor je de video maakt, kies je wat zichtbaar is.',
+
+  'route.map': 'Kaart van de route, met verborgen delen in grijs',
+  'route.map.start': 'Start',
+  'route.map.finish': 'Finish',
+  'route.map.startAndFinish': 'Start en finish',
+
+  'route.choice': 'Wat verbergen?',
+  'route.choice.passes': 'Deze route komt vaker langs een start of finish. Kies wat de video laat zien.',
+  'route.choice.tooShort':
+    'De privacyzone zou de hele route verbergen. Toon alles, of pas de zone of het inkorten aan op het tabblad Route.',
+  'route.choice.hidePasses': 'Elke passage verbergen',
+  'route.choice.hidePasses.hint': 'Het veiligst als je thuis start. De lijn heeft onderbrekingen.',
+  'route.choice.hideEnds': 'Alleen begin en eind verbergen',
+  'route.choice.hideEnds.hint': 'Voor rondjes en wedstrijden. Andere passages kunnen je start verraden.',
+  'route.choice.showAll': 'Alles tonen',
+  'route.choice.showAll.hint': 'Iedereen kan zien waar je start en finisht.',
+  'route.choice.crewHint': 'Je keuze geldt ook voor de start en finish van je groep.',
+  'route.choice.continue': 'Doorgaan',
+
+  'route.trim': 'Inkorten',
+  'route.trim.start': 'Begin inkorten',
+  'route.trim.end': 'Einde inkorten',
+  'route.trim.reset': 'Herstellen',
+  'route.driveHome': 'Deze activiteit lijkt te eindigen met een autorit',
+  'route.driveHome.hint': 'De laatste {distance} lijkt op een autorit.',
+  'route.driveHome.trim': 'Autorit wegknippen',
+
+  'route.stops': 'Stops',
+  'route.stops.skip': 'Stops overslaan',
+  'route.stops.none': 'Deze activiteit heeft geen stops langer dan 2 minuten.',
+  'route.stops.skipped': {
+    one: '{count} stop van {duration} wordt vervangen door een rustkaartje.',
+    other: '{count} stops, samen {duration}, worden weggeknipt. De langste krijgen een rustkaartje.',
+  },
+  'route.stops.shown': 'Je marker wacht even bij elke langere stop terwijl de klok doorloopt.',
+
+  'route.legs': 'Multisport',
+  'route.legs.hint': 'Triatlon of koppeltraining als één activiteit opgenomen? Splits hem in onderdelen.',
+  'route.legs.add': 'Onderdeel toevoegen',
+  'route.leg': 'Onderdeel {number}',
+  'route.leg.sport': 'Sport',
+  'route.leg.transition': 'Wissel',
+  'route.leg.name': 'Naam',
+  'route.leg.start': 'Begint bij',
+  'route.leg.start.hint': 'De grafiek toont je snelheid.',
+  'route.leg.start.earlier': 'Eerder beginnen',
+  'route.leg.start.later': 'Later beginnen',
+  'route.leg.joinPrevious': 'Samenvoegen met vorige',
+  'route.leg.joinNext': 'Samenvoegen met volgende',
+
+  'route.crew': 'Groep',
+  'route.crew.hint': 'Zet vrienden in dezelfde video of race tegen een eerdere activiteit van jezelf.',
+  'route.crew.me': 'Ik',
+  'route.crew.defaultName': 'Vriend {number}',
+  'route.crew.addFiles': 'Uit bestanden',
+  'route.crew.addFromLibrary': 'Uit bibliotheek',
+  'route.crew.library': 'Aan groep toevoegen',
+  'route.crew.library.empty':
+    'Je bibliotheek heeft geen andere activiteit. Importeer er een of voeg het bestand van een vriend toe.',
+  'route.crew.reading': 'Bestanden lezen',
+  'route.crew.notAdded': '{name} is niet toegevoegd',
+  'route.crew.duplicate': 'Deze activiteit zit al in de video',
+  'route.crew.full': 'In een groep passen {max} vrienden',
+  'route.crew.byClock': 'Tegelijk opgenomen',
+  'route.crew.fromZero': 'Racet vanaf de start tegen je',
+  'route.crew.notDrawn': 'Niet te zien: ver van je route of verborgen',
+  'route.crew.name': 'Naam',
+  'route.crew.ownerName': 'Je naam in de video',
+  'route.crew.color': 'Kleur',
+  'route.crew.marker': 'Marker',
+  'route.crew.remove': 'Uit groep verwijderen',
+  'route.crew.follow': 'Camera volgt',
+  'route.crew.follow.leader': 'Koploper',
+};

@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': 'Câmera',
+  'camera.mode.follow': 'Seguir',
+  'camera.mode.follow.hint': 'Voa atrás de você.',
+  'camera.mode.orbit': 'Órbita',
+  'camera.mode.orbit.hint': 'Gira ao seu redor.',
+  'camera.mode.overview': 'Visão geral',
+  'camera.mode.overview.hint': 'Mantém a rota inteira à vista.',
+  'camera.mapStyle': 'Mapa',
+  'camera.mapColoring': 'Cores do mapa',
+  'camera.view': 'Visão',
+  'camera.distance': 'Distância',
+  'camera.distance.closer': '{percent}% mais perto',
+  'camera.distance.auto': 'Auto',
+  'camera.distance.wider': '{percent}% mais longe',
+  'camera.heading': 'Orientação',
+  'camera.heading.auto': 'Auto',
+  'camera.heading.free': 'Livre',
+  'camera.heading.north': 'Norte fixo',
+  'camera.heading.labelsHint': 'Neste mapa, Auto fica perto do norte para facilitar a leitura dos nomes.',
+  'camera.highlights': 'Destaques',
+  'camera.emphasis': 'Desacelerar e aproximar',
+  'camera.emphasis.value': '{percent}%',
+  'camera.highlight.maxSpeed': 'Velocidade máxima',
+  'camera.highlight.peak': 'Ponto mais alto',
+  'camera.highlight.hrMax': 'FC máxima',
+  'camera.highlight.climb': 'Subidas',
+  'camera.highlight.km': 'Marcos de distância',
+  'camera.highlight.none': 'Não há neste vídeo',
+};

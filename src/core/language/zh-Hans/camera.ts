@@ -1,0 +1,33 @@
+import type { Translation } from '../Catalogue';
+import type { camera as english } from '../en/camera';
+
+export const camera: Translation<typeof english> = {
+  'camera.mode': '镜头',
+  'camera.mode.follow': '跟随',
+  'camera.mode.follow.hint': '在你身后跟拍。',
+  'camera.mode.orbit': '环绕',
+  'camera.mode.orbit.hint': '围绕你旋转。',
+  'camera.mode.overview': '全景',
+  'camera.mode.overview.hint': '始终显示整条路线。',
+  'camera.mapStyle': '地图',
+  'camera.mapColoring': '地图色调',
+  'camera.view': '视角',
+  'camera.distance': '距离',
+  'camera.distance.closer': '拉近 {percent}%',
+  'camera.distance.auto': '自动',
+  'camera.distance.wider': '拉远 {percent}%',
+  'camera.heading': '朝向',
+  'camera.heading.auto': '自动',
+  'camera.heading.free': '自由转向',
+  'camera.heading.north': '北朝上',
+  'camera.heading.labelsHint': '在此地图上，“自动”会大致保持朝北，方便看清地名。',
+  'camera.highlights': '高光时刻',
+  'camera.emphasis': '放慢并拉近',
+  'camera.emphasis.value': '{percent}%',
+  'camera.highlight.maxSpeed': '最高速度',
+  'camera.highlight.peak': '最高点',
+  'camera.highlight.hrMax': '最高心率',
+  'camera.highlight.climb': '爬坡',
+  'camera.highlight.km': '里程标记',
+  'camera.highlight.none': '此视频中没有',
+};

@@ -1,0 +1,31 @@
+import type { Translation } from '../Catalogue';
+import type { music as english } from '../en/music';
+
+export const music: Translation<typeof english> = {
+  'music.soundtrack': '配乐',
+  'music.none': '无音乐',
+  'music.own': '我的音乐',
+  'music.track.stride': '动感',
+  'music.track.summit': '大气',
+  'music.track.drift': '舒缓',
+  'music.track.pulse': '电子',
+  'music.track.hint': '自动匹配视频长度并同步结束，可在任何平台免费发布。',
+  'music.volume': '音量',
+  'music.volume.value': '{percent}%',
+  'music.start': '开始位置',
+  'music.change': '更换',
+  'music.song.details': '{duration} · {tempo} bpm',
+  'music.analyzing': '正在识别节拍…',
+  'music.failure.unreadable': '无法读取这首歌',
+  'music.failure.unreadable.hint': '请选择 MP3、M4A 或 WAV 文件。不支持 Apple 无损格式和流媒体应用中的歌曲。',
+  'music.failure.silent': '这首歌没有声音',
+  'music.failure.silent.hint': '请另选一个文件。',
+  'music.failure.tooLarge': '歌曲文件太大',
+  'music.failure.tooLarge.hint': '请选择不超过 {maxMegabytes} MB 的文件。',
+  'music.failure.tooLong': '歌曲太长',
+  'music.failure.tooLong.hint': '请选择不超过 {maxMinutes} 分钟的歌曲。',
+  'music.failure.tooShort': '歌曲太短',
+  'music.failure.tooShort.hint': '请选择至少 {minSeconds} 秒的歌曲。',
+  'music.failure.engineLost': '无法添加这首歌',
+  'music.failure.engineLost.hint': '请关闭其他应用后重试。',
+};
