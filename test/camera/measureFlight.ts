@@ -4,7 +4,8 @@ import { RADIANS_PER_DEGREE } from '../../src/core/basics/units';
 import type { FlightInput } from '../../src/core/camera/Flight';
 import { getSummarySettledS } from '../../src/core/camera/phaseTimes';
 import { planFlight } from '../../src/core/camera/planFlight';
-import { createProjector, type CameraPose } from '../../src/core/geo/CameraPose';
+import { MIN_METRES_PER_U } from '../../src/core/camera/planScale';
+import { createProjector, getFocalLength, type CameraPose } from '../../src/core/geo/CameraPose';
 import type { Ground } from '../../src/core/geo/Ground';
 import { RELIEF_EXAGGERATION, type PlanePoint, type WorldPoint } from '../../src/core/geo/WorldSpace';
 import { samplePath } from '../../src/core/route/samplePath';
@@ -71,6 +72,10 @@ export function measureFlight(input: FlightInput, ground: Ground) {
       );
   }
 
+  const isAtImageryLimit = ({ focusDistanceM, verticalFovDeg }: CameraPose) =>
+    focusDistanceM / getFocalLength(verticalFovDeg, getFrameSize(camera.aspect).heightU) <
+    1.1 * MIN_METRES_PER_U;
+
   const steps = travel.map(({ index, athlete, pose }) => {
     const eastM = frames[index + 1].athlete.xM - athlete.xM;
     const northM = frames[index + 1].athlete.yM - athlete.yM;
@@ -125,8 +130,12 @@ export function measureFlight(input: FlightInput, ground: Ground) {
     ),
     /** The share of travel frames with a pitch of 55 to 65 degrees. */
     nominalPitchShare: getShare(travel.map(({ pose }) => pose.pitchDeg >= 55 && pose.pitchDeg <= 65)),
-    /** The share of travel frames at a distance of 3 to 7 seconds of travel. */
-    nominalDistanceShare: getShare(distancesS.map((distanceS) => distanceS >= 3 && distanceS <= 7)),
+    /** The share of travel frames at a distance of 3 to 7 seconds of travel, or held back only by the imagery. */
+    nominalDistanceShare: getShare(
+      distancesS.map(
+        (distanceS, index) => distanceS >= 3 && (distanceS <= 7 || isAtImageryLimit(travel[index].pose)),
+      ),
+    ),
     /** The share of travel frames that face within 60 degrees of the way of travel. */
     facingCourseShare: getShare(steps.map(({ isFacingCourse }) => isFacingCourse)),
     /** In camera distances per second squared. */

@@ -12,7 +12,7 @@ import { lerpPoint } from './worldPoints';
 /** The zoom overlaps the travel phase, so the athlete sets off and arrives while the camera is still moving. */
 const ZOOM_OVERLAP_S = 0.8;
 
-/** Turns that the dive and the rise may add. Eased over 3 s, and with the travel turn, they stay below 25°/s. */
+/** Turns that the dive and the rise may add. Together with the travel turn they stay below 25°/s. */
 const INTRO_TURNS_DEG = [0, -13, 13, -26, 26, -39, 39];
 const OUTRO_TURNS_DEG = [0, -12, 12, -24, 24];
 const COST_PER_TURN_DEG = 0.002;

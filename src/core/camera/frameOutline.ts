@@ -4,13 +4,13 @@ import { RADIANS_PER_DEGREE } from '../basics/units';
 import { getCameraAxes } from '../geo/CameraPose';
 import { findMinimum } from './findMinimum';
 import type { FlightContext } from './FlightContext';
-import { getViewBounds, getViewCenter, type ViewBounds } from './Lens';
+import { getViewBounds, getViewCenter, type Lens, type ViewBounds } from './Lens';
 import { getGrazingCost, measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
 import { MIN_METRES_PER_U } from './planScale';
 import { fromCameraSpace, getContainingDistanceM, getEye, toCameraSpace, type Shot } from './Shot';
 
-/** Room for the line's width and for the points that the outline leaves out. */
-const MARGIN_U = 2.5;
+/** Room for the line's width and for the points that the outline leaves out, as a fraction of the box. */
+const MARGIN_RATIO = 0.032;
 const MAX_PITCH_DEG = 64;
 /** Steeper alternatives to the preferred sight angle, for a route that lies deep in a valley. */
 const RISES_DEG = [0, 10, 22, 38];
@@ -36,9 +36,13 @@ export interface Composition {
   readonly sightAngleDeg: number;
 }
 
-export interface HeadingCandidate {
+interface HeadingCandidate {
   readonly headingDeg: number;
   readonly cost: number;
+}
+
+function getRouteBounds(lens: Lens, box: Box): ViewBounds {
+  return getViewBounds(lens, box, MARGIN_RATIO * Math.max(box.widthU, box.heightU));
 }
 
 /** The closest shot at this heading and pitch in which the whole outline lies inside `bounds`. */
@@ -97,7 +101,7 @@ function pullClearOfGround({ ground }: FlightContext, shot: Shot): Shot {
 }
 
 function composeShot(context: FlightContext, composition: Composition, headingDeg: number, riseDeg: number) {
-  const bounds = getViewBounds(context.lens, composition.box, MARGIN_U);
+  const bounds = getRouteBounds(context.lens, composition.box);
   const anchorAngleDeg = Math.atan(getViewCenter(bounds).y) / RADIANS_PER_DEGREE;
   const pitchDeg = Math.min(MAX_PITCH_DEG, composition.sightAngleDeg - anchorAngleDeg);
   const shot = pullClearOfGround(
@@ -140,7 +144,7 @@ export function widenForSwing(
   box: Box,
   swingDeg: number,
 ): Shot {
-  const bounds = getViewBounds(lens, box, MARGIN_U);
+  const bounds = getRouteBounds(lens, box);
   const distancesM = Array.from({ length: SWING_SAMPLE_COUNT }, (_value, index) => {
     const headingDeg = shot.headingDeg + swingDeg * ((2 * index) / (SWING_SAMPLE_COUNT - 1) - 1);
     return getContainingDistanceM({ ...shot, headingDeg }, outline.points, bounds);

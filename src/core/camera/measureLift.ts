@@ -12,7 +12,7 @@ const EYE_CLEARANCE_RATIO = 0.1;
 const SIGHT_MARGIN_DEG = 2.5;
 const OPEN_SIGHT_ANGLE_DEG = 29;
 const SUBJECT_HEIGHT_M = 1.5;
-const NEAREST_SAMPLE_M = 8;
+const NEAREST_SAMPLE_M = 2.5;
 /** Beyond this range the line of sight is above any mountain. */
 const FURTHEST_SAMPLE_M = 5000;
 

@@ -53,8 +53,9 @@ function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight 
 }
 
 /** Plans the whole camera path. docs/camera.md describes the stages. */
-export function planFlight({ routes, timeline, camera }: FlightInput, ground: Ground): Flight {
-  const subject = sampleSubject({ routes, timeline, camera }, ground);
+export function planFlight(input: FlightInput, ground: Ground): Flight {
+  const { routes, timeline, camera } = input;
+  const subject = sampleSubject(input, ground);
   const outline = createOutline(routes.paths, ground);
   const scale = planScale(subject, outline.extentM, camera);
   const context: FlightContext = { routes, timeline, camera, ground, subject, outline, ...scale };

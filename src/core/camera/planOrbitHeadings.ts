@@ -1,4 +1,4 @@
-import { clamp, getAt } from '../basics/interpolation';
+import { clamp } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE, type VideoS } from '../basics/units';
 import { findMinimum } from './findMinimum';
 import type { CameraSpec } from './Flight';

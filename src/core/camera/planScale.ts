@@ -8,9 +8,9 @@ import { smoothKnots } from './smoothing';
 export const MIN_METRES_PER_U = 2.8;
 
 /** Camera distances, in seconds of the athlete's on-screen travel. */
-const MIN_DISTANCE_S = 3.5;
-const MAX_DISTANCE_S = 6.3;
-const SLOW_TRAVEL = { speedMps: 80, distanceS: 6 };
+const MIN_DISTANCE_S = 3.8;
+const MAX_DISTANCE_S = 5.6;
+const SLOW_TRAVEL = { speedMps: 80, distanceS: 5.3 };
 const FAST_TRAVEL = { speedMps: 400, distanceS: 4.4 };
 
 /** A step this many times the median is a jump in the recording, not travel. */

@@ -16,15 +16,18 @@ const ANCHOR_DROP = 0.13;
 /** The fraction of `framing.athlete` that stays free above and below the resting athlete. */
 const ANCHOR_INSET = 0.24;
 
+const CREW_DISTANCE_RATIO = 1.2;
+
 const CALM_RADIUS_S = 3.6;
 const TIGHT_RADIUS_S = 0.9;
 const TIGHTEN_RADIUS_S = 1.8;
 /** The camera follows more tightly before the athlete comes this near the edge of `framing.athlete`. */
 const TIGHTEN_MARGIN_U = 5;
 
-function chooseAnchor({ lens, camera, isCompact }: FlightContext): ViewPoint {
+function chooseAnchor({ lens, camera, routes, isCompact }: FlightContext): ViewPoint {
   const bounds = getViewBounds(lens, camera.framing.athlete, 0);
-  if (isCompact) return getViewCenter(bounds);
+  // Laps and a chasing crew need as much room below the athlete as above.
+  if (isCompact || routes.paths.length > 1) return getViewCenter(bounds);
   const preferredY = (-ANCHOR_DROP * lens.frame.heightU) / lens.focalLengthU;
   const inset = ANCHOR_INSET * (bounds.top - bounds.bottom);
   return { x: getViewCenter(bounds).x, y: clamp(preferredY, bounds.bottom + inset, bounds.top - inset) };
@@ -53,7 +56,8 @@ export function planTrackingShots(
   context: FlightContext,
   planHeadingsDeg: (context: FlightContext, shots: readonly Shot[]) => readonly number[],
 ): Shot[] {
-  const { subject, cruiseDistancesM } = context;
+  const { subject, routes, cruiseDistancesM } = context;
+  const distanceRatio = routes.paths.length > 1 ? CREW_DISTANCE_RATIO : 1;
   const anchor = chooseAnchor(context);
   const pitchDeg = clamp(
     MAX_SIGHT_ANGLE_DEG - Math.atan(anchor.y) / RADIANS_PER_DEGREE,
@@ -63,7 +67,7 @@ export function planTrackingShots(
   const shots = smoothPoints(subject, TIGHT_RADIUS_S).map((target, index): Shot => {
     const distanceM = adjustDistanceM(
       context,
-      getAt(cruiseDistancesM, index),
+      distanceRatio * getAt(cruiseDistancesM, index),
       getAt(subject, index).closeUpWeight,
     );
     return { target, anchor, distanceM, headingDeg: 0, pitchDeg };

@@ -160,6 +160,15 @@ const arbitraryStep = fc.record({
 });
 const arbitrarySteps = fc.array(arbitraryStep, { minLength: 1, maxLength: 24, size: 'max' });
 
+/** Every kill point within a purchase and within the completion of an export. */
+const KILL_POINT_EXAMPLES = [0, 1, 2, 3].map((killAfterCalls) => [
+  [
+    { action: ['buy', 'hd_single'], killAfterCalls },
+    { action: ['start', { res: 1080 }], killAfterCalls: null },
+    { action: ['finish'], killAfterCalls },
+  ],
+]);
+
 test('no HD credit is lost or counted twice, whatever is bought, replayed, exported or killed', async () => {
   await fc.assert(
     fc.asyncProperty(arbitrarySteps, async (steps) => {
@@ -173,7 +182,7 @@ test('no HD credit is lost or counted twice, whatever is bought, replayed, expor
       const { grantedCount, usedCount, availableCount } = await simulation.countCredits();
       expect(usedCount + availableCount).toBe(grantedCount);
     }),
-    { seed: 9, numRuns: 30 },
+    { seed: 9, numRuns: 30, examples: KILL_POINT_EXAMPLES },
   );
 });
 
