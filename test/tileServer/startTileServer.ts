@@ -22,6 +22,8 @@ export interface TileServerOptions {
   readonly packDirectory?: string | undefined;
   /** `plain` is patterned hills that cost almost nothing to draw, for tests that do not judge the picture. */
   readonly world?: 'landscape' | 'plain';
+  /** The address to listen on; loopback by default. `url` always names loopback. */
+  readonly host?: string | undefined;
   readonly port?: number;
   readonly latencyMs?: number;
 }
@@ -69,9 +71,9 @@ async function handleControl(
   else response.writeHead(204).end();
 }
 
-/** Starts a stand-in for `https://api.mapbox.com` on loopback. */
+/** Starts a stand-in for `https://api.mapbox.com`. */
 export async function startTileServer(options: TileServerOptions = {}): Promise<TileServer> {
-  const { packDirectory, world = 'landscape', port = 0 } = options;
+  const { packDirectory, world = 'landscape', host = '127.0.0.1', port = 0 } = options;
   const credit = packDirectory ? (await readPackManifest(packDirectory)).attribution : MADE_UP_CREDIT;
   const renderer = await createTileRenderer(
     packDirectory ? { kind: 'pack', directory: packDirectory } : { kind: world },
@@ -120,7 +122,7 @@ export async function startTileServer(options: TileServerOptions = {}): Promise<
       sendJson(response, 500, { message: String(error) });
     });
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(port, host), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return {
