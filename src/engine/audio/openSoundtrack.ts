@@ -3,8 +3,6 @@ import type { Content } from '../EngineContext';
 import { createSongReader } from './createSongReader';
 import { openSongFile } from './openSongFile';
 
-export { AUDIO_SAMPLE_RATE_HZ } from '../../core/music/StereoSamples';
-
 /** The finished stereo mix, with gain and fades applied. Its memory does not grow with the video's length. */
 export interface SoundtrackReader {
   /** Planar samples: `sampleCount` of the left channel, then `sampleCount` of the right. Any range, in any order. */

@@ -10,8 +10,9 @@ import {
   StreamTarget,
   type StreamTargetChunk,
 } from 'mediabunny';
+import { AUDIO_SAMPLE_RATE_HZ } from '../../core/music/StereoSamples';
 import { AUDIO_BITRATE_BPS } from '../../protocol/videoFormat';
-import { AUDIO_SAMPLE_RATE_HZ, type SoundtrackReader } from '../audio/openSoundtrack';
+import type { SoundtrackReader } from '../audio/openSoundtrack';
 import type { EncodedFrame } from './FrameEncoder';
 
 export interface MuxerOptions {
