@@ -16,7 +16,7 @@ test('after an unreadable file, the user adds their own song with a start point 
   await app.openTab('Music');
 
   await pickSong(app, 'Notes.mp3', Buffer.from('not a song'));
-  await app.page.getByText("Couldn't read this song").waitFor();
+  await app.page.getByText('Couldn’t read this song').waitFor();
 
   await pickSong(app, 'Victory lap.wav', await buildSongFile('wav', buildDrumBeat(100), 20));
   await app.page.getByText('0:20 · 100 bpm').waitFor();

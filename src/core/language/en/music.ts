@@ -13,9 +13,9 @@ export const music = {
   'music.change': 'Change',
   'music.song.details': '{duration} · {tempo} bpm',
   'music.analyzing': 'Finding the beat…',
-  'music.failure.unreadable': "Couldn't read this song",
+  'music.failure.unreadable': 'Couldn’t read this song',
   'music.failure.unreadable.hint':
-    "Choose an MP3, M4A or WAV file. Apple Lossless files and songs from streaming apps don't open.",
+    'Choose an MP3, M4A or WAV file. Apple Lossless files and songs from streaming apps don’t open.',
   'music.failure.silent': 'This song has no sound',
   'music.failure.silent.hint': 'Choose another file.',
   'music.failure.tooLarge': 'This song is too large',
@@ -24,6 +24,6 @@ export const music = {
   'music.failure.tooLong.hint': 'Choose a song of up to {maxMinutes} minutes.',
   'music.failure.tooShort': 'This song is too short',
   'music.failure.tooShort.hint': 'Choose a song of at least {minSeconds} seconds.',
-  'music.failure.engineLost': "Couldn't add this song",
+  'music.failure.engineLost': 'Couldn’t add this song',
   'music.failure.engineLost.hint': 'Close other apps, then try again.',
 };
