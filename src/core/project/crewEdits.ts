@@ -1,3 +1,4 @@
+import { toSingleLine } from '../basics/toSingleLine';
 import { pickLineColor } from '../route/lineColors';
 import type { FollowTarget } from '../timeline/planFollows';
 import type { CrewMember, Project, ProjectEdit } from './Project';
@@ -15,7 +16,7 @@ export function addCrewMember(member: Pick<CrewMember, 'id' | 'workoutId' | 'nam
     if (crew.length >= MAX_CREW_SIZE || crew.some(({ workoutId }) => workoutId === member.workoutId))
       return project;
     const color = pickLineColor([routeColor, ...crew.map(({ color }) => color)]);
-    const name = member.name.slice(0, MAX_NAME_LENGTH);
+    const name = toSingleLine(member.name, MAX_NAME_LENGTH);
     return {
       ...project,
       crew: [...crew, { ...member, name, color, marker: marker === 'photo' ? 'dot' : marker }],

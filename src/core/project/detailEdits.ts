@@ -1,3 +1,4 @@
+import { toSingleLine } from '../basics/toSingleLine';
 import type { LegSport } from '../workout/Workout';
 import type { ProjectEdit } from './Project';
 
@@ -5,7 +6,7 @@ export const MAX_TITLE_LENGTH = 80;
 
 /** A blank `text` leaves the title as it is. */
 export function setTitle(text: string): ProjectEdit {
-  const title = [...text.replace(/\s+/g, ' ').trim()].slice(0, MAX_TITLE_LENGTH).join('');
+  const title = toSingleLine(text, MAX_TITLE_LENGTH);
   return (project) => (title === '' ? project : { ...project, title });
 }
 

@@ -3,9 +3,8 @@ import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { findDrawnIntervals } from '../route/findVisibleIntervals';
 import type { Analysis } from '../workout/Analysis';
-import { analyzeRange, getWorkoutRange } from '../workout/analyzeRange';
+import { analyzeRange, getTrimRange } from '../workout/analyzeRange';
 import { correctSegments } from '../workout/correctSegments';
-import { getSpan } from '../workout/Series';
 import type { Workout } from '../workout/Workout';
 import type { Project } from './Project';
 import { listSegments } from './segmentEdits';
@@ -33,19 +32,8 @@ const applyLegs = memoizePerObject(
   },
 );
 
-/** A trim that reaches an end of the track also keeps what was recorded beyond that end without GPS. */
-function getTrimRange(workout: Workout, trim: Project['trim']): Interval<WorkoutS> {
-  const fullRange = getWorkoutRange(workout);
-  if (!trim || !hasLineWithin(workout, trim)) return fullRange;
-  const trackRange = getSpan(workout.track.timeS);
-  return {
-    startS: trim.startS > trackRange.startS ? trim.startS : fullRange.startS,
-    endS: trim.endS < trackRange.endS ? trim.endS : fullRange.endS,
-  };
-}
-
 const applyTrim = memoizePerObject((workout: Workout, trim: Project['trim']): EditedWorkout => {
-  const range = getTrimRange(workout, trim);
+  const range = getTrimRange(workout, trim && hasLineWithin(workout, trim) ? trim : null);
   return { workout, range, analysis: analyzeRange(workout, range) };
 });
 

@@ -1,7 +1,8 @@
-import { findFloorIndex, getAt, interpolateSeries } from '../basics/interpolation';
+import { findFloorIndex, getAt } from '../basics/interpolation';
 import { getDurationS } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { toMercator } from '../geo/mercator';
+import { interpolatePosition } from '../workout/findStillRanges';
 import { getSpan } from '../workout/Series';
 import { LINK, type Track } from '../workout/Track';
 import type { Workout } from '../workout/Workout';
@@ -14,10 +15,7 @@ const MIN_TIME_STEP_S = 0.002;
 export type Stretch = readonly TrackPoint[];
 
 function interpolatePoint(track: Track, timeS: WorkoutS): TrackPoint {
-  const { x, y } = toMercator({
-    latDeg: interpolateSeries(track.timeS, track.latDeg, timeS),
-    lonDeg: interpolateSeries(track.timeS, track.lonDeg, timeS),
-  });
+  const { x, y } = toMercator(interpolatePosition(track, timeS));
   const followsGap = track.link[findFloorIndex(track.timeS, timeS) + 1] === LINK.gap;
   return { timeS, x, y, followsGap, isStopped: false };
 }

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { buildFit } from '../../../test/builders/buildFit';
 import { offsetPosition } from '../../../test/builders/buildRecording';
 import { buildStoryboard, buildStoryboardInput } from '../../../test/builders/buildStoryboard';
 import { buildWaypointPath } from '../../../test/builders/buildWaypointPath';
 import { buildWorkout } from '../../../test/builders/buildWorkout';
+import { editSamples, moveSample } from '../../../test/builders/editSamples';
 import { moveHiddenPoints } from '../../../test/builders/moveHiddenPoints';
 import {
   getTrueEnds,
@@ -11,6 +13,9 @@ import {
   measureClearanceM,
   measureEndGapsM,
 } from '../../../test/storyboard/measureStoryboard';
+import { clamp } from '../basics/interpolation';
+import { RADIANS_PER_DEGREE } from '../basics/units';
+import { readWorkout } from '../formats/readWorkout';
 import { isRouteFullyHidden } from '../project/privacyChoice';
 import { listPathBreaks } from '../route/pathIntervals';
 import { LINK } from '../workout/Track';
@@ -154,6 +159,45 @@ test('a recording that opens at a stale position still hides the real start', ()
     link: workout.track.link.with(1, LINK.none),
   };
   expect(measureClearanceM(buildStoryboard({ workout: { ...workout, track } }), HOME)).toBeGreaterThan(100);
+});
+
+test.each([90, 10_800])(
+  'a stale first fix 700 m away and %i s earlier does not expose the real start',
+  (ageS) => {
+    const recording = editSamples({ start: HOME }, (sample, index) =>
+      index === 0 ? { ...moveSample(sample, 700), epochMs: sample.epochMs - 1000 * ageS } : undefined,
+    );
+    expect(measureClearanceM(buildStoryboard({ workout: buildWorkout(recording) }), HOME)).toBeGreaterThan(
+      100,
+    );
+  },
+);
+
+test('files that differ only in where their hidden points lie give the same storyboard', async () => {
+  const run = { intervalS: 2, stops: [{ startS: 20, durationS: 200 }], heartRateBpm: 150 };
+  /** The first 150 m, with a stop among them, approach the same corner from `bearingRad`. */
+  async function compileFile(bearingRad: number) {
+    const path = (distanceM: number) => {
+      const beforeCornerM = Math.max(0, 150 - distanceM);
+      return {
+        eastM: beforeCornerM * Math.sin(bearingRad),
+        northM: Math.max(0, distanceM - 150) + beforeCornerM * Math.cos(bearingRad),
+      };
+    };
+    const recording = editSamples(
+      { ...run, path, elevationM: ({ distanceM }) => 500 + distanceM / 50 },
+      (_sample, index) => ({
+        distanceM: 6 * (index - clamp(index - 10, 0, 100)),
+      }),
+    );
+    const { value: workout } = await readWorkout(buildFit(recording));
+    return buildStoryboard({ workout, project: { privacyPasses: 'show' } });
+  }
+  const expected = await compileFile(Math.PI);
+  const property = fc.asyncProperty(fc.noBias(fc.nat(359)), async (bearingDeg) => {
+    expect(await compileFile(bearingDeg * RADIANS_PER_DEGREE)).toEqual(expected);
+  });
+  await fc.assert(property, { seed: SEED, numRuns: 12 });
 });
 
 test('the gap of a pass is not centred on the door', () => {

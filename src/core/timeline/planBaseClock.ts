@@ -1,4 +1,5 @@
 import { applyTriangularFilter } from '../basics/applyTriangularFilter';
+import { getStep } from '../basics/getStep';
 import { getAt, interpolateSeries } from '../basics/interpolation';
 import { getDurationS, mergeIntervals, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import { memoizePerObject } from '../basics/memoizePerObject';
@@ -33,8 +34,6 @@ export interface BaseClock {
 export function toBaseTime(clock: BaseClock, workoutS: WorkoutS): number {
   return interpolateSeries(clock.workoutS, clock.baseS, workoutS);
 }
-
-const getStep = (values: readonly number[], index: number) => getAt(values, index) - getAt(values, index - 1);
 
 function getTravelledM(path: RoutePath, { startS, endS }: Interval<WorkoutS>): number {
   const lengthsM = getPathLengthsM(path);

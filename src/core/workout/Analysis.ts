@@ -1,13 +1,17 @@
 import type { Interval, Units, WorkoutS } from '../basics/units';
 
-/** A figure that cannot be known is null. Maxima are sustained values. */
-export interface Totals {
+/** A figure that cannot be known is null. */
+export interface PaceTotals {
   readonly distanceM: number;
   readonly elapsedS: number | null;
   readonly movingS: number | null;
+  readonly averageSpeedMps: number | null;
+}
+
+/** Maxima are sustained values. */
+export interface Totals extends PaceTotals {
   readonly ascentM: number | null;
   readonly maxElevationM: number | null;
-  readonly averageSpeedMps: number | null;
   readonly maxSpeedMps: number | null;
   readonly averageHeartRateBpm: number | null;
   readonly maxHeartRateBpm: number | null;

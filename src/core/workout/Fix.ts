@@ -4,9 +4,12 @@ import type { TimedSamples } from './cleanTimes';
 import { getQuantile } from './columnMath';
 import { hasPosition } from './Recording';
 
-/** A sample that has a position. Longitudes are continuous across the date line. */
-export interface Fix extends LatLon {
+interface TimedPosition extends LatLon {
   readonly timeS: number;
+}
+
+/** A sample that has a position. Longitudes are continuous across the date line. */
+export interface Fix extends TimedPosition {
   readonly startsSection: boolean;
 }
 
@@ -42,9 +45,9 @@ export interface TypicalSpeeds {
   readonly fastSpeedMps: number;
 }
 
-export function measureTypicalSpeeds(fixes: readonly Fix[]): TypicalSpeeds {
+export function measureTypicalSpeeds(fixes: readonly TimedPosition[]): TypicalSpeeds {
   const speedsMps: number[] = [];
-  let windowStart: Fix | undefined;
+  let windowStart: TimedPosition | undefined;
   for (const fix of fixes) {
     windowStart ??= fix;
     const durationS = fix.timeS - windowStart.timeS;

@@ -23,6 +23,8 @@ export interface DeviceTotals {
   /** Elapsed time less the time for which the device was paused. */
   readonly timerS?: number | null;
   readonly ascentM?: number | null;
+  /** Often one bad sample, so it is only an upper limit. */
+  readonly maxSpeedMps?: number | null;
   readonly averageHeartRateBpm?: number | null;
   readonly averagePowerW?: number | null;
 }

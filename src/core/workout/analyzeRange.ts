@@ -1,5 +1,5 @@
 import { clamp, getAt } from '../basics/interpolation';
-import { clipIntervals } from '../basics/intervals';
+import { clipIntervals, getDurationS } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import type { Analysis } from './Analysis';
 import { computeSplits } from './computeSplits';
@@ -12,21 +12,25 @@ export function getWorkoutRange({ segments }: Workout): Interval<WorkoutS> {
   return { startS: 0, endS: getAt(segments, segments.length - 1).endS };
 }
 
+/** A trim that reaches an end of the track also keeps what was recorded beyond that end without GPS. */
+export function getTrimRange(workout: Workout, trim: Interval<WorkoutS> | null): Interval<WorkoutS> {
+  const fullRange = getWorkoutRange(workout);
+  const trackRange = getSpan(workout.track.timeS);
+  return {
+    startS: trim && trim.startS > trackRange.startS ? trim.startS : fullRange.startS,
+    endS: trim && trim.endS < trackRange.endS ? trim.endS : fullRange.endS,
+  };
+}
+
 /**
  * The analysis of a trimmed workout; `segmentTotals` keeps one entry for each segment. Whatever the trim leaves whole
- * keeps the device's figures, and a trim at an end of the track takes nothing off that end.
+ * keeps the device's figures.
  */
 export function analyzeRange(workout: Workout, trim: Interval<WorkoutS> | null): Analysis {
   const { track, segments, analysis, isTimed } = workout;
-  const trackRange = getSpan(track.timeS);
-  const keepsStart = !trim || trim.startS <= trackRange.startS;
-  const keepsEnd = !trim || trim.endS >= trackRange.endS;
-  if (keepsStart && keepsEnd) return analysis;
+  const range = getTrimRange(workout, trim);
+  if (getDurationS(range) === getDurationS(getWorkoutRange(workout))) return analysis;
 
-  const range = {
-    startS: keepsStart ? 0 : trim.startS,
-    endS: keepsEnd ? getWorkoutRange(workout).endS : trim.endS,
-  };
   const input = { series: track, segments, pauses: analysis.pauses, isTimed };
   return {
     totals: computeTotals(input, range),

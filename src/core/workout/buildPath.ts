@@ -11,6 +11,8 @@ const MIN_GAP_S = 20;
 /** A gap lasts at least this many times the recording's longer sampling intervals. */
 const GAP_INTERVAL_FACTOR = 4;
 const MAX_UNEXPLAINED_GAP_M = 1000;
+/** A receiver can open a recording with the position of its last use, which would misplace the privacy zone. */
+const MAX_STALE_FIX_COUNT = 5;
 const MAX_TUNNEL_M = 10_000;
 /** Through a tunnel the athlete keeps near the cruise speed; across a pause or a lift in a car, they do not. */
 const TUNNEL_SPEED_FRACTION = { min: 0.25, max: 1.5 };
@@ -36,14 +38,15 @@ export function classifyLinks(fixes: readonly Fix[], steps: Steps): Uint8Array {
     if (startsSection && lengthM >= MAX_UNEXPLAINED_GAP_M) return LINK.none;
     if (durationS < minGapS) return LINK.solid;
     const speedFraction = lengthM / durationS / getAt(steps.expectedSpeedMps, index);
-    return lengthM < getMaxGapM(speedFraction, startsSection) ? LINK.gap : LINK.none;
+    const isNearEnd = Math.min(index, fixes.length - index) <= MAX_STALE_FIX_COUNT;
+    return lengthM < getMaxGapM(speedFraction, startsSection || isNearEnd) ? LINK.gap : LINK.none;
   });
 }
 
-function getMaxGapM(speedFraction: number, startsSection: boolean): number {
+function getMaxGapM(speedFraction: number, isJumpLikely: boolean): number {
   const keptMoving = speedFraction >= TUNNEL_SPEED_FRACTION.min && speedFraction <= TUNNEL_SPEED_FRACTION.max;
   if (keptMoving) return MAX_TUNNEL_M;
-  return startsSection ? MIN_JUMP_M : MAX_UNEXPLAINED_GAP_M;
+  return isJumpLikely ? MIN_JUMP_M : MAX_UNEXPLAINED_GAP_M;
 }
 
 export function getPosition(path: Path, index: number): LatLon {

@@ -1,3 +1,4 @@
+import { getStep } from '../basics/getStep';
 import { getAt } from '../basics/interpolation';
 import type { Interval, WorkoutS } from '../basics/units';
 import { accumulateSteps, createColumn } from './columnMath';
@@ -23,11 +24,7 @@ export function thinTrack(track: Track, stops: readonly Interval<WorkoutS>[]): T
   // The constant term keeps a few points where the distance stands still.
   const weights = accumulateSteps(
     pointCount,
-    (index) =>
-      0.1 +
-      (track.link[index] === LINK.solid
-        ? getAt(track.distanceM, index) - getAt(track.distanceM, index - 1)
-        : 0),
+    (index) => 0.1 + (track.link[index] === LINK.solid ? getStep(track.distanceM, index) : 0),
   );
   const spacing = getAt(weights, pointCount - 1) / (MAX_TRACK_POINTS - requiredIndexes.size);
   const getBucket = (index: number) => Math.floor(getAt(weights, index) / spacing);

@@ -5,7 +5,7 @@ import { buildPath, classifyLinks } from './buildPath';
 import { cleanTimes, type TimedSamples } from './cleanTimes';
 import { accumulateSteps } from './columnMath';
 import { coverSessions } from './coverSessions';
-import { listFixes, measureTypicalSpeeds, type Fix } from './Fix';
+import { listFixes, measureTypicalSpeeds } from './Fix';
 import { interpolateHeldFixes } from './interpolateHeldFixes';
 import { measureSteps, MIN_JUMP_M } from './measureSteps';
 import { hasPosition, type Recording, type Session } from './Recording';
@@ -17,8 +17,7 @@ import { guessSportFromDistance, SPORT_PROFILES } from './sports';
 import { LINK } from './Track';
 
 export interface CleanRecording extends TimedSamples {
-  /** At least two. */
-  readonly fixes: readonly Fix[];
+  /** At least two points. */
   readonly path: Path;
   readonly sessions: readonly Session[];
 }
@@ -40,6 +39,7 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   yield 0.4;
   let fixes = interpolateHeldFixes(recordedFixes, cruiseSpeedMps);
   let steps = measureSteps(fixes, cruiseSpeedMps);
+  yield 0.5;
   fixes = removeSpikes(fixes, steps);
   if (fixes.length < 2) return null;
   yield 0.6;
@@ -50,7 +50,7 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   }
   const path = buildPath(fixes, classifyLinks(fixes, steps));
   yield 0.8;
-  return { ...timed, fixes, path: removeWander(path), sessions: recording.sessions };
+  return { ...timed, path: removeWander(path), sessions: recording.sessions };
 }
 
 function hasMostTimes({ samples }: TimedSamples): boolean {
@@ -74,5 +74,5 @@ function cleanUntimedRoute(recording: Recording): CleanRecording {
   const timeS = distanceM.map((value) => value / SPORT_PROFILES[sport].steadySpeedMps);
   const timed = { samples, timeS, startEpochMs: null };
   const fixes = listFixes(timed);
-  return { ...timed, fixes, path: buildPath(fixes, link), sessions: [{ sport, startEpochMs: null }] };
+  return { ...timed, path: buildPath(fixes, link), sessions: [{ sport, startEpochMs: null }] };
 }

@@ -72,3 +72,10 @@ test.each([
   });
   expect(workout.track.timeS.at(-1)).toBeCloseTo(1800 / 2.8, 0);
 });
+
+test('heart rates that are listed after all positions belong to their own times', () => {
+  const route = buildRecording();
+  const sensor = buildRecording({ hasPositions: false, elevationM: null, intervalS: 5, heartRateBpm: 150 });
+  const { totals } = buildWorkout({ ...route, samples: [...route.samples, ...sensor.samples] }).analysis;
+  expect(totals).toMatchObject({ elapsedS: expect.closeTo(1800, -1), maxHeartRateBpm: 150 });
+});

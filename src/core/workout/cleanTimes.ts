@@ -1,6 +1,6 @@
 import { findFloorIndex, getAt } from '../basics/interpolation';
 import { MILLISECONDS_PER_SECOND } from '../basics/units';
-import type { Sample } from './Recording';
+import { hasPosition, type Sample } from './Recording';
 
 type Samples = readonly Readonly<Sample>[];
 
@@ -21,7 +21,7 @@ const MAX_SPREAD_MS = 60_000;
 
 /** Puts the samples on a strictly increasing clock. Returns null when fewer than two distinct times remain. */
 export function cleanTimes(recordedSamples: Samples): TimedSamples | null {
-  const ordered = removeBackwardSteps(orderSections(recordedSamples));
+  const ordered = removeBackwardSteps(interleaveSensorBlocks(orderSections(recordedSamples)));
   const { startIndex, endIndex } = findRowsWithoutStrayEnds(ordered.timesMs);
   const timesMs = ordered.timesMs.slice(startIndex, endIndex);
   const startEpochMs = timesMs[0];
@@ -45,6 +45,20 @@ function orderSections(samples: Samples): Samples {
     .filter(({ timesMs }) => timesMs.length > 0)
     .sort((left, right) => getMiddle(left.timesMs) - getMiddle(right.timesMs))
     .flatMap(({ section, timesMs }) => (isMostlyDescending(timesMs) ? section.reverse() : section));
+}
+
+/** Some converters list every position and then every sensor reading, which is no change of the clock. */
+function interleaveSensorBlocks(samples: Samples): Samples {
+  let latestMs = -Infinity;
+  let lateCount = 0;
+  for (const sample of samples) {
+    if (sample.epochMs === null) return samples;
+    if (sample.epochMs >= latestMs) latestMs = sample.epochMs;
+    else if (hasPosition(sample)) return samples;
+    else lateCount++;
+  }
+  if (lateCount <= MAX_GLITCH_COUNT) return samples;
+  return [...samples].sort((left, right) => (left.epochMs ?? 0) - (right.epochMs ?? 0));
 }
 
 function getMiddle(values: readonly number[]): number {

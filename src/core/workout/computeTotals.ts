@@ -1,7 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
-import type { Totals } from './Analysis';
+import type { PaceTotals, Totals } from './Analysis';
 import { findMaximum, findTopSpeed } from './findMaxima';
 import type { DeviceTotals } from './Recording';
 import { getChange, visitWeightedRows, type Series } from './Series';
@@ -14,6 +14,23 @@ export interface AnalysisInput {
   readonly isTimed: boolean;
 }
 
+/** The totals that need no pass over the rows. A figure in `device` replaces the computed one. */
+export function computePaceTotals(
+  { series, pauses, isTimed }: AnalysisInput,
+  range: Interval<WorkoutS>,
+  device: DeviceTotals = {},
+): PaceTotals {
+  const distanceM = device.distanceM ?? getChange(series.timeS, series.distanceM, range);
+  if (!isTimed) return { distanceM, elapsedS: null, movingS: null, averageSpeedMps: null };
+  const movingS = device.timerS ?? sumDurationsS(subtractIntervals(range, pauses));
+  return {
+    distanceM,
+    elapsedS: Math.max(movingS, device.elapsedS ?? getDurationS(range)),
+    movingS,
+    averageSpeedMps: movingS > 0 ? distanceM / movingS : null,
+  };
+}
+
 /** The totals of `range`. A figure in `device` replaces the computed one. */
 export function computeTotals(
   input: AnalysisInput,
@@ -23,22 +40,16 @@ export function computeTotals(
   const { series, segments, pauses, isTimed } = input;
   const { timeS } = series;
   const movingRanges = subtractIntervals(range, pauses);
-  const distanceM = device.distanceM ?? getChange(timeS, series.distanceM, range);
-  const movingS = device.timerS ?? sumDurationsS(movingRanges);
-  const averageSpeedMps = isTimed && movingS > 0 ? distanceM / movingS : null;
   const topSpeed = isTimed ? findTopSpeed(series, segments, [range]) : null;
   // Steps, strokes and revolutions have no common average.
   const hasOneSport = new Set(clipIntervals(segments, range).map((segment) => segment.sport)).size === 1;
   const getAverage = (column: Float32Array | null, minValue: number) =>
     column && computeAverage(timeS, column, movingRanges, minValue);
   return {
-    distanceM,
-    elapsedS: isTimed ? Math.max(movingS, device.elapsedS ?? getDurationS(range)) : null,
-    movingS: isTimed ? movingS : null,
+    ...computePaceTotals(input, range, device),
     ascentM: device.ascentM ?? (series.ascentM && getChange(timeS, series.ascentM, range)),
     maxElevationM: findMaximum(timeS, series.elevationM, [range])?.value ?? null,
-    averageSpeedMps,
-    maxSpeedMps: topSpeed?.value ?? null,
+    maxSpeedMps: topSpeed && Math.min(topSpeed.value, device.maxSpeedMps ?? Infinity),
     averageHeartRateBpm: device.averageHeartRateBpm ?? getAverage(series.heartRateBpm, 0),
     maxHeartRateBpm: findMaximum(timeS, series.heartRateBpm, [range])?.value ?? null,
     // As on a watch, coasting lowers the average power but not the average cadence.

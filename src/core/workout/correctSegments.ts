@@ -8,7 +8,7 @@ import { computeTotals } from './computeTotals';
 import { convertCadence } from './convertCadence';
 import { getOverallSport } from './createWorkout';
 import { findStops, MIN_GAP_S } from './findStops';
-import { listGaps } from './Series';
+import { getSpan, listGaps } from './Series';
 import type { Segment, Workout } from './Workout';
 
 /** The workout under the user's own sport or legs. Cadence, stops and top speeds follow; the device's totals stay. */
@@ -26,13 +26,19 @@ export function correctSegments(workout: Workout, segments: readonly Segment[]):
     speedMps: computeSpeed(workout.track, segments),
     cadencePerMin: convertCadence(workout.track, segments),
   };
-  const stops = isTimed ? findStops(track, segments) : [];
+  // The samples before the first fix and after the last are not stored, so their stops cannot be found again.
+  const outerStops = analysis.stops.flatMap((stop) => subtractIntervals(stop, [getSpan(track.timeS)]));
+  const stops = isTimed ? mergeIntervals([...findStops(track, segments), ...outerStops]) : [];
   const pauses = removeFormerStops(workout, stops);
   const input = { series: track, segments, pauses, isTimed };
   const getRestoredS = (range: Interval<WorkoutS>) =>
     sumDurationsS(clipIntervals(analysis.pauses, range)) - sumDurationsS(clipIntervals(pauses, range));
   const recomputeTotals = (range: Interval<WorkoutS>, known: Totals | undefined) =>
-    computeTotals(input, range, known && { ...known, timerS: (known.movingS ?? 0) + getRestoredS(range) });
+    computeTotals(
+      input,
+      range,
+      known && { ...known, maxSpeedMps: null, timerS: (known.movingS ?? 0) + getRestoredS(range) },
+    );
   const workoutRange = getWorkoutRange(workout);
   const totals = recomputeTotals(workoutRange, analysis.totals);
   const segmentTotals =

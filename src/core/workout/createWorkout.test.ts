@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildWorkout } from '../../../test/builders/buildWorkout';
 import { buildRecording } from '../../../test/builders/buildRecording';
-import { editSamples } from '../../../test/builders/editSamples';
+import { editSamples, moveSample } from '../../../test/builders/editSamples';
 import { MAX_TRACK_POINTS } from './Track';
 
 const getTotals = (input) => buildWorkout(input).analysis.totals;
@@ -43,7 +43,7 @@ test('an odometer that restarts at each lap keeps counting', () => {
   expect(getTotals(recording).distanceM).toBeCloseTo(3.1 * 1800, -1);
 });
 
-test('a restless altimeter on a flat road climbs nothing', () => {
+test('a noisy altimeter on a flat road climbs nothing', () => {
   expect(getTotals({ elevationM: ({ timeS }) => 100 + 4 * Math.sin(timeS * timeS) }).ascentM).toBe(0);
 });
 
@@ -153,4 +153,46 @@ test('a long recording is thinned, and keeps its ends and its peak', () => {
   expect(track.timeS.length).toBeLessThanOrEqual(MAX_TRACK_POINTS);
   expect([track.timeS[0], track.timeS.at(-1)]).toEqual([0, 50_000]);
   expect(Math.max(...track.elevationM)).toBe(analysis.totals.maxElevationM);
+});
+
+test('distance that the device counted after losing its fix does not speed up the rest', () => {
+  const recording = editSamples({ durationS: 3000 }, (_sample, index) =>
+    index > 1800 ? { latDeg: null, lonDeg: null } : undefined,
+  );
+  const { splits } = buildWorkout(addDeviceTotals(recording, { distanceM: 9000, timerS: 3000 })).analysis;
+  expect(splits.km.map((split) => Math.round(split.durationS))).toEqual(Array(9).fill(333));
+});
+
+test("the top speed does not exceed the device's maximum", () => {
+  const legs = [
+    { sport: 'run', durationS: 900, speedMps: 3 },
+    { sport: 'run', durationS: 100, speedMps: 4.6 },
+  ];
+  const totals = { distanceM: 3160, elapsedS: 1000, maxSpeedMps: 4.4 };
+  expect(getTotals(addDeviceTotals(buildRecording({ legs }), totals)).maxSpeedMps).toBe(4.4);
+});
+
+const getGpsAltitudeErrorM = (timeS) => 4 * Math.sin(timeS * timeS) + 5 * Math.sin(timeS / 30);
+
+test.each([1, 12])('GPS altitude sampled every %i s climbs nothing on a flat road', (intervalS) => {
+  const elevationM = ({ timeS }) => 100 + getGpsAltitudeErrorM(timeS);
+  expect(getTotals({ intervalS, elevationM }).ascentM).toBe(0);
+});
+
+test('a hill counts in full despite the errors of GPS altitude', () => {
+  const elevationM = ({ timeS }) =>
+    300 - 100 * Math.cos((timeS * Math.PI) / 900) + getGpsAltitudeErrorM(timeS);
+  expect(Math.abs(getTotals({ elevationM }).ascentM - 200)).toBeLessThan(10);
+});
+
+test('a cable car that is ridden with the watch paused is no ascent', () => {
+  const recording = editSamples({ sport: 'walk' }, (sample, index) => {
+    if (index <= 600) return undefined;
+    return index < 1000 ? null : { ...moveSample(sample, 2500), elevationM: 2400 };
+  });
+  expect(getTotals(recording).ascentM).toBe(0);
+});
+
+test("a walker's step count is not doubled in a hike that was recorded as a run", () => {
+  expect(getTotals({ sport: 'run', speedMps: 1.3, cadencePerMin: 108 }).averageCadencePerMin).toBe(108);
 });

@@ -1,7 +1,9 @@
 import { getAt } from '../basics/interpolation';
+import { mergeIntervals } from '../basics/intervals';
 import { fail, succeed, type Result } from '../basics/Result';
 import { scaleProgress, type Task } from '../basics/Task';
-import { getDistanceM, type LatLon } from '../geo/LatLon';
+import { toSingleLine } from '../basics/toSingleLine';
+import { getDistanceM } from '../geo/LatLon';
 import type { Totals } from './Analysis';
 import { getPosition } from './buildPath';
 import { buildSeries } from './buildSeries';
@@ -15,13 +17,15 @@ import { findLegs, type RecordedSegment } from './findLegs';
 import { findPauses } from './findPauses';
 import { findStartTime } from './findStartTime';
 import { findStops } from './findStops';
+import { findUnpositionedStops } from './findUnpositionedStops';
 import { measureDistance } from './measureDistance';
 import type { DeviceTotals, Recording } from './Recording';
-import { getSpan } from './Series';
+import { getSpan, type Path } from './Series';
 import type { Segment, Sport, Workout, WorkoutOrigin } from './Workout';
 
 /** A treadmill or trainer that repeats one position has no route. */
 const MIN_ROUTE_EXTENT_M = 5;
+/** Some apps put a whole diary entry where others put the name. */
 const MAX_NAME_LENGTH = 120;
 
 export interface NoRoute {
@@ -31,7 +35,7 @@ export interface NoRoute {
 /** Cleans and analyses a recording from any source. */
 export function* createWorkout(recording: Recording, source: WorkoutOrigin): Task<Result<Workout, NoRoute>> {
   const cleaned = yield* scaleProgress(cleanRecording(recording), 0, 0.4);
-  if (!cleaned || !hasExtent(cleaned.fixes)) return fail({ kind: 'noRoute' });
+  if (!cleaned || !hasExtent(cleaned.path)) return fail({ kind: 'noRoute' });
   const measured = measureDistance(cleaned);
   const recordedSegments = findLegs(cleaned).map((segment) => ({
     ...segment,
@@ -44,7 +48,12 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
   const fullTrack = buildTrack(series, cleaned.path);
   const { startEpochMs } = cleaned;
   const isTimed = startEpochMs !== null;
-  const stops = isTimed ? findStops(fullTrack, segments) : [];
+  const stops = isTimed
+    ? mergeIntervals([
+        ...findStops(fullTrack, segments),
+        ...findUnpositionedStops(series, getSpan(fullTrack.timeS), recordedSegments),
+      ])
+    : [];
   const pauses = findPauses(series, recordedSegments, stops);
   yield 0.9;
 
@@ -52,12 +61,13 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
   const span = getSpan(series.timeS);
   const segmentTotals = recordedSegments.map((segment) => computeTotals(input, segment, segment.device));
   const totals = computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
+  yield 0.95;
   const track = thinTrack(fullTrack, stops);
   return succeed({
     id: computeWorkoutId(startEpochMs, track, totals),
     source,
     sport: getOverallSport(segments),
-    name: cleanName(recording.name ?? '') || null,
+    name: toSingleLine(recording.name ?? '', MAX_NAME_LENGTH) || null,
     startAt: isTimed ? findStartTime(startEpochMs, recording.utcOffsetMin, getPosition(track, 0)) : null,
     isTimed,
     isCutShort: recording.isCutShort,
@@ -73,20 +83,11 @@ export function getOverallSport(segments: readonly Segment[]): Sport {
   return sport && otherSports.length === 0 ? sport : 'multi';
 }
 
-/** One line. Some apps put a whole diary entry where others put the name. */
-function cleanName(name: string): string {
-  return [
-    ...name
-      .replace(/\s+/g, ' ')
-      .trim()
-      .slice(0, 2 * MAX_NAME_LENGTH),
-  ]
-    .slice(0, MAX_NAME_LENGTH)
-    .join('');
-}
-
-function hasExtent(positions: readonly LatLon[]): boolean {
-  return positions.some((position) => getDistanceM(getAt(positions, 0), position) >= MIN_ROUTE_EXTENT_M);
+function hasExtent(path: Path): boolean {
+  const start = getPosition(path, 0);
+  return path.timeS.some(
+    (_timeS, index) => getDistanceM(start, getPosition(path, index)) >= MIN_ROUTE_EXTENT_M,
+  );
 }
 
 function combineSegments(
@@ -95,11 +96,12 @@ function combineSegments(
 ): DeviceTotals {
   // Watches state no ascent for a swim or a transition, and leave them out of the total.
   const hasAscent = segments.some(({ device }) => typeof device.ascentM === 'number');
-  return sumDeviceTotals(
+  const sums = sumDeviceTotals(
     segments.map(({ device }, index) => ({
       ...device,
       distanceM: getAt(segmentTotals, index).distanceM,
       ascentM: hasAscent ? (device.ascentM ?? 0) : null,
     })),
   );
+  return { ...sums, maxSpeedMps: Math.max(...segmentTotals.map((totals) => totals.maxSpeedMps ?? 0)) };
 }

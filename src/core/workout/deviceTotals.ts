@@ -44,6 +44,7 @@ export function validateDeviceTotals(
       maxDurationS,
     ),
     ascentM: keepWithin(device.ascentM, 0, MAX_ASCENT_RATE_MPS * durationS),
+    maxSpeedMps: keepWithin(device.maxSpeedMps, (distanceM ?? distanceBounds.maxM) / durationS, Infinity),
     averageHeartRateBpm: keepWithin(device.averageHeartRateBpm, 30, 230),
     averagePowerW: keepWithin(device.averagePowerW, 1, 2000),
   };

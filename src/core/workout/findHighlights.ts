@@ -1,6 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import type { Interval, WorkoutS } from '../basics/units';
 import { findMaximum, findTopSpeed, type Maximum } from './findMaxima';
+import { MIN_MOVING_SPEED_MPS } from './Fix';
 import { findRows } from './Series';
 import { LINK, type Track } from './Track';
 import type { Workout } from './Workout';
@@ -20,9 +21,9 @@ const MAX_CLIMB_DIP_M = 25;
 
 /** The moments worth a callout within `visibleRanges`, in time order. No position is read. */
 export function findHighlights(workout: Workout, visibleRanges: readonly Interval<WorkoutS>[]): Highlight[] {
-  const { track, segments, isTimed } = workout;
+  const { track, isTimed } = workout;
   const maxima = [
-    { kind: 'maxSpeed', maximum: isTimed ? findTopSpeed(track, segments, visibleRanges) : null },
+    { kind: 'maxSpeed', maximum: isTimed ? findFastestMoment(workout, visibleRanges) : null },
     { kind: 'peak', maximum: findPeak(track, visibleRanges) },
     { kind: 'hrMax', maximum: findMaximum(track.timeS, track.heartRateBpm, visibleRanges) },
   ] as const;
@@ -30,6 +31,16 @@ export function findHighlights(workout: Workout, visibleRanges: readonly Interva
     ...maxima.flatMap(({ kind, maximum }) => (maximum ? { kind, ...maximum } : [])),
     ...visibleRanges.flatMap((range) => findClimbs(track, range)),
   ].sort((left, right) => left.workoutS - right.workoutS);
+}
+
+/** The totals are limited to the device's own maximum, which a callout must not exceed. */
+function findFastestMoment(
+  { track, segments, analysis }: Workout,
+  ranges: readonly Interval<WorkoutS>[],
+): Maximum | null {
+  const topSpeed = findTopSpeed(track, segments, ranges);
+  if (!topSpeed || topSpeed.value < MIN_MOVING_SPEED_MPS) return null;
+  return { ...topSpeed, value: Math.min(topSpeed.value, analysis.totals.maxSpeedMps ?? Infinity) };
 }
 
 function findPeak({ timeS, elevationM }: Track, ranges: readonly Interval<WorkoutS>[]): Maximum | null {

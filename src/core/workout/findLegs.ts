@@ -1,11 +1,13 @@
 import { clamp, getAt } from '../basics/interpolation';
-import { MILLISECONDS_PER_SECOND } from '../basics/units';
+import { MILLISECONDS_PER_SECOND, type Interval, type WorkoutS } from '../basics/units';
+import { getPosition } from './buildPath';
 import type { CleanRecording } from './cleanRecording';
 import { sumDeviceTotals } from './deviceTotals';
 import { measureTypicalSpeeds } from './Fix';
 import type { DeviceTotals, Session } from './Recording';
+import { findRows, type Path } from './Series';
 import { guessSportFromSpeed } from './sports';
-import type { Segment } from './Workout';
+import type { LegSport, Segment } from './Workout';
 
 export interface RecordedSegment extends Segment {
   readonly device: DeviceTotals;
@@ -35,9 +37,17 @@ export function findLegs(recording: CleanRecording): RecordedSegment[] {
     if (group.sport !== null && group.sport !== 'transition') {
       return { kind: 'leg', sport: group.sport, startS, endS, device };
     }
-    const fixes = recording.fixes.filter((fix) => fix.timeS >= startS && fix.timeS <= endS);
-    return { kind: 'leg', sport: guessSportFromSpeed(measureTypicalSpeeds(fixes)), startS, endS, device };
+    return { kind: 'leg', sport: guessSport(recording.path, { startS, endS }), startS, endS, device };
   });
+}
+
+function guessSport(path: Path, range: Interval<WorkoutS>): LegSport {
+  const { startIndex, endIndex } = findRows(path.timeS, range);
+  const fixes = Array.from(path.timeS.subarray(startIndex, endIndex), (timeS, offset) => ({
+    timeS,
+    ...getPosition(path, startIndex + offset),
+  }));
+  return guessSportFromSpeed(measureTypicalSpeeds(fixes));
 }
 
 function groupSessions({ sessions, startEpochMs }: CleanRecording, lastS: number): SessionGroup[] {

@@ -37,14 +37,13 @@ export function findTopSpeed(
   segments: readonly Segment[],
   ranges: readonly Interval<WorkoutS>[],
 ): Maximum | null {
-  const sumDistanceM = (parts: readonly Interval<WorkoutS>[]) =>
+  const sumDistancesM = (parts: readonly Interval<WorkoutS>[]) =>
     parts.reduce((sumM, part) => sumM + getChange(series.timeS, series.distanceM, part), 0);
-  const believableRanges = ranges
-    .flatMap((range) => clipIntervals(segments, range))
-    .flatMap((segment) => {
-      const faults = findSpeedFaults(series, segment);
-      return sumDistanceM(faults) > sumDistanceM([segment]) / 2 ? [] : subtractIntervals(segment, faults);
-    });
+  const believableRanges = segments.flatMap((segment) => {
+    const parts = ranges.flatMap((range) => clipIntervals([segment], range));
+    const believableParts = parts.flatMap((part) => subtractIntervals(part, findSpeedFaults(series, part)));
+    return sumDistancesM(believableParts) < sumDistancesM(parts) / 2 ? [] : believableParts;
+  });
   return findMaximum(series.timeS, series.speedMps, believableRanges);
 }
 

@@ -8,6 +8,16 @@ import { getChange, getSpan, listGaps, type Series } from './Series';
 const MIN_PAUSE_S = 5;
 const PAUSE_INTERVAL_FACTOR = 3;
 
+/** A longer step between two rows is not the recording's ordinary sampling interval. */
+export function getMinPauseS(timeS: Float64Array): number {
+  return Math.max(MIN_PAUSE_S, PAUSE_INTERVAL_FACTOR * getIntervalQuantileS(timeS, 0.9));
+}
+
+/** The distance column, unlike displacement, is flat across a jump and counts what a foot pod or a pool leg adds. */
+export function isIdle({ timeS, distanceM }: Series, range: Interval<WorkoutS>): boolean {
+  return getChange(timeS, distanceM, range) < MIN_MOVING_SPEED_MPS * getDurationS(range);
+}
+
 /**
  * The ranges that do not count as moving time: stops, and the gaps that a paused device leaves. Where the device
  * states its timer time, only as many of them count as explain that time, gaps first and longest first.
@@ -17,11 +27,8 @@ export function findPauses(
   segments: readonly RecordedSegment[],
   stops: readonly Interval<WorkoutS>[],
 ): Interval<WorkoutS>[] {
-  const { timeS, distanceM } = series;
-  const intervalS = getIntervalQuantileS(timeS, 0.9);
-  const idleGaps = listGaps(timeS, Math.max(MIN_PAUSE_S, PAUSE_INTERVAL_FACTOR * intervalS)).filter(
-    (gap) => getChange(timeS, distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap),
-  );
+  const { timeS } = series;
+  const idleGaps = listGaps(timeS, getMinPauseS(timeS)).filter((gap) => isIdle(series, gap));
   const recordedStops = stops.flatMap((stop) => subtractIntervals(stop, idleGaps));
   const betweenSegments = subtractIntervals(getSpan(timeS), segments);
   const withinSegments = segments.flatMap((segment) => {

@@ -47,6 +47,10 @@ const STEEP_CLIMB = { sport: 'walk', speedMps: 0.3, elevationM: ({ distanceM }) 
 
 test.each([
   { name: 'a steep climb', options: STEEP_CLIMB },
+  {
+    name: 'a steep climb sampled every ten minutes',
+    options: { ...STEEP_CLIMB, durationS: 14_400, intervalS: 600 },
+  },
   { name: 'a slow swim', options: { sport: 'swim', speedMps: 0.4 } },
   {
     name: 'a long transition',
@@ -76,4 +80,23 @@ test.each([
 test('a rest within a steep climb is a stop', () => {
   const stops = getStops({ ...STEEP_CLIMB, stops: [{ startS: 600, durationS: 300 }] });
   expect(stops).toEqual([{ startS: expect.closeTo(600, -1.7), endS: expect.closeTo(900, -1.7) }]);
+});
+
+test.each([
+  { name: 'paused', editIndoorSample: (index) => (index < 9000 ? null : { latDeg: null, lonDeg: null }) },
+  { name: 'left running indoors', editIndoorSample: () => ({ latDeg: null, lonDeg: null }) },
+])('the time for which a watch is $name after its last fix is a stop', ({ editIndoorSample }) => {
+  const recording = editSamples({ durationS: 9000 }, (_sample, index) =>
+    index > 1800 ? editIndoorSample(index) : undefined,
+  );
+  expect(getStops(recording)).toEqual([{ startS: 1800, endS: 9000 }]);
+});
+
+test.each([
+  { timerS: 1200, expected: [{ startS: 600, endS: 1200 }] },
+  { timerS: 1800, expected: [] },
+])('a gap in a swim with a timer of $timerS s gives $expected.length stops', ({ timerS, expected }) => {
+  const swim = { sport: 'swim', stops: [{ startS: 600, durationS: 600 }] };
+  const recording = editSamples(swim, (_sample, index) => (index > 600 && index < 1200 ? null : undefined));
+  expect(getStops({ ...recording, sessions: [{ ...recording.sessions[0], timerS }] })).toEqual(expected);
 });

@@ -1,13 +1,13 @@
 import { getDurationS, mergeIntervals, subtractIntervals } from '../basics/intervals';
 import type { Interval, WorkoutS } from '../basics/units';
 import { getDistanceM } from '../geo/LatLon';
+import { getMinPauseS, isIdle } from './findPauses';
 import { findStillRanges, interpolatePosition } from './findStillRanges';
-import { MIN_MOVING_SPEED_MPS } from './Fix';
 import { getChange, listGaps } from './Series';
 import type { Track } from './Track';
 import type { Segment } from './Workout';
 
-const MIN_STOP_S = 120;
+export const MIN_STOP_S = 120;
 export const MIN_GAP_S = 30;
 const CLIMB_WINDOW_S = 60;
 /** 150 m an hour. */
@@ -18,17 +18,16 @@ const MIN_CLIMB_PROGRESS_MPS = 0.12;
 /** Rests of over two minutes. A steep climb, a swim and a transition are not rests, however slow. */
 export function findStops(track: Track, segments: readonly Segment[]): Interval<WorkoutS>[] {
   const gaps = listGaps(track.timeS, MIN_GAP_S);
-  // The distance column, unlike displacement, is flat across a jump and counts what a foot pod or a pool leg adds.
-  const isIdle = (gap: Interval<WorkoutS>) =>
-    getChange(track.timeS, track.distanceM, gap) < MIN_MOVING_SPEED_MPS * getDurationS(gap);
+  const idleGaps = gaps.filter((gap) => isIdle(track, gap));
   const isLongEnough = (range: Interval<WorkoutS>) => getDurationS(range) > MIN_STOP_S;
-  const candidates = mergeIntervals([...findStillRanges(track), ...gaps.filter(isIdle)]).filter(isLongEnough);
-  const longGaps = gaps.filter(isLongEnough);
+  const candidates = mergeIntervals([...findStillRanges(track), ...idleGaps]).filter(isLongEnough);
+  // A satellite tracker samples minutes apart, so its ordinary steps can be a climb.
+  const pausedGaps = listGaps(track.timeS, Math.max(MIN_STOP_S, getMinPauseS(track.timeS)));
   const exemptRanges = mergeIntervals([
     ...segments.filter((segment) => segment.sport === null || segment.sport === 'swim'),
-    ...longGaps.filter((gap) => !isIdle(gap)),
+    ...gaps.filter((gap) => isLongEnough(gap) && !isIdle(track, gap)),
     ...candidates
-      .flatMap((candidate) => subtractIntervals(candidate, longGaps))
+      .flatMap((candidate) => subtractIntervals(candidate, pausedGaps))
       .flatMap((range) => findClimbingWindows(track, range)),
   ]);
   return candidates.flatMap((candidate) => subtractIntervals(candidate, exemptRanges)).filter(isLongEnough);

@@ -66,6 +66,7 @@ function readOdometer({ samples, timeS }: CleanRecording, alongPathM: Float64Arr
   if (!previous) return null;
   const lastIndex = samples.length - 1;
   readingTimesS.push(getAt(timeS, lastIndex));
-  distancesM.push(previous.totalM + getAt(alongPathM, lastIndex) - getAt(alongPathM, previous.index));
+  const afterLastReadingM = getAt(alongPathM, lastIndex) - getAt(alongPathM, previous.index);
+  distancesM.push(previous.totalM + afterLastReadingM);
   return resampleColumn(readingTimesS, distancesM, timeS);
 }

@@ -21,9 +21,11 @@ export function removeWander(path: Path): Path {
       if (isNear && index < endIndex - 1) continue;
       const timeS = path.timeS.subarray(anchorIndex, index + 1);
       const { startS, endS } = getSpan(timeS);
-      for (const column of endS - startS >= MIN_WANDER_S ? [latDeg, lonDeg] : []) {
-        const ends = [getAt(column, anchorIndex), getAt(column, index)];
-        column.set(resampleColumn([startS, endS], ends, timeS), anchorIndex);
+      if (endS - startS >= MIN_WANDER_S) {
+        for (const column of [latDeg, lonDeg]) {
+          const ends = [getAt(column, anchorIndex), getAt(column, index)];
+          column.set(resampleColumn([startS, endS], ends, timeS), anchorIndex);
+        }
       }
       anchorIndex = index;
     }

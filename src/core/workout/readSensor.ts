@@ -1,9 +1,8 @@
 import { getAt } from '../basics/interpolation';
 import type { TimedSamples } from './cleanTimes';
-import { applyMeanFilter, applyMedianFilter, resampleColumn } from './columnMath';
-import type { Series } from './Series';
+import { applyMedianFilter, resampleColumn } from './columnMath';
 
-type Sensor = 'elevationM' | 'heartRateBpm' | 'cadencePerMin' | 'powerW';
+export type Sensor = 'elevationM' | 'heartRateBpm' | 'cadencePerMin' | 'powerW';
 
 interface SensorRule {
   readonly min: number;
@@ -24,38 +23,9 @@ const SENSOR_RULES: Readonly<Record<Sensor, SensorRule>> = {
 const FAULT_RADIUS_COUNT = 3;
 /** Readings further apart than this can truly differ by any amount. */
 const MAX_FAULT_STEP_S = 30;
-const BAROMETER_RADIUS_S = 10;
-const GPS_ALTITUDE_RADIUS_S = 45;
-const MAX_BAROMETER_JITTER_M = 0.7;
-
-export function readSensors(recording: TimedSamples): Pick<Series, Sensor> {
-  const isTimed = recording.startEpochMs !== null;
-  const readEffort = (sensor: Sensor) => {
-    const column = isTimed ? readSensor(recording, sensor) : null;
-    return column && new Float32Array(column);
-  };
-  const elevationM = readSensor(recording, 'elevationM');
-  return {
-    elevationM: elevationM && new Float32Array(smoothElevation(recording.timeS, elevationM)),
-    heartRateBpm: readEffort('heartRateBpm'),
-    cadencePerMin: readEffort('cadencePerMin'),
-    powerW: readEffort('powerW'),
-  };
-}
-
-/** GPS altitude jitters far more than a barometer's, and the jitter would count as ascent. */
-function smoothElevation(timeS: Float64Array, elevationM: Float64Array): Float64Array {
-  const smoothedM = applyMeanFilter(timeS, elevationM, BAROMETER_RADIUS_S);
-  const jitterSumM = smoothedM.reduce(
-    (sumM, value, index) => sumM + Math.abs(value - getAt(elevationM, index)),
-    0,
-  );
-  const isSteady = jitterSumM / elevationM.length <= MAX_BAROMETER_JITTER_M;
-  return isSteady ? smoothedM : applyMeanFilter(timeS, elevationM, GPS_ALTITUDE_RADIUS_S);
-}
 
 /** A value for every sample, with faults replaced and dropouts interpolated; null when the sensor is absent. */
-function readSensor({ samples, timeS }: TimedSamples, sensor: Sensor): Float64Array | null {
+export function readSensor({ samples, timeS }: TimedSamples, sensor: Sensor): Float64Array | null {
   const { min, max, isZeroMissing, maxDeviation } = SENSOR_RULES[sensor];
   const readingTimesS: number[] = [];
   const readings: number[] = [];
