@@ -1,10 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
 import type { ReadFailure } from '../../src/core/formats/readWorkout';
 import { wrapLongitudeDeg } from '../../src/core/geo/LatLon';
 import type { Track } from '../../src/core/workout/Track';
 import { createTitle } from '../../src/flows/import/createTitle';
 import { readPickedFile } from '../../src/flows/import/importItems';
 import { localTitleSource } from '../titles/localTitleSource';
+import { openLocalFile } from './openLocalFile';
 
 const OUTCOMES: Partial<Record<ReadFailure['kind'], string>> = {
   noRoute: 'no-route',
@@ -14,8 +14,7 @@ const OUTCOMES: Partial<Record<ReadFailure['kind'], string>> = {
 
 /** Reads a file on this computer as the app reads a picked one. */
 export async function readWorkoutFile(filePath: string) {
-  const sizeBytes = (await stat(filePath).catch(() => null))?.size ?? null;
-  return readPickedFile({ name: filePath, sizeBytes, readBytes: () => readFile(filePath) }, {});
+  return readPickedFile(await openLocalFile(filePath), {});
 }
 
 function roundTo(value: number | null | undefined, fractionDigits: number): number | null {

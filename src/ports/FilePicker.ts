@@ -1,3 +1,5 @@
+import type { RangeReader } from '../core/formats/exceedsPointLimit';
+
 /** A file from outside the app. Its name and content are untrusted. */
 export interface PickedFile {
   readonly name: string;
@@ -5,6 +7,8 @@ export interface PickedFile {
   readonly sizeBytes: number | null;
   /** Call it once: a temporary copy is deleted afterwards. Rejects when the file cannot be read. */
   readBytes(): Promise<Uint8Array>;
+  /** Reads a part of the file, before `readBytes`. Absent when the content is already in memory. */
+  readonly readRange?: RangeReader;
 }
 
 export interface FilePicker {

@@ -36,6 +36,9 @@ export function buildFit(input: RecordingOptions | Recording = {}): Uint8Array {
   const savedAtMs = samples.at(-1)?.epochMs ?? null;
   const encoder = new FitEncoder().writeMessage(0, [createFitField(0, 'enum', 4)]);
   for (const sample of samples) {
+    const startedSport = sessions.find(({ startEpochMs }) => startEpochMs === sample.epochMs)?.sport;
+    if (startedSport && sessions.length > 1)
+      encoder.writeMessage(12, [createFitField(0, 'enum', SPORT_IDS[startedSport])]);
     encoder.writeMessage(20, [
       createFitTimeField(253, sample.epochMs),
       createFitField(0, 'sint32', sample.latDeg, SEMICIRCLES_PER_DEGREE),

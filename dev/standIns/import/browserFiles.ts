@@ -5,6 +5,8 @@ export function wrapBrowserFile(file: File): PickedFile {
     name: file.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
   };
 }
 

@@ -62,6 +62,12 @@ test('a first or last leg without any records is kept', async () => {
   expect(value.segments.map(({ endS }) => endS)).toEqual([300, 360, 760, 800, 1000]);
 });
 
+test('a triathlon whose battery died on the run keeps every leg', async () => {
+  const bytes = buildFit({ legs: TRIATHLON_LEGS });
+  const { value } = await readWorkout(bytes.subarray(0, 0.9 * bytes.length));
+  expect(value.segments.map(({ kind, sport }) => sport ?? kind)).toEqual(['swim', 'T1', 'ride', 'T2', 'run']);
+});
+
 const HALF_FILE = buildFit(RUN).subarray(0, 7000);
 
 test.each([

@@ -1,13 +1,13 @@
 import { getFitSportName } from 'fit-file-parser/profile';
-import type { Task } from '../basics/Task';
+import { scaleProgress, type Task } from '../basics/Task';
 import { MILLISECONDS_PER_SECOND, SECONDS_PER_MINUTE } from '../basics/units';
 import { addHeartRates } from '../workout/addHeartRates';
 import type { Lap, Recording, Sample, Session } from '../workout/Recording';
 import { parseSportName } from '../workout/sports';
+import { verifyChecksum } from './fitChecksum';
 import { readStrapBeats } from './fitHeartRate';
 import {
   hasFitHeader,
-  hasValidChecksum,
   iterateMessages,
   listParts,
   readNumber,
@@ -44,9 +44,11 @@ const SESSION = {
   elapsed: 7,
   timer: 8,
   distance: 9,
+  maxSpeed: 15,
   averageHeartRate: 16,
   averagePower: 20,
   ascent: 22,
+  enhancedMaxSpeed: 125,
 };
 const LAP = { timer: 8, distance: 9 };
 const COURSE = { sport: 4, name: 5 };
@@ -57,6 +59,7 @@ const ACTIVITY = { localTimestamp: 5 };
 const FIT_EPOCH_MS = Date.UTC(1989, 11, 31);
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 const CENTIMETRES_PER_METRE = 100;
+const MILLIMETRES_PER_METRE = 1000;
 const ALTITUDE_SCALE = 5;
 const ALTITUDE_OFFSET_M = 500;
 const MAX_UNFINISHED_TAIL_BYTES = 256;
@@ -78,6 +81,7 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
     Object.values(MESSAGE).map((number) => [number, []]),
   );
   const getMessages = (messageNumber: number) => messagesByNumber.get(messageNumber) ?? [];
+  const legStarts: { sport: Session['sport']; sampleIndex: number }[] = [];
   let messageCount = 0;
   let lastRecordOffset = 0;
   let isIntact = true;
@@ -87,12 +91,15 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
       if (messageNumber === MESSAGE.record) {
         samples.push(readSample(message));
         lastRecordOffset = message.offset;
+      } else if (messageNumber === MESSAGE.sport) {
+        legStarts.push({ sport: readSport(message, SPORT.sport), sampleIndex: samples.length });
       } else {
         messagesByNumber.get(messageNumber)?.push(message);
       }
       if (++messageCount % MESSAGES_PER_STEP === 0) yield message.offset / bytes.length;
     }
-    if (part.hasChecksum && hasValidChecksum(bytes, part)) continue;
+    const progress = part.endOffset / bytes.length;
+    if (part.hasChecksum && (yield* scaleProgress(verifyChecksum(bytes, part), progress, progress))) continue;
     // Some devices keep the header's size up to date, so an unfinished file can look whole. It has no summary.
     const hasSummary = getMessages(MESSAGE.session).length + getMessages(MESSAGE.course).length > 0;
     const endsAmongRecords = part.endOffset - lastRecordOffset <= MAX_UNFINISHED_TAIL_BYTES;
@@ -104,12 +111,13 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
   const [course] = getMessages(MESSAGE.course);
   const [workout] = getMessages(MESSAGE.workout);
   const [activity] = getMessages(MESSAGE.activity);
-  const [sportMessage] = getMessages(MESSAGE.sport);
-  const sessions = readSessions(getMessages(MESSAGE.session));
-  const sport =
-    (course && readSport(course, COURSE.sport)) ??
-    (sportMessage && readSport(sportMessage, SPORT.sport)) ??
-    null;
+  const finishedLegs = readSessions(getMessages(MESSAGE.session));
+  // A watch writes a `sport` message when a leg starts and its session when it ends, which a dead battery prevents.
+  const unfinishedLegs = legStarts
+    .slice(finishedLegs.length)
+    .map(({ sport, sampleIndex }) => ({ sport, startEpochMs: samples[sampleIndex]?.epochMs ?? null }));
+  const sessions = isIntact && finishedLegs.length > 0 ? finishedLegs : [...finishedLegs, ...unfinishedLegs];
+  const courseSport = course ? readSport(course, COURSE.sport) : null;
   const strapReadings = readStrapBeats(getMessages(MESSAGE.hr)).map(({ timestampS, heartRateBpm }) => ({
     epochMs: convertTimestamp(timestampS),
     heartRateBpm,
@@ -120,7 +128,7 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
     utcOffsetMin: activity ? readUtcOffsetMin(activity) : null,
     isCutShort: !isIntact && getMessages(MESSAGE.session).every(({ offset }) => offset < lastRecordOffset),
     samples: addHeartRates(samples, strapReadings),
-    sessions: sessions.length > 0 ? sessions : [{ sport, startEpochMs: null }],
+    sessions: sessions.length > 0 ? sessions : [{ sport: courseSport, startEpochMs: null }],
     laps: getMessages(MESSAGE.lap).map(readLap),
   };
 }
@@ -168,6 +176,9 @@ function readSession(message: FitMessage): Session {
     timerS: readNumber(message, SESSION.timer, MILLISECONDS_PER_SECOND),
     distanceM: readNumber(message, SESSION.distance, CENTIMETRES_PER_METRE),
     ascentM: readNumber(message, SESSION.ascent),
+    maxSpeedMps:
+      readNumber(message, SESSION.enhancedMaxSpeed, MILLIMETRES_PER_METRE) ??
+      readNumber(message, SESSION.maxSpeed, MILLIMETRES_PER_METRE),
     averageHeartRateBpm: readNumber(message, SESSION.averageHeartRate),
     averagePowerW: readNumber(message, SESSION.averagePower),
   };

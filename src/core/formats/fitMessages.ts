@@ -1,4 +1,3 @@
-import { FitEncoder } from 'fit-file-parser/encoder';
 import { strFromU8 } from 'fflate';
 
 // fit-file-parser decodes a whole file in one blocking call and refuses an unfinished one. This reader streams
@@ -87,14 +86,6 @@ export function listParts(bytes: Uint8Array): FitPart[] {
     headerOffset = endOffset + CHECKSUM_BYTES;
   }
   return parts;
-}
-
-/** The checksum covers the header too, but some writers start it at the data. */
-export function hasValidChecksum(bytes: Uint8Array, part: FitPart): boolean {
-  const expected = createView(bytes).getUint16(part.endOffset, true);
-  return [part.headerOffset, part.dataOffset].some(
-    (startOffset) => FitEncoder.calculateCRC(bytes.subarray(startOffset, part.endOffset)) === expected,
-  );
 }
 
 /** Yields the data messages of `part`, up to the first one that is truncated or has no definition. */

@@ -45,7 +45,8 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
 
   const isComplete = yield* visitXml(bytes, {
     openElement(name, attributes) {
-      if (name === 'trkpt' || name === 'rtept') {
+      // Garmin's planners put the way between two route points in `rpt` elements.
+      if (name === 'trkpt' || name === 'rtept' || name === 'rpt') {
         point = createSample();
         point.latDeg = parseDecimal(attributes.lat);
         point.lonDeg = parseDecimal(attributes.lon);
@@ -110,6 +111,6 @@ function selectLines(lines: readonly Line[]): Line[] {
 
 export const gpx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'gpx',
-  countPoints: (bytes) => countTags(bytes, /(?:trk|rte)pt\s/g),
+  countPoints: (bytes) => countTags(bytes, /(?:trk|rte|r)pt\s/g),
   readRecording,
 };

@@ -48,7 +48,16 @@ describe('an archive', () => {
   });
 
   test('that declares more than the limit is refused before it is inflated', async () => {
-    expect(await getFailureKind(setUint32(gzipSync(FIT), -4, MAX_FILE_BYTES + 1))).toBe('tooLarge');
+    const bomb = setUint32(gzipSync(new Uint8Array(MAX_FILE_BYTES / 10)), -4, MAX_FILE_BYTES + 1);
+    expect(await getFailureKind(bomb)).toBe('tooLarge');
+  });
+
+  test('that was downloaded only in part is unreadable, not too large', async () => {
+    const bytes = gzipSync(buildGpx(BRICK));
+    const property = fc.asyncProperty(fc.noBias(fc.nat(bytes.length - 1)), async (length) => {
+      expect(await getFailureKind(bytes.subarray(0, length))).toBe('unreadable');
+    });
+    await fc.assert(property, { seed: 7, numRuns: 50 });
   });
 
   test('whose zip directory declares more than the limit is refused', async () => {

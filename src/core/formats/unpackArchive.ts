@@ -7,6 +7,8 @@ const GZIP_SIGNATURE = [0x1f, 0x8b];
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** Deflate expands at most about 1,000 times, so one chunk gives at most 16 MB. */
 const CHUNK_BYTES = 16 * 1024;
+const RATIO_SAMPLE_BYTES = 2 * 1024;
+const MAX_ESTIMATE_ERROR_FACTOR = 20;
 /** A zip with more entries is the export of a whole account. */
 const MAX_ZIP_ENTRY_COUNT = 200;
 
@@ -52,9 +54,21 @@ function* pushChunks(bytes: Uint8Array, stream: Gunzip | Unzip): Task<void> {
   }
 }
 
+/** Extrapolates from the compression ratio of the start of a gzip file. */
+function estimateInflatedBytes(bytes: Uint8Array): number {
+  const sample = bytes.subarray(0, RATIO_SAMPLE_BYTES);
+  let inflatedBytes = 0;
+  new Gunzip((chunk) => (inflatedBytes += chunk.length)).push(sample);
+  return (inflatedBytes * bytes.length) / sample.length;
+}
+
 function* unpackGzip(bytes: Uint8Array, maxBytes: number): Task<Result<OutputFile[], FileFailure>> {
   const declaredBytes = new DataView(bytes.buffer, bytes.byteOffset).getUint32(bytes.length - 4, true);
-  if (declaredBytes > maxBytes) return fail({ kind: 'tooLarge' });
+  if (declaredBytes > maxBytes) {
+    // In a truncated file the last four bytes are compressed data, which almost always reads as a huge size.
+    const isPlausible = declaredBytes <= MAX_ESTIMATE_ERROR_FACTOR * estimateInflatedBytes(bytes);
+    return fail({ kind: isPlausible ? 'tooLarge' : 'unreadable' });
+  }
   const file = { bytes: new Uint8Array(declaredBytes), writtenBytes: 0 };
   yield* pushChunks(bytes, new Gunzip((chunk) => appendChunk(file, chunk)));
   return succeed([file]);

@@ -123,3 +123,11 @@ test('a TCX multisport session gives legs and a transition', async () => {
     { kind: 'leg', sport: 'run', startS: 250, endS: 350 },
   ]);
 });
+
+test('a Garmin route follows the way between its route points', async () => {
+  const way =
+    '<x:RoutePointExtension><x:rpt lat="0.01" lon="10"/><x:rpt lat="0.01" lon="10.01"/></x:RoutePointExtension>';
+  const route = `<rtept lat="0" lon="10"><extensions>${way}</extensions></rtept><rtept lat="0" lon="10.01"/>`;
+  const { value } = await readWorkout(Buffer.from(`<gpx><rte>${route}</rte></gpx>`));
+  expect(value.analysis.totals.distanceM).toBeCloseTo(3336, 0);
+});

@@ -9,7 +9,7 @@ import { buildGpx } from '../../../test/builders/buildGpx';
 import { buildWahooEnvironment } from '../../../test/builders/buildWahooEnvironment';
 import { startWahooServer } from '../../../test/wahooServer/startWahooServer';
 import { createWahooAccount } from '../../adapters/sync/createWahooAccount';
-import { MAX_FILE_BYTES } from '../../core/formats/WorkoutFormat';
+import { MAX_FILE_BYTES, MAX_POINT_COUNT } from '../../core/formats/WorkoutFormat';
 import { createImportFlow } from './createImportFlow';
 
 const wahooServer = await startWahooServer();
@@ -95,6 +95,17 @@ test('an oversized file is refused without being read', async () => {
   const readBytes = vi.fn();
   expect(await pickFiles({ name: 'video.mp4', sizeBytes: MAX_FILE_BYTES + 1, readBytes })).toEqual([
     'tooLarge',
+  ]);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('a GPX file past the point limit is refused without being loaded', async () => {
+  const { pickFiles } = await startFlow();
+  const bytes = Buffer.from(`<gpx>${'<trkpt />'.repeat(MAX_POINT_COUNT + 1)}</gpx>`);
+  const readRange = async (offset, byteCount) => bytes.subarray(offset, offset + byteCount);
+  const readBytes = vi.fn();
+  expect(await pickFiles({ name: 'a.gpx', sizeBytes: bytes.length, readRange, readBytes })).toEqual([
+    'tooManyPoints',
   ]);
   expect(readBytes).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import { runTask, type Cancelled, type TaskOptions } from '../../core/basics/Task';
+import { exceedsPointLimit } from '../../core/formats/exceedsPointLimit';
 import { readWorkout, type ReadFailure } from '../../core/formats/readWorkout';
 import { MAX_FILE_BYTES } from '../../core/formats/WorkoutFormat';
 import { createWorkout } from '../../core/workout/createWorkout';
@@ -21,12 +22,17 @@ export interface ImportItem {
   ): Promise<Result<Workout, ImportFailure | Cancelled>>;
 }
 
-/** Refuses an oversized file before it is loaded into memory. */
+/** Refuses a file past the limits before it is loaded into memory. */
 export async function readPickedFile(
   file: PickedFile,
   options: TaskOptions,
 ): Promise<Result<Workout, ReadFailure>> {
-  if (file.sizeBytes !== null && file.sizeBytes > MAX_FILE_BYTES) return fail({ kind: 'tooLarge' });
+  const sizeBytes = file.sizeBytes ?? 0;
+  if (sizeBytes > MAX_FILE_BYTES) return fail({ kind: 'tooLarge' });
+  // A read error here is left for `readBytes` to report.
+  const hasTooManyPoints =
+    file.readRange && (await exceedsPointLimit(sizeBytes, file.readRange).catch(() => false));
+  if (hasTooManyPoints) return fail({ kind: 'tooManyPoints' });
   const bytes = await file.readBytes().catch(() => null);
   return bytes ? readWorkout(bytes, options) : fail({ kind: 'unreadable' });
 }
