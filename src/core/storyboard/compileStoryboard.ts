@@ -1,25 +1,23 @@
 import { getMarkerHeightU } from '../athlete/Marker';
-import { getAt } from '../basics/interpolation';
 import { getMidpointS } from '../basics/intervals';
 import { MILLISECONDS_PER_SECOND, type VideoS } from '../basics/units';
 import type { CameraSpec } from '../camera/Flight';
 import { TIER_LIMITS, type Tier } from '../entitlement/tiers';
-import { createTranslator } from '../language/Translator';
 import type { MapProvider } from '../maps/MapProvider';
 import type { MapSpec } from '../maps/MapSpec';
 import { planSoundtrack } from '../music/planSoundtrack';
-import type { CrewEntry, OverlaySpec } from '../overlay/OverlaySpec';
+import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { estimateLength } from '../project/estimateLength';
 import { fitDecorations } from '../project/fitDecorations';
 import { getEditedWorkout } from '../project/getEditedWorkout';
 import { getRouteSet } from '../project/getRouteSet';
-import { listAthleteNames } from '../project/listAthleteNames';
 import type { Project } from '../project/Project';
-import { listCrewWorkouts, type RouteInput } from '../project/RouteInput';
+import type { RouteInput } from '../project/RouteInput';
 import { STAT_IDS } from '../stats/StatId';
 import type { Summary } from '../stats/Summary';
 import { getFraming } from '../themes/getFraming';
 import { compileAthletes } from './compileAthletes';
+import { compileCrew } from './compileCrew';
 import { compileSummary } from './compileSummary';
 import { compileTimeline } from './compileTimeline';
 import type { Storyboard, StoryboardAthlete } from './Storyboard';
@@ -40,18 +38,6 @@ function compileMap({ project, workout, mapProvider }: StoryboardInput): MapSpec
     terrain: mapProvider.terrain,
     sunEpochMs: workout.startAt && workout.startAt.epochMs + middleMs,
   };
-}
-
-function compileCrew(input: StoryboardInput, summary: Summary): CrewEntry[] {
-  const { project } = input;
-  if (project.crew.length === 0) return [];
-  const colors = [project.routeColor, ...project.crew.map(({ color }) => color)];
-  const totals = [summary.totals, ...listCrewWorkouts(input).map(({ analysis }) => analysis.totals)];
-  return listAthleteNames(project, createTranslator(project.videoLang)).map((name, index) => ({
-    name,
-    color: getAt(colors, index),
-    totals: getAt(totals, index),
-  }));
 }
 
 function compileOverlay(
@@ -75,7 +61,7 @@ function compileOverlay(
       bib: project.bib,
       finishTimeS: project.finishTimeS ?? summary.totals.elapsedS,
     },
-    crew: compileCrew(input, summary),
+    crew: compileCrew(input),
     decorations: fitDecorations(project.decorations, durationS),
     mapCredit: map.imagery.credit,
     hasBranding: TIER_LIMITS[input.tier].hasBranding,

@@ -98,3 +98,12 @@ test('twenty members all get different colours', () => {
   const { overlay } = buildStoryboard({ workout: buildRun(3), crewWorkouts });
   expect(new Set(overlay.crew.map(({ color }) => color)).size).toBe(21);
 });
+
+test("a member's totals follow the trim", () => {
+  const { overlay } = buildStoryboard({
+    workout: buildWorkout({ speedMps: 3 }),
+    crewWorkouts: [buildWorkout({ speedMps: 3.1 })],
+    project: { trim: { startS: 600, endS: 1200 } },
+  });
+  expect(overlay.crew[1].totals).toMatchObject({ distanceM: expect.closeTo(1860, 0), elapsedS: 600 });
+});

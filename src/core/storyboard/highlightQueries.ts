@@ -1,3 +1,4 @@
+import { getMidpointS } from '../basics/intervals';
 import type { VideoS } from '../basics/units';
 import type { Card, HighlightKind } from '../overlay/Card';
 import type { RouteSeries } from '../route/RouteSet';
@@ -23,5 +24,5 @@ function showsHighlight(card: Card, kind: HighlightKind): boolean {
 /** The middle of the first callout that shows one of `kinds`; null when there is none. */
 export function findHighlightTime({ timeline }: Storyboard, kinds: readonly HighlightKind[]): VideoS | null {
   const callout = timeline.cards.find((card) => kinds.some((kind) => showsHighlight(card, kind)));
-  return callout ? (callout.startS + callout.endS) / 2 : null;
+  return callout ? getMidpointS(callout) : null;
 }

@@ -3,6 +3,7 @@ import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '.
 import type { Interval, WorkoutS } from '../basics/units';
 import type { CardContent, HighlightContent } from '../overlay/Card';
 import { getPathInterval, listPathBreaks } from '../route/pathIntervals';
+import { MIN_STOP_S } from '../workout/findStops';
 import type { Cue, Slowdown } from './Cue';
 import { toBaseTime, type BaseClock } from './planBaseClock';
 import { INTRO_S, OUTRO_S } from './Timeline';
@@ -25,6 +26,8 @@ const HIGHLIGHT_EASE_RANGE_S = { min: 2, max: 3 };
 const HIGHLIGHT_SPEED_RANGE = { min: 0.2, max: 0.7 };
 /** Highlights this close in video time share one callout. */
 const HIGHLIGHT_MERGE_S = 1.5;
+/** Photos that follow each other faster than this flash, and none can be seen. */
+const MIN_PHOTO_S = 0.6;
 const VIDEO_S_PER_CLIMB = 40;
 const VIDEO_S_PER_REST_CARD = 15;
 const MIN_WAIT_S = 0.6;
@@ -58,12 +61,10 @@ function listSegmentCues(input: TimelineInput): Cue[] {
   const visible = subtractIntervals(getVisibleRange(input), listPathBreaks(getAt(input.routes.paths, 0)));
   return input.segments.flatMap((segment, index): Cue[] => {
     if (segment.kind !== 'leg') {
-      const nextSport = input.segments[index + 1]?.sport ?? null;
-      const content = {
-        kind: segment.kind,
-        durationS: segment.totals.elapsedS ?? getDurationS(segment),
-        nextSport,
-      };
+      const durationS = segment.totals.elapsedS;
+      // A route without times has no transition time to show.
+      if (durationS === null) return [];
+      const content = { kind: segment.kind, durationS, nextSport: input.segments[index + 1]?.sport ?? null };
       const card = requireCard(content, CARD_DURATIONS_S.transition, true);
       return [{ startS: segment.startS, endS: segment.endS, card, slowdown: SLOWDOWNS.transition }];
     }
@@ -76,11 +77,11 @@ function listSegmentCues(input: TimelineInput): Cue[] {
   });
 }
 
-/** The longest first. A stop at the door, before the first visible point or after the last, is only cut. */
+/** The longest first. A stop within a hidden end is only cut, and so is the remnant of one that the trim divides. */
 function listStopCues(input: TimelineInput): Cue[] {
   const visible = getVisibleRange(input);
   const stops = input.stops
-    .filter((stop) => clipIntervals([stop], visible).length > 0)
+    .filter((stop) => getDurationS(stop) > MIN_STOP_S && clipIntervals([stop], visible).length > 0)
     .sort(compareLongestFirst);
   if (!input.skipStops) {
     const shareS = (WAIT_SHARE * (input.durationS - INTRO_S - OUTRO_S)) / stops.length;
@@ -141,21 +142,33 @@ function listHighlightCues(
   }));
 }
 
+/** Where the video is too short for all photos, an evenly spaced selection shows and the others are parked. */
+function listPhotoCues({ photos, durationS }: TimelineInput, otherCardCount: number): Cue[] {
+  const maxCardCount = Math.floor((durationS - INTRO_S - OUTRO_S) / MIN_PHOTO_S);
+  const shownCount = clamp(maxCardCount - otherCardCount, 0, photos.length);
+  const sortedPhotos = [...photos].sort((a, b) => a.workoutS - b.workoutS);
+  const shownPhotos = Array.from({ length: shownCount }, (_value, index) =>
+    getAt(sortedPhotos, Math.floor(((index + 0.5) * photos.length) / shownCount)),
+  );
+  return photos
+    .filter((photo) => shownPhotos.includes(photo))
+    .map(({ workoutS, content }) => ({
+      ...createInstant(workoutS),
+      card: requireCard(content, CARD_DURATIONS_S.photo, true),
+      slowdown: SLOWDOWNS.photo,
+    }));
+}
+
 /** Everything that asks for video time, in order of priority. */
 export function listCues(input: TimelineInput, base: BaseClock): Cue[] {
   const stops = listStopCues(input);
   const highlights = listHighlightCues(input, base);
-  const photos = input.photos.map(({ workoutS, content }) => ({
-    ...createInstant(workoutS),
-    card: requireCard(content, CARD_DURATIONS_S.photo, true),
-    slowdown: SLOWDOWNS.photo,
-  }));
   // With skipStops off the user has asked to see the waits, so all of them come before the highlights.
   const urgentStopCount = input.skipStops ? 1 : stops.length;
+  const urgentCues = [...listEndCues(input), ...listSegmentCues(input), ...stops.slice(0, urgentStopCount)];
+  const photos = listPhotoCues(input, urgentCues.filter(({ card }) => card).length);
   return [
-    ...listEndCues(input),
-    ...listSegmentCues(input),
-    ...stops.slice(0, urgentStopCount),
+    ...urgentCues,
     ...highlights.slice(0, 1),
     ...photos,
     ...highlights.slice(1, 3),

@@ -34,13 +34,11 @@ function resolveOverlaps(cards: readonly Card[], travel: Interval<VideoS>): Card
   const sequences: Sequence[] = [];
   for (const card of cards) {
     let sequence = createSequence([card]);
-    for (
-      let last = sequences.at(-1);
-      last && last.startS + last.durationS > sequence.startS;
-      last = sequences.at(-1)
-    ) {
+    let previous = sequences.at(-1);
+    while (previous && previous.startS + previous.durationS > sequence.startS) {
+      sequence = createSequence([...previous.cards, ...sequence.cards]);
       sequences.pop();
-      sequence = createSequence([...last.cards, ...sequence.cards]);
+      previous = sequences.at(-1);
     }
     sequences.push(sequence);
   }
@@ -78,7 +76,7 @@ function movePhotosToBeats(cards: readonly Card[], beatsS: readonly VideoS[], tr
 }
 
 /**
- * Fits `cards`, given in order at the times that they would like, into `travel` without overlap. Each photo then
+ * Fits `cards`, given in order at their requested times, into `travel` without overlap. Each photo then
  * starts on a beat, unless photos follow each other faster than the beats do.
  */
 export function scheduleCards(

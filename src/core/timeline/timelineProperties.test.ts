@@ -128,12 +128,18 @@ test('cards lie within the travel phase, in order and without overlap', () => {
   }
 });
 
-test('every photo and transition within the trim gets a card', () => {
-  for (const { storyboard, project, range } of cases) {
+test('every transition within the trim gets a card', () => {
+  for (const { storyboard } of cases) {
     const transitions = storyboard.overlay.summary.segments.filter(({ kind }) => kind !== 'leg');
+    expect(listCards(storyboard, 'T1', 'T2')).toHaveLength(transitions.length);
+  }
+});
+
+test('every photo within the trim gets a card in a video of 30 s or more', () => {
+  for (const { storyboard, project, range } of cases) {
+    if (storyboard.timeline.durationS < 30) continue;
     const photos = project.photos.filter(({ workoutS }) => containsTime(range, workoutS));
     expect(listCards(storyboard, 'photo')).toHaveLength(photos.length);
-    expect(listCards(storyboard, 'T1', 'T2')).toHaveLength(transitions.length);
   }
 });
 
