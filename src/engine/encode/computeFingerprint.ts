@@ -8,12 +8,18 @@ function toBytes(source: AllowSharedBufferSource): Uint8Array {
     : new Uint8Array(source);
 }
 
-/** Equal for two attempts only if their segments can be joined: the same pictures and the same H.264 parameter sets. */
+/**
+ * Equal for two attempts only if their segments can be joined: the same storyboard, drawn by the same engine code, with
+ * the same H.264 parameter sets.
+ */
 export async function computeFingerprint(
   storyboard: Storyboard,
   { encoderConfig, decoderConfig }: EncoderSetup,
 ): Promise<string> {
+  // The page holds its whole bundle inline, so this text changes with every app update that touches the engine.
+  const engineCode = Array.from(document.scripts, (script) => script.text);
   const identity = JSON.stringify([
+    engineCode,
     { ...storyboard, routes: storyboard.routes.id },
     encoderConfig,
     decoderConfig.description && fromByteArray(toBytes(decoderConfig.description)),
