@@ -29,6 +29,7 @@ export function createDecorFlow(
   const { ports, store, editor } = context;
   const { setDraft, ...selection } = createDecorSelection(context);
   const photoImport = createPhotoImport(context, (photoId) => {
+    if (store.get(selection.sheetItemAtom)) return;
     selection.selectItem(photoId);
     selection.revealSelectedItem();
   });

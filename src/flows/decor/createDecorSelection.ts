@@ -33,6 +33,7 @@ export function createDecorSelection({
     const item = get(itemsAtom).find(({ id }) => id === selection.itemId);
     return item ?? (selection.draft && createDecorationItem(selection.draft, false));
   });
+  const sheetItemAtom = atom((get) => (get(selectionAtom)?.isSheetOpen ? get(selectedItemAtom) : null));
 
   /** Pauses the preview on the selected item. A playhead at which it shows fully is left alone. */
   function revealSelectedItem(): void {
@@ -44,9 +45,10 @@ export function createDecorSelection({
       preview.seek(getMidpointS(clip));
   }
 
+  /** An open sheet follows the selection. */
   function selectItem(itemId: string): void {
     if (store.get(selectionAtom)?.itemId === itemId) return;
-    store.set(selectionAtom, { itemId, isSheetOpen: false, draft: null });
+    store.set(selectionAtom, { itemId, isSheetOpen: store.get(sheetItemAtom) !== null, draft: null });
   }
 
   function openSheet(itemId: string): void {
@@ -62,7 +64,7 @@ export function createDecorSelection({
     itemsAtom,
     selectedItemAtom,
     /** The item whose sheet is open. */
-    sheetItemAtom: atom((get) => (get(selectionAtom)?.isSheetOpen ? get(selectedItemAtom) : null)),
+    sheetItemAtom,
     selectItem,
     revealSelectedItem,
     openSheet,

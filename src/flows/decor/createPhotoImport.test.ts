@@ -119,3 +119,11 @@ test.each([
   await pickPhotos();
   expect(getNotice().hintKey).toBe(`decor.import.${outcome}.hint`);
 });
+
+test('an import that ends while a text is being written leaves its sheet open', async () => {
+  const { pickPhotos, flow, getSheetItem } = await buildImport([buildPicked()]);
+  const importing = pickPhotos();
+  flow.addDecoration('text');
+  await importing;
+  expect(getSheetItem().kind).toBe('text');
+});

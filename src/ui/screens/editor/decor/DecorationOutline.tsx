@@ -7,7 +7,9 @@ import { COLORS } from '../../../kit/tokens';
 import { useDecorationFont } from './useDecorationFont';
 
 const LINE_HEIGHT_EM = 1.2;
-const PADDING = { xU: 3, yU: 2 };
+const PADDING_U = 2.5;
+/** How far the Label style's plate extends to each side of its text. */
+const PLATE_OVERHANG_EM = 0.4;
 
 interface DecorationOutlineProps {
   readonly decoration: Decoration;
@@ -27,7 +29,8 @@ export function DecorationOutline({
 }: DecorationOutlineProps) {
   const fontFamily = useDecorationFont(decoration.style);
   const fontSize = decoration.sizeU * pointsPerU;
-  const { xU, yU, widthU, heightU } = insetBox(box, -PADDING.xU, -PADDING.yU);
+  const overhangU = decoration.style === 'label' ? PLATE_OVERHANG_EM * decoration.sizeU : 0;
+  const { xU, yU, widthU, heightU } = insetBox(box, -PADDING_U - overhangU, -PADDING_U);
   return (
     <>
       <Text

@@ -30,20 +30,27 @@ export function DecorSheet({ item, style }: DecorSheetProps) {
   const navigation = useAppNavigation();
   const { decor } = useFlows();
 
-  // Back closes the sheet and not the editor.
+  // Back, and the swipe that pops a screen on iOS, close the sheet and not the editor.
   usePreventRemove(true, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK') decor.closeSheet();
+    if (action.type === 'GO_BACK' || action.type === 'POP') decor.closeSheet();
     else navigation.dispatch(action);
   });
 
   return (
     <ToolPanel style={[style, styles.panel]}>
       <View style={styles.header}>
-        <View style={styles.title}>
-          <Text role="heading" variant="title">
-            {t(`decor.kind.${item.kind}`)}
-          </Text>
-          {item.isLocked && <ProBadge />}
+        <View style={styles.texts}>
+          <View style={styles.title}>
+            <Text role="heading" variant="title">
+              {t(`decor.kind.${item.kind}`)}
+            </Text>
+            {item.isLocked && <ProBadge />}
+          </View>
+          {item.kind !== 'photo' && item.clip && (
+            <Text variant="tiny" color="muted">
+              {t('decor.position.hint')}
+            </Text>
+          )}
         </View>
         <IconButton
           icon={Trash}
@@ -78,6 +85,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: COLORS.line,
   },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  texts: { flex: 1, paddingVertical: 2 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   lockHint: { marginBottom: -SPACE.sm },
 });

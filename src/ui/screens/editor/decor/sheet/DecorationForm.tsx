@@ -37,7 +37,10 @@ export function DecorationForm({ item: { decoration, clip } }: { readonly item: 
       {!clip && (
         <Banner
           message={t('decor.parked.decoration')}
-          action={{ label: t('decor.parked.restore'), onPress: () => applyChanges({ startS: maxStartS }) }}
+          action={{
+            label: t('decor.parked.restore'),
+            onPress: () => applyChanges({ startS: maxStartS - timeline.outroS }),
+          }}
         />
       )}
       {type === 'text' ? (
@@ -82,7 +85,7 @@ export function DecorationForm({ item: { decoration, clip } }: { readonly item: 
         step={SIZE_STEP_U}
         onChange={(sizeU) => applyChanges({ sizeU })}
       />
-      <Section title={t('decor.position')} hint={t('decor.position.hint')}>
+      <Section title={t('decor.position')}>
         {(['x', 'y'] as const).map((axis) => (
           <Slider
             key={axis}

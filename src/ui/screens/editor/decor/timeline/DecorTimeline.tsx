@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 import { clamp } from '../../../../../core/basics/interpolation';
 import { Text } from '../../../../kit/Text';
-import { COLORS, GUTTER } from '../../../../kit/tokens';
+import { COLORS, GUTTER, SPACE } from '../../../../kit/tokens';
 import { useFlows } from '../../../../shell/useFlows';
 import { useTranslator } from '../../../../shell/useTranslator';
 import { useOpenProject } from '../../useOpenProject';
@@ -33,6 +33,7 @@ export function DecorTimeline() {
       setPointsPerS((current) => clamp(current * scaleChange, POINTS_PER_S.min, POINTS_PER_S.max)),
     onDeactivate: () => setIsZooming(false),
   });
+  const isEmpty = clips.length === 0;
   const laneCount = Math.max(1, ...clips.map(({ laneIndex }) => laneIndex + 1));
   const video = { startS: 0, endS: timeline.durationS };
   const flight = { startS: timeline.introS, endS: timeline.durationS - timeline.outroS };
@@ -43,7 +44,7 @@ export function DecorTimeline() {
         <View
           testID="decor-timeline"
           onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
-          style={[styles.viewport, { height: RULER_HEIGHT + laneCount * LANE_HEIGHT + BOTTOM_PADDING }]}
+          style={[styles.viewport, { minHeight: RULER_HEIGHT + laneCount * LANE_HEIGHT + BOTTOM_PADDING }]}
         >
           {viewWidth > 0 && (
             <TimelineStrip
@@ -63,12 +64,19 @@ export function DecorTimeline() {
               ))}
             </TimelineStrip>
           )}
-          <View style={styles.playhead} />
+          <View style={[styles.playhead, isEmpty && styles.rulerPlayhead]} />
+          {isEmpty && (
+            <Text variant="caption" color="muted" style={styles.emptyHint}>
+              {t('decor.timeline.empty')}
+            </Text>
+          )}
         </View>
       </GestureDetector>
-      <Text variant="caption" color="muted">
-        {t(clips.length === 0 ? 'decor.timeline.empty' : 'decor.timeline.hint')}
-      </Text>
+      {!isEmpty && (
+        <Text variant="caption" color="muted">
+          {t('decor.timeline.hint')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -84,6 +92,14 @@ const styles = StyleSheet.create({
     width: 2,
     marginLeft: -1,
     backgroundColor: COLORS.text,
+    pointerEvents: 'none',
+  },
+  rulerPlayhead: { height: RULER_HEIGHT },
+  emptyHint: {
+    marginTop: RULER_HEIGHT,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACE.md,
+    textAlign: 'center',
     pointerEvents: 'none',
   },
 });

@@ -55,33 +55,34 @@ export function TimelineStrip({ timeline, viewWidth, pointsPerS, isZooming, chil
   const halfViewS = viewWidth / 2 / pointsPerS;
 
   return (
-    <>
+    <Animated.View
+      style={[
+        styles.strip,
+        {
+          width: timeline.durationS * pointsPerS + viewWidth,
+          transform: [{ translateX: -videoS * pointsPerS }],
+          transitionProperty: 'transform',
+          transitionDuration: isScrubbing || isZooming ? 0 : MOTION_MS,
+          transitionTimingFunction: isPlaying ? 'linear' : 'ease-out',
+        },
+      ]}
+    >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      <Animated.View
-        style={[
-          styles.strip,
-          {
-            width: timeline.durationS * pointsPerS,
-            transform: [{ translateX: (halfViewS - videoS) * pointsPerS }],
-            transitionProperty: 'transform',
-            transitionDuration: isScrubbing || isZooming ? 0 : MOTION_MS,
-            transitionTimingFunction: isPlaying ? 'linear' : 'ease-out',
-          },
-        ]}
-      >
+      <View style={[styles.content, { marginLeft: viewWidth / 2 }]}>
         <Ruler
           timeline={timeline}
           visible={{ startS: videoS - halfViewS, endS: videoS + halfViewS }}
           pointsPerS={pointsPerS}
         />
         {children}
-      </Animated.View>
-    </>
+      </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  strip: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  content: { flex: 1, pointerEvents: 'box-none' },
 });
