@@ -1,7 +1,13 @@
-import type { OverlayFrame } from '../../src/core/overlay/OverlayFrame';
+import type { OverlayFrame, Standing } from '../../src/core/overlay/OverlayFrame';
 
-/** A frame in the middle of a 30 s video, with nobody visible. */
-export function buildOverlayFrame(overrides: Partial<OverlayFrame> = {}): OverlayFrame {
+/** A frame in the middle of a 30 s video, with nobody visible and the crew's order settled. */
+export function buildOverlayFrame({
+  athletePoints = [null],
+  followedIndex = 0,
+  standings = [],
+  ...overrides
+}: Partial<OverlayFrame> & { standings?: readonly Standing[] } = {}): OverlayFrame {
+  const crewSample = { athletePoints, followedIndex, standings };
   return {
     videoS: 15,
     phases: { durationS: 30, introS: 3, outroS: 5 },
@@ -17,11 +23,11 @@ export function buildOverlayFrame(overrides: Partial<OverlayFrame> = {}): Overla
       powerW: null,
     },
     cards: [],
-    athletePoints: [null],
+    athletePoints,
     markerHeightsU: [3],
-    followedIndex: 0,
+    followedIndex,
     cardAthletePoints: [],
-    standings: [],
+    crew: { previous: crewSample, current: crewSample, progress: 1 },
     ...overrides,
   };
 }

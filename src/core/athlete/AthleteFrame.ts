@@ -20,10 +20,14 @@ export interface AthleteFrame {
   /** On the ground. */
   readonly position: WorldPoint;
   readonly point: ProjectedPoint;
+  /** Multiplies the marker's size. */
+  readonly scale: number;
   /** Direction of travel, clockwise from north. */
   readonly headingDeg: number;
   /** Direction of travel, clockwise from the top of the frame. */
   readonly screenHeadingDeg: number;
+  /** Where an avatar faces: 0 is away from the viewer, 90 to the viewer's right. */
+  readonly yawDeg: number;
   /** Rise over run of the drawn ground. */
   readonly gradient: number;
   /** Positive to the right, per video second. */

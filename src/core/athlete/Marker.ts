@@ -19,7 +19,7 @@ export interface Marker {
   readonly avatar: Avatar;
 }
 
-/** The size at which avatars are drawn, whatever the camera's distance. */
+/** The size of an avatar at scale 1, whatever the camera's distance. */
 export const AVATAR_U_PER_M = 9;
 
 const MARKER_HEIGHTS_U: Readonly<Record<MarkerKind, number>> = {
@@ -33,13 +33,15 @@ const MARKER_HEIGHTS_U: Readonly<Record<MarkerKind, number>> = {
 
 const CROWD_ATHLETE_COUNT = 10;
 const CROWD_SCALE = 0.65;
+const WIDE_SHOT_SCALE = 0.68;
 
-/** Markers shrink as more athletes share the video. */
-export function getMarkerScale(athleteCount: number): number {
-  return lerp(1, CROWD_SCALE, getFraction(athleteCount, 1, CROWD_ATHLETE_COUNT));
+/** Markers shrink as more athletes share the video, and in the wide shots. `wideWeight` is 1 on the poster. */
+export function getMarkerScale(athleteCount: number, wideWeight: number): number {
+  const crowdWeight = getFraction(athleteCount, 1, CROWD_ATHLETE_COUNT);
+  return lerp(1, CROWD_SCALE, crowdWeight) * lerp(1, WIDE_SHOT_SCALE, wideWeight);
 }
 
-/** How far the marker extends above its ground point when `athleteCount` athletes share the video. */
-export function getMarkerHeightU(marker: Pick<Marker, 'kind'>, athleteCount: number): number {
-  return MARKER_HEIGHTS_U[marker.kind] * getMarkerScale(athleteCount);
+/** How far the marker extends above its ground point. */
+export function getMarkerHeightU(marker: Pick<Marker, 'kind'>, scale: number): number {
+  return MARKER_HEIGHTS_U[marker.kind] * scale;
 }

@@ -102,8 +102,8 @@ export function paintFace(pen: Pen, outfit: Outfit): void {
   const eye = { xU: eyeOutwardM * CENTIMETRES_PER_METRE, yU: -eyeHeightM * CENTIMETRES_PER_METRE };
   const { faceAssetId } = outfit;
   if (faceAssetId) paintPhotoFace(pen, faceAssetId, { xU: 0, yU: 3 }, PHOTO_RADIUS_CM);
-  for (const isMirrored of [false, true]) {
-    pen.withTransform({ origin: ORIGIN, isMirrored }, () => {
+  for (const widthScale of [1, -1]) {
+    pen.withTransform({ origin: ORIGIN, widthScale }, () => {
       if (!faceAssetId && !hasSideEyes) {
         pen.withTransform({ origin: eye }, () => paintEye(pen, outfit));
         paintMouth?.(pen);

@@ -1,7 +1,7 @@
 import type { VideoS } from '../basics/units';
 import type { Pen } from '../overlay/Pen';
 import type { AthleteFrame } from './AthleteFrame';
-import { getMarkerScale, type MarkerKind } from './Marker';
+import type { MarkerKind } from './Marker';
 import { paintArrow } from './markers/paintArrow';
 import { paintCartoonMarker } from './markers/paintCartoonMarker';
 import { paintDot } from './markers/paintDot';
@@ -20,19 +20,15 @@ const MARKER_PAINTERS: Readonly<Record<MarkerKind, MarkerPainter | null>> = {
   avatar3d: null,
 };
 
-/** Paints every marker except the 3D avatars, which the scene draws. `athleteCount` includes hidden athletes. */
-export function paintMarkers(
-  pen: Pen,
-  athletes: readonly AthleteFrame[],
-  athleteCount: number,
-  videoS: VideoS,
-): void {
-  const scale = getMarkerScale(athleteCount);
+/** Paints every marker except the 3D avatars, which the scene draws. */
+export function paintMarkers(pen: Pen, athletes: readonly AthleteFrame[], videoS: VideoS): void {
   for (const athlete of sortFarthestFirst(athletes)) {
     const paintMarker = MARKER_PAINTERS[athlete.marker.kind];
     if (!paintMarker) continue;
     pen.withOpacity(athlete.opacity, () => {
-      pen.withTransform({ origin: athlete.point, scale }, () => paintMarker(pen, athlete, videoS));
+      pen.withTransform({ origin: athlete.point, scale: athlete.scale }, () =>
+        paintMarker(pen, athlete, videoS),
+      );
     });
   }
 }

@@ -21,6 +21,21 @@ export interface Standing {
   readonly gapM: number;
 }
 
+export interface CrewSample {
+  /** The leader first; empty without a crew. */
+  readonly standings: readonly Standing[];
+  readonly followedIndex: number;
+  readonly athletePoints: readonly (Point | null)[];
+}
+
+/** The order of the standings and of the name tags is sampled twice a second, and eased from sample to sample. */
+export interface CrewFrame {
+  readonly previous: CrewSample;
+  readonly current: CrewSample;
+  /** From 0 at `previous` to 1 at `current`. */
+  readonly progress: number;
+}
+
 /** What the 2D painters need to know of one frame. */
 export interface OverlayFrame {
   readonly videoS: VideoS;
@@ -38,6 +53,5 @@ export interface OverlayFrame {
    * can hold one position clear of the athlete. Empty when no card is showing.
    */
   readonly cardAthletePoints: readonly Point[];
-  /** The leader first; empty without a crew. */
-  readonly standings: readonly Standing[];
+  readonly crew: CrewFrame;
 }

@@ -14,8 +14,8 @@ export interface Transform {
   readonly origin: Point;
   readonly rotationDeg?: number;
   readonly scale?: number;
-  /** Flips the x axis along with the scaling. */
-  readonly isMirrored?: boolean;
+  /** Scales the x axis further. A negative value mirrors it. */
+  readonly widthScale?: number;
 }
 
 /** Lengths in `Em` are fractions of the font size. */

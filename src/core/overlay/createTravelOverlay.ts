@@ -75,7 +75,7 @@ export function createTravelOverlay(stage: Stage): Overlay {
       const obstacles = [header?.box, layout.standings, card?.box].flatMap((box) => box ?? []);
       pen.withOpacity(progress, () => paintNameTags?.(pen, frame, obstacles));
       header?.draw(pen, getYieldingProgress(header.box));
-      if (layout.standings) getStandings?.(frame)(pen, getYieldingProgress(layout.standings));
+      if (layout.standings) getStandings?.(frame.crew)(pen, getYieldingProgress(layout.standings));
       getPanel?.(frame.live)(pen, progress);
       ownerTab?.(pen, progress);
       card?.paint(pen);

@@ -1,4 +1,4 @@
-import { getMarkerHeightU } from '../athlete/Marker';
+import { getMarkerHeightU, getMarkerScale } from '../athlete/Marker';
 import { getMidpointS } from '../basics/intervals';
 import { MILLISECONDS_PER_SECOND, type VideoS } from '../basics/units';
 import type { CameraSpec } from '../camera/Flight';
@@ -74,7 +74,8 @@ function compileCamera(
   overlay: OverlaySpec,
   athletes: readonly StoryboardAthlete[],
 ): CameraSpec {
-  const markerHeightsU = athletes.map(({ marker }) => getMarkerHeightU(marker, athletes.length));
+  const wideShotScale = getMarkerScale(athletes.length, 1);
+  const markerHeightsU = athletes.map(({ marker }) => getMarkerHeightU(marker, wideShotScale));
   const autoHeading = map.imagery.hasLabels ? 'nearNorth' : 'free';
   return {
     mode: project.camera,

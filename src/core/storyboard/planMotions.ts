@@ -3,6 +3,7 @@ import { clamp, getAt, lerp } from '../basics/interpolation';
 import { memoizePerObject } from '../basics/memoizePerObject';
 import { resampleSeries } from '../basics/resampleSeries';
 import { RADIANS_PER_DEGREE, type VideoS } from '../basics/units';
+import { unwrapAngleDeg } from '../basics/unwrapAngleDeg';
 import type { Ground } from '../geo/Ground';
 import { listPathBreaks } from '../route/pathIntervals';
 import type { RoutePath, RouteSet } from '../route/RouteSet';
@@ -54,7 +55,7 @@ function planPathMotion(
     const lengthM = Math.hypot(to.xM - from.xM, to.yM - from.yM);
     if (lengthM < MIN_STEP_M) return null;
     const bearingDeg = Math.atan2(to.xM - from.xM, to.yM - from.yM) / RADIANS_PER_DEGREE;
-    headingDeg = bearingDeg + 360 * Math.round((headingDeg - bearingDeg) / 360);
+    headingDeg = unwrapAngleDeg(bearingDeg, headingDeg);
     return { headingDeg, gradient: (to.zM - from.zM) / lengthM };
   });
 

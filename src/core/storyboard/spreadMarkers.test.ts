@@ -7,9 +7,10 @@ function spreadDots(positionsU: number[]) {
     athleteIndex,
     marker: { kind: 'dot' },
     opacity: 1,
+    scale: 1,
     point: { xU: 50, yU, depthM: 900 },
   }));
-  return spreadMarkers(athletes, athletes.length, 1).map(({ point }) => point);
+  return spreadMarkers(athletes).map(({ point }) => point);
 }
 
 const getDistanceU = (a, b) => Math.hypot(a.xU - b.xU, a.yU - b.yU);

@@ -1,5 +1,4 @@
 import type { AthleteFrame } from '../athlete/AthleteFrame';
-import { getMarkerScale } from '../athlete/Marker';
 import { smoothstep } from '../basics/interpolation';
 
 const DOT_SPACING_U = 4.2;
@@ -13,22 +12,17 @@ const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
  * air. Each athlete has a fixed direction on a sunflower spiral, and moves further out the more of the earlier
  * athletes are near. So the owner stays on the line, and no marker jumps when the group changes.
  */
-export function spreadMarkers(
-  athletes: readonly AthleteFrame[],
-  athleteCount: number,
-  spreadShare: number,
-): AthleteFrame[] {
+export function spreadMarkers(athletes: readonly AthleteFrame[]): AthleteFrame[] {
   return athletes.map((athlete, index) => {
-    const { point, marker, athleteIndex } = athlete;
-    const spacingU =
-      (marker.kind === 'dot' ? DOT_SPACING_U : FIGURE_SPACING_U) * getMarkerScale(athleteCount);
+    const { point, marker, scale, athleteIndex } = athlete;
+    const spacingU = (marker.kind === 'dot' ? DOT_SPACING_U : FIGURE_SPACING_U) * scale;
     const nearCount = athletes.slice(0, index).reduce((sum, other) => {
       const distance = Math.hypot(other.point.xU - point.xU, other.point.yU - point.yU) / spacingU;
       return sum + other.opacity * (1 - smoothstep(GROUP_DISTANCE.together, GROUP_DISTANCE.apart, distance));
     }, 0);
     if (nearCount === 0) return athlete;
 
-    const radiusU = spreadShare * spacingU * (nearCount < 1 ? nearCount : Math.sqrt((nearCount + 1) / 2));
+    const radiusU = spacingU * (nearCount < 1 ? nearCount : Math.sqrt((nearCount + 1) / 2));
     // The first member moves left, which is the side of their name tag.
     const angleRad = Math.PI + (athleteIndex - 1) * GOLDEN_ANGLE_RAD;
     const downU = radiusU * Math.sin(angleRad);

@@ -3,7 +3,6 @@ import type { AthleteFrame } from '../../core/athlete/AthleteFrame';
 import { AVATAR_U_PER_M, getMarkerScale } from '../../core/athlete/Marker';
 import { computeLean } from '../../core/athlete/poses/computeLean';
 import { computeMotion } from '../../core/athlete/poses/computeMotion';
-import { computeYawDeg } from '../../core/athlete/poses/computeYawDeg';
 import { sortFarthestFirst } from '../../core/athlete/sortFarthestFirst';
 import { SHORT_SIDE_U, type PixelSize } from '../../core/basics/frameGeometry';
 import { getAt, lerp } from '../../core/basics/interpolation';
@@ -48,14 +47,13 @@ export async function createAvatarLayer({ storyboard, assets }: Content): Promis
     -DEPTH_RANGE_M,
     DEPTH_RANGE_M,
   );
+  const maxScale = getMarkerScale(storyboard.athletes.length, 0);
   const atlasScene = new Scene();
   const object = new Group();
 
   function placeFigure(index: number, athlete: AthleteFrame, videoS: VideoS, size: PixelSize): void {
     const pxPerU = Math.min(size.widthPx, size.heightPx) / SHORT_SIDE_U;
-    const cellPx = Math.round(
-      CELL_SIZE_M * AVATAR_U_PER_M * getMarkerScale(storyboard.athletes.length) * pxPerU,
-    );
+    const cellPx = Math.round(CELL_SIZE_M * AVATAR_U_PER_M * maxScale * pxPerU);
     const pxPerM = cellPx / CELL_SIZE_M;
     atlas.setSize(columnCount * cellPx * SUPERSAMPLING, rowCount * cellPx * SUPERSAMPLING);
 
@@ -72,8 +70,8 @@ export async function createAvatarLayer({ storyboard, assets }: Content): Promis
 
     const figure = getAt(figures, index);
     const pitchDeg = lerp(VIEW_PITCH_DEG.land, VIEW_PITCH_DEG.water, motion.swimWeight);
-    const yawDeg = computeYawDeg(athlete.screenHeadingDeg, motion);
-    figure.setPose(motion, { pitchDeg, yawDeg, ...computeLean(athlete, motion) }, videoS);
+    figure.setPose(motion, { pitchDeg, yawDeg: athlete.yawDeg, ...computeLean(athlete, motion) }, videoS);
+    figure.object.scale.setScalar(athlete.scale / maxScale);
     figure.object.position.set(
       (column * cellPx + xPx - leftPx) / pxPerM,
       (row * cellPx + yPx - bottomPx) / pxPerM,

@@ -1,6 +1,6 @@
 import type { ActivityClip } from '../../core/athlete/AthleteFrame';
 import type { AvatarPortrait } from '../../core/athlete/AvatarPortrait';
-import { BLEND_S } from '../../core/athlete/poses/computeMotion';
+import { BLEND_S } from '../../core/athlete/poses/clipWeights';
 import { PORTRAIT_YAW_DEG } from '../../core/athlete/poses/computeYawDeg';
 import { lerp } from '../../core/basics/interpolation';
 import { MILLISECONDS_PER_SECOND } from '../../core/basics/units';

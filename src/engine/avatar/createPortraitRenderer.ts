@@ -97,9 +97,9 @@ export function createPortraitRenderer() {
         return;
       }
       const origin = { xU: halfWidthM * CENTIMETRES_PER_METRE, yU: topM * CENTIMETRES_PER_METRE };
-      const isMirrored = Math.sin(yawDeg * RADIANS_PER_DEGREE) < 0;
+      const widthScale = Math.sin(yawDeg * RADIANS_PER_DEGREE) < 0 ? -1 : 1;
       paintWithPen({ context, pxPerU: pxPerM / CENTIMETRES_PER_METRE }, resources, (pen) => {
-        pen.withTransform({ origin, isMirrored, scale: CARTOON_SCALE }, () =>
+        pen.withTransform({ origin, widthScale, scale: CARTOON_SCALE }, () =>
           paintCartoon(pen, resolveOutfit(portrait, motion.sport), motion, videoS),
         );
       });

@@ -19,8 +19,7 @@ export function cropToMarker(
   const sidePx = Math.round(sideU * pxPerU);
   const getStartPx = (centerU: number, lengthPx: number) =>
     clamp(Math.round(centerU * pxPerU - sidePx / 2), 0, lengthPx - sidePx);
-  const centerYU =
-    athlete.point.yU - (getMarkerHeightU(athlete.marker, athletes.length) - MARKER_DEPTH_U) / 2;
+  const centerYU = athlete.point.yU - (getMarkerHeightU(athlete.marker, athlete.scale) - MARKER_DEPTH_U) / 2;
   const context = createContext(sidePx, sidePx);
   context.drawImage(
     picture,

@@ -38,7 +38,7 @@ export async function createCompositor({ storyboard, assets }: Content): Promise
       const surface = { context: target, pxPerU: Math.min(width, height) / SHORT_SIDE_U };
       paintWithPen(surface, { typesetter, images }, (pen) => {
         overlay.paintBelowMarkers(pen, frame.overlay);
-        paintMarkers(pen, frame.athletes, storyboard.athletes.length, frame.videoS);
+        paintMarkers(pen, frame.athletes, frame.videoS);
         overlay.paintAboveMarkers(pen, frame.overlay);
       });
     },

@@ -86,11 +86,11 @@ function createPen(surface: Surface, { typesetter, images }: PenResources): Pen 
       paint();
       context.globalAlpha = outerOpacity;
     },
-    withTransform({ origin, rotationDeg = 0, scale = 1, isMirrored }, paint) {
+    withTransform({ origin, rotationDeg = 0, scale = 1, widthScale = 1 }, paint) {
       context.save();
       context.translate(origin.xU, origin.yU);
       context.rotate(rotationDeg * RADIANS_PER_DEGREE);
-      context.scale(isMirrored ? -scale : scale, scale);
+      context.scale(scale * widthScale, scale);
       paint();
       context.restore();
     },

@@ -1,4 +1,4 @@
-import { getMarkerHeightU } from '../../../src/core/athlete/Marker';
+import { getMarkerHeightU, getMarkerScale } from '../../../src/core/athlete/Marker';
 import { getBottom, getCenter, getRight } from '../../../src/core/overlay/boxes';
 import type { CardContent } from '../../../src/core/overlay/Card';
 import type { OverlayFrame } from '../../../src/core/overlay/OverlayFrame';
@@ -62,7 +62,9 @@ export function buildFrames(spec: OverlaySpec): Record<string, OverlayFrame> {
         xU: point.xU + (index % 5) * 4,
         yU: point.yU + (index % 7) * 2,
       })),
-      markerHeightsU: athleteIndices.map(() => getMarkerHeightU({ kind: 'avatar3d' }, athleteIndices.length)),
+      markerHeightsU: athleteIndices.map(() =>
+        getMarkerHeightU({ kind: 'avatar3d' }, getMarkerScale(athleteIndices.length, 0)),
+      ),
       cardAthletePoints: cards.map(() => point),
       standings: spec.crew.map((_, rank) => ({
         athleteIndex: spec.crew.length - 1 - rank,

@@ -16,8 +16,8 @@ import { projectBone, type ShapePen } from './sideView';
 
 const CARTOON_HEAD_SCALE = 1.25;
 const HAT_THICKNESS_CM = 2.6;
-const NEAR_EYE = { xU: 1, scale: 0.9, isMirrored: true };
-const FAR_EYE = { xU: 9, scale: 0.82, isMirrored: false };
+const NEAR_EYE = { xU: 1, scale: 0.9, widthScale: -1 };
+const FAR_EYE = { xU: 9, scale: 0.82, widthScale: 1 };
 
 /** About the height of the eyes. */
 const SUNGLASSES: Drawing = [

@@ -9,20 +9,22 @@ import { CENTIMETRES_PER_METRE } from '../paintFace';
 import { computeLean } from '../poses/computeLean';
 import { computeMotion } from '../poses/computeMotion';
 
-/** A following camera keeps the heading near straight up, so the figure turns left only when clearly heading left. */
-const LEFTWARD_SINE = -0.4;
+/** Seen edge-on in a flip, the figure keeps this much of its width. */
+const MIN_WIDTH_SCALE = 0.2;
 /** Matches the height of the 3D avatar, which is foreshortened. */
 const FORESHORTENING = 0.9;
 
 export function paintCartoonMarker(pen: Pen, athlete: AthleteFrame, videoS: VideoS): void {
   const motion = computeMotion(athlete.activities, videoS, athlete.athleteIndex);
-  const isMirrored = Math.sin(athlete.screenHeadingDeg * RADIANS_PER_DEGREE) < LEFTWARD_SINE;
   const { leanDeg } = computeLean(athlete, motion);
-  const scale = (FORESHORTENING * AVATAR_U_PER_M) / CENTIMETRES_PER_METRE;
-  pen.withTransform(
-    { origin: ORIGIN, scale, isMirrored, rotationDeg: isMirrored ? -leanDeg : leanDeg },
-    () => {
-      paintCartoon(pen, resolveOutfit(athlete.marker, motion.sport), motion, videoS);
-    },
+  const yawSine = Math.sin(athlete.yawDeg * RADIANS_PER_DEGREE);
+  const transform = {
+    origin: ORIGIN,
+    rotationDeg: yawSine * leanDeg,
+    scale: (FORESHORTENING * AVATAR_U_PER_M) / CENTIMETRES_PER_METRE,
+    widthScale: yawSine < 0 ? Math.min(yawSine, -MIN_WIDTH_SCALE) : Math.max(yawSine, MIN_WIDTH_SCALE),
+  };
+  pen.withTransform(transform, () =>
+    paintCartoon(pen, resolveOutfit(athlete.marker, motion.sport), motion, videoS),
   );
 }

@@ -1,4 +1,4 @@
-import { clamp, smoothstep } from '../../basics/interpolation';
+import { clamp } from '../../basics/interpolation';
 import type { VideoS } from '../../basics/units';
 import type { LegSport } from '../../workout/Workout';
 import type { ActivityClip } from '../AthleteFrame';
@@ -7,6 +7,7 @@ import { solveBike, type BikeSkeleton } from '../rig/bikeRig';
 import { blendSkeletons, type Skeleton } from '../rig/Skeleton';
 import { solvePose, type Pose } from '../rig/solvePose';
 import { computeAstrideCelebratePose, computeAstrideStandPose, computeRidePose } from './bikePoses';
+import { getViewerWeight, weighClips } from './clipWeights';
 import { computeSwimPose } from './computeSwimPose';
 import { computeCelebratePose, computeRunPose, computeStandPose, computeWalkPose } from './footPoses';
 
@@ -22,25 +23,10 @@ export interface Motion {
   readonly viewerWeight: number;
 }
 
-export const BLEND_S = 0.7;
-/** In a shorter rest, turning to the viewer and back would be a spin. */
-const MIN_TURNED_REST_S = 2;
 const CREW_OFFSET_S = 0.27;
 
 /** In video seconds, so the cadence does not depend on the speed-up. */
 export const CYCLE_S = { run: 0.7, walk: 1.05, ride: 0.75, swim: 1.6, stand: 6, celebrate: 0.75 } as const;
-
-/** Each blend is centred on a clip's start. The weights sum to 1, however short the clips are. */
-function weighClips(clips: readonly ActivityClip[], videoS: VideoS) {
-  const getProgress = (clip: ActivityClip | undefined) =>
-    clip ? smoothstep(clip.startS - BLEND_S / 2, clip.startS + BLEND_S / 2, videoS) : 0;
-  return clips
-    .map((clip, index) => ({
-      clip,
-      weight: (index === 0 ? 1 : getProgress(clip)) - getProgress(clips[index + 1]),
-    }))
-    .filter(({ weight }) => weight > 0);
-}
 
 /** The cranks and wheels turn only while the athlete moves. */
 function sumMovingTimeS(clips: readonly ActivityClip[], videoS: VideoS): number {
@@ -49,12 +35,6 @@ function sumMovingTimeS(clips: readonly ActivityClip[], videoS: VideoS): number 
     if (action === 'move') movingS += clamp(videoS, startS, clips[index + 1]?.startS ?? Infinity) - startS;
   });
   return movingS;
-}
-
-function facesViewer(clip: ActivityClip, clips: readonly ActivityClip[]): boolean {
-  if (clip.action !== 'stand') return clip.action === 'celebrate';
-  const endS = clips[clips.indexOf(clip) + 1]?.startS ?? Infinity;
-  return clip.sport !== 'ride' && endS - clip.startS >= MIN_TURNED_REST_S;
 }
 
 function computeClipPose({ action, sport }: ActivityClip, videoS: VideoS, crankTurns: number): Pose {
@@ -94,6 +74,6 @@ export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS, at
     bikeWeight: sumWeights(({ sport }) => sport === 'ride'),
     swimWeight: sumWeights(({ action, sport }) => action === 'move' && sport === 'swim'),
     moveWeight: sumWeights(({ action }) => action === 'move'),
-    viewerWeight: sumWeights((clip) => facesViewer(clip, clips)),
+    viewerWeight: getViewerWeight(clips, videoS),
   };
 }

@@ -6,11 +6,13 @@ import { formatHeight, joinQuantity } from '../../language/formatQuantity';
 import type { StatContext } from '../../stats/Stat';
 import { getRight, insetBox, splitLeft, splitRight } from '../boxes';
 import { addWipe, type Drawing } from '../Drawing';
-import type { OverlayFrame, Standing } from '../OverlayFrame';
+import type { CrewFrame, CrewSample, Standing } from '../OverlayFrame';
 import type { OverlaySpec } from '../OverlaySpec';
 import { getPlateStage, paintPlate } from '../panel/panelThemes';
+import type { Pen } from '../Pen';
 import { getBodyStyle, getLabelStyle, type Stage } from '../Stage';
 import { fitText } from '../text/fitText';
+import { blendRows } from './blendRows';
 
 const WIDTH_U = 32;
 const ROW_HEIGHT_U = 3.7;
@@ -48,7 +50,7 @@ export function selectStandings(standings: readonly Standing[], followedIndex: n
 }
 
 /** Returns the function that gives the live order, with gaps to the leader, for one frame. */
-export function createStandings(pictureStage: Stage, box: Box): (frame: OverlayFrame) => Drawing {
+export function createStandings(pictureStage: Stage, box: Box): (crew: CrewFrame) => Drawing {
   const stage = getPlateStage(pictureStage);
   const { spec, palette, t } = stage;
   // Every row is laid out in the position of the first, and moved down when it is drawn.
@@ -59,7 +61,7 @@ export function createStandings(pictureStage: Stage, box: Box): (frame: OverlayF
   const nameStyle = getBodyStyle(stage, TEXT_SIZE_U);
   const rankStyle = { ...nameStyle, color: palette.mutedText };
   const gapStyle = { ...rankStyle, sizeU: 2.2, isTabular: true };
-  const leaderStyle = { ...getLabelStyle(stage, 1.9), color: palette.accent };
+  const leaderStyle = { ...getLabelStyle(stage, 1.9), color: palette.accentText };
   const leaderLabel = fitText(stage, t('video.leader').toUpperCase(), gapBox, leaderStyle, { alignX: 'end' });
   const names = spec.crew.map(({ name }) => fitText(stage, name, nameBox, nameStyle, { minSizeU: 2 }));
   const ranks = spec.crew.map((_, index) =>
@@ -67,23 +69,36 @@ export function createStandings(pictureStage: Stage, box: Box): (frame: OverlayF
   );
   const baselineU = row.yU + (ROW_HEIGHT_U + 0.7 * TEXT_SIZE_U) / 2;
 
-  return ({ standings, followedIndex }) =>
+  const listStandings = ({ standings, followedIndex }: CrewSample) =>
+    selectStandings(standings, followedIndex, MAX_ROW_COUNTS[spec.aspect]).map((standing, rowIndex) => ({
+      ...standing,
+      yU: rowIndex * ROW_HEIGHT_U,
+    }));
+
+  function paintRankAndGap(pen: Pen, rank: number, gapM: number): void {
+    getAt(ranks, rank - 1).draw(pen, 1);
+    if (rank === 1) return leaderLabel.draw(pen, 1);
+    const gap = formatGap(gapM, stage);
+    pen.drawText(gap, { xU: getRight(gapBox) - pen.measureText(gap, gapStyle), yU: baselineU }, gapStyle);
+  }
+
+  function paintName(pen: Pen, athleteIndex: number): void {
+    pen.drawBox(insetBox(colorBox, 0, 0.6), { fill: getAt(spec.crew, athleteIndex).color });
+    getAt(names, athleteIndex).draw(pen, 1);
+  }
+
+  return (crew) =>
     addWipe(box, (pen) => {
       paintPlate(pen, stage, box);
-      const rows = selectStandings(standings, followedIndex, MAX_ROW_COUNTS[spec.aspect]);
-      rows.forEach(({ athleteIndex, rank, gapM }, rowIndex) =>
-        pen.withTransform({ origin: { xU: 0, yU: rowIndex * ROW_HEIGHT_U } }, () => {
-          getAt(ranks, rank - 1).draw(pen, 1);
-          pen.drawBox(insetBox(colorBox, 0, 0.6), { fill: getAt(spec.crew, athleteIndex).color });
-          getAt(names, athleteIndex).draw(pen, 1);
-          if (rank === 1) return leaderLabel.draw(pen, 1);
-          const gap = formatGap(gapM, stage);
-          pen.drawText(
-            gap,
-            { xU: getRight(gapBox) - pen.measureText(gap, gapStyle), yU: baselineU },
-            gapStyle,
-          );
-        }),
-      );
+      for (const { rank, gapM, yU } of listStandings(crew.current)) {
+        pen.withTransform({ origin: { xU: 0, yU } }, () => paintRankAndGap(pen, rank, gapM));
+      }
+      // An overtaken name dims while the other passes over it.
+      const overtakenOpacity = Math.abs(2 * crew.progress - 1);
+      for (const { athleteIndex, yU, opacity, isMovingDown } of blendRows(crew, listStandings)) {
+        pen.withOpacity(isMovingDown ? overtakenOpacity : opacity, () =>
+          pen.withTransform({ origin: { xU: 0, yU } }, () => paintName(pen, athleteIndex)),
+        );
+      }
     });
 }

@@ -2,7 +2,8 @@ import type { Box, Point } from '../../basics/frameGeometry';
 import { clamp, getAt, smoothstep } from '../../basics/interpolation';
 import { centerBox, getBottom, getRight, measureGapU, measureMarginU } from '../boxes';
 import { getMarkerBox } from '../getMarkerBox';
-import type { OverlayFrame } from '../OverlayFrame';
+import type { CrewSample, OverlayFrame } from '../OverlayFrame';
+import { blendRows, type Row } from './blendRows';
 
 export const TAG_HEIGHT_U = 3.4;
 const ROW_PITCH_U = TAG_HEIGHT_U + 0.4;
@@ -11,6 +12,8 @@ const MAX_TAG_COUNT = 7;
 /** A marker further than this to the side belongs to another group. */
 const GROUP_REACH_U = 24;
 const FADE_DISTANCE_U = 0.6;
+/** Athletes who are level within this much keep the crew's order, so that GPS noise does not swap their tags. */
+const ORDER_BIAS_U = 1.5;
 
 interface TagPlacement {
   readonly athleteIndex: number;
@@ -19,10 +22,10 @@ interface TagPlacement {
   readonly opacity: number;
 }
 
-/** Moves ascending positions apart until they are `ROW_PITCH_U` from each other, as far up as down. */
-function spreadRows(sortedYsU: readonly number[]): number[] {
-  return sortedYsU.map((_, index) => {
-    const limitsU = sortedYsU.map((yU, otherIndex) => yU + (index - otherIndex) * ROW_PITCH_U);
+/** Moves positions apart until each is `ROW_PITCH_U` below the one before it, as far up as down. */
+function spreadRows(ysU: readonly number[]): number[] {
+  return ysU.map((_, index) => {
+    const limitsU = ysU.map((yU, otherIndex) => yU + (index - otherIndex) * ROW_PITCH_U);
     return (Math.max(...limitsU.slice(0, index + 1)) + Math.min(...limitsU.slice(index))) / 2;
   });
 }
@@ -37,9 +40,43 @@ function measureSideOffset(xU: number, topU: number, side: 1 | -1, markerBoxes: 
   return 1 + Math.max(0, ...offsetsU);
 }
 
+function measurePointMarginU(point: Point, area: Box): number {
+  return measureMarginU(centerBox(point, { widthU: 0, heightU: 0 }), area);
+}
+
 /**
- * Tags the followed athlete, the owner and then the leaders. Each tag keeps one side of its athlete and has a row of
- * the frame to itself, so that no two collide. It fades before it would leave `area` or cover an obstacle.
+ * A row for the followed athlete, the owner and then the leaders. `sample` decides who has one and in what order;
+ * `frame` decides where they are.
+ */
+function listTagRows(frame: OverlayFrame, sample: CrewSample, area: Box): Row[] {
+  const byImportance = new Set([
+    sample.followedIndex,
+    0,
+    ...sample.standings.map((standing) => standing.athleteIndex),
+    ...sample.athletePoints.keys(),
+  ]);
+  const rows = [...byImportance]
+    .slice(0, MAX_TAG_COUNT)
+    .sort((first, second) => first - second)
+    .flatMap((athleteIndex, tagIndex) => {
+      const sampledPoint = sample.athletePoints[athleteIndex];
+      if (!sampledPoint || measurePointMarginU(sampledPoint, area) <= 0) return [];
+      const point = frame.athletePoints[athleteIndex] ?? sampledPoint;
+      const heightU = getAt(frame.markerHeightsU, athleteIndex) + ROW_PITCH_U;
+      return {
+        athleteIndex,
+        yU: point.yU - heightU,
+        sortKeyU: sampledPoint.yU - heightU + ORDER_BIAS_U * tagIndex,
+      };
+    })
+    .sort((first, second) => first.sortKeyU - second.sortKeyU);
+  const ysU = spreadRows(rows.map(({ yU }) => yU));
+  return rows.map(({ athleteIndex }, index) => ({ athleteIndex, yU: getAt(ysU, index) }));
+}
+
+/**
+ * Each tag keeps one side of its athlete and has a row of the frame to itself, so that two overlap only while they
+ * swap rows. It fades before it would leave `area` or cover an obstacle.
  */
 export function placeNameTags(
   frame: OverlayFrame,
@@ -47,42 +84,32 @@ export function placeNameTags(
   area: Box,
   obstacles: readonly Box[],
 ): TagPlacement[] {
-  const { athletePoints, markerHeightsU, followedIndex, standings } = frame;
+  const { athletePoints, markerHeightsU, followedIndex, crew } = frame;
   const markerBoxes = athletePoints.map(
     (point, index) => point && getMarkerBox([point], getAt(markerHeightsU, index)),
   );
   const visibleMarkerBoxes = markerBoxes.filter((box) => box !== null);
   const keptClear = [...obstacles, markerBoxes[followedIndex] ?? []].flat();
-  const byImportance = new Set([
-    followedIndex,
-    0,
-    ...standings.map((standing) => standing.athleteIndex),
-    ...widthsU.keys(),
-  ]);
+  const rows = blendRows(crew, (sample) => listTagRows(frame, sample, area));
 
-  const tagged = [...byImportance]
-    .slice(0, MAX_TAG_COUNT)
-    .flatMap((athleteIndex) => {
-      const point = athletePoints[athleteIndex];
-      if (!point) return [];
-      const marginU = measureMarginU(centerBox(point, { widthU: 0, heightU: 0 }), area);
-      const markerTop = { xU: point.xU, yU: point.yU - getAt(markerHeightsU, athleteIndex) };
-      return marginU > 0 ? [{ athleteIndex, markerTop, marginU }] : [];
-    })
-    .sort((first, second) => first.markerTop.yU - second.markerTop.yU);
-  const topsU = spreadRows(tagged.map(({ markerTop }) => markerTop.yU - ROW_PITCH_U));
-
-  return tagged.map(({ athleteIndex, markerTop, marginU }, row) => {
-    const [widthU, yU] = [getAt(widthsU, athleteIndex), getAt(topsU, row)];
+  return rows.flatMap(({ athleteIndex, yU, opacity }) => {
+    const point = athletePoints[athleteIndex];
+    if (!point) return [];
+    const widthU = getAt(widthsU, athleteIndex);
     const side = athleteIndex % 2 === 0 ? 1 : -1;
-    const nearEdgeU = markerTop.xU + side * measureSideOffset(markerTop.xU, yU, side, visibleMarkerBoxes);
+    const nearEdgeU = point.xU + side * measureSideOffset(point.xU, yU, side, visibleMarkerBoxes);
     const xU = clamp(side > 0 ? nearEdgeU : nearEdgeU - widthU, area.xU + 1, getRight(area) - 1 - widthU);
     const box = { xU, yU, widthU, heightU: TAG_HEIGHT_U };
     const clearanceU = Math.min(
-      marginU,
+      measurePointMarginU(point, area),
       measureMarginU(box, area),
       ...keptClear.map((other) => measureGapU(box, other)),
     );
-    return { athleteIndex, box, markerTop, opacity: smoothstep(0, FADE_DISTANCE_U, clearanceU) };
+    return {
+      athleteIndex,
+      box,
+      markerTop: { xU: point.xU, yU: point.yU - getAt(markerHeightsU, athleteIndex) },
+      opacity: opacity * smoothstep(0, FADE_DISTANCE_U, clearanceU),
+    };
   });
 }
