@@ -52,7 +52,8 @@ const FRAGMENT_SHADER = /* glsl */ `
   in vec3 gain, haze;
   out vec4 fragmentColor;
 
-  const float MIP_BIAS = -0.6;
+  // Ground seen at a slant would otherwise take its mip level from the foreshortened axis alone.
+  const float MIP_BIAS = -0.4;
 
   void main() {
     vec3 color = texture(fineImage, fineUv, MIP_BIAS).rgb;
