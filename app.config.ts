@@ -104,9 +104,10 @@ const config: ExpoConfig = {
     'expo-iap',
     ...sentryPlugins,
     './plugins/withBackgroundExport.ts',
+    './plugins/withFileIntents.ts',
     ['./plugins/withHealthPrivacyLink.ts', EXPO_PUBLIC_PRIVACY_URL],
     './plugins/withoutBackups.ts',
-    './plugins/withoutIntentReplay.ts',
+    './plugins/withoutStoragePrompt.ts',
   ],
 };
 

@@ -12,19 +12,24 @@ export function insertCode(source: string, anchor: RegExp, { tag, code }: Insert
     .contents;
 }
 
-const MAIN_ACTIVITY_ANCHORS = {
-  classBody: /override fun onCreate\(/,
-  beforeSuperOnCreate: /super\.onCreate\(/,
-};
-
-interface MainActivityInsertion extends Insertion {
-  readonly position: keyof typeof MAIN_ACTIVITY_ANCHORS;
+interface MainActivityCode {
+  readonly tag: string;
   readonly imports: string[];
+  readonly members: string;
+  /** They run before `super.onCreate`. */
+  readonly onCreateStatements?: string;
 }
 
-export const withMainActivityCode: ConfigPlugin<MainActivityInsertion> = (config, insertion) =>
+export const withMainActivityCode: ConfigPlugin<MainActivityCode> = (
+  config,
+  { tag, imports, members, onCreateStatements },
+) =>
   withMainActivity(config, (mod) => {
-    const source = AndroidConfig.CodeMod.addImports(mod.modResults.contents, insertion.imports, false);
-    mod.modResults.contents = insertCode(source, MAIN_ACTIVITY_ANCHORS[insertion.position], insertion);
+    let source = AndroidConfig.CodeMod.addImports(mod.modResults.contents, imports, false);
+    source = insertCode(source, /override fun onCreate\(/, { tag: `${tag}-members`, code: members });
+    if (onCreateStatements) {
+      source = insertCode(source, /super\.onCreate\(/, { tag: `${tag}-on-create`, code: onCreateStatements });
+    }
+    mod.modResults.contents = source;
     return mod;
   });

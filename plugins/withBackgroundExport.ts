@@ -38,8 +38,7 @@ const KOTLIN_MEMBERS = `
 const withBackgroundExport: ConfigPlugin = (config) =>
   withMainActivityCode(config, {
     tag: 'flyover-background-export',
-    position: 'classBody',
-    code: KOTLIN_MEMBERS,
+    members: KOTLIN_MEMBERS,
     imports: [
       'android.os.PowerManager',
       'android.view.View',

@@ -6,26 +6,12 @@ import { createProject } from '../../src/core/project/createProject';
 import { summarizeProject } from '../../src/flows/library/summarizeProject';
 import { buildExportRecord } from '../builders/buildExportRecord';
 import { buildWorkout } from '../builders/buildWorkout';
+import { createExpoSqliteMock } from './createExpoSqliteMock';
 
 const sqlJs = await initSqlJs();
 let database;
 
-/** The methods of expo-sqlite's SQLiteDatabase that the adapter calls, over real SQLite. */
-const connection = {
-  execAsync: async (sql) => void database.run(sql),
-  runAsync: async (sql, parameters) => void database.run(sql, parameters),
-  getAllAsync: (sql, parameters) => createSqlJsDatabase(database).selectRows({ sql, parameters }),
-  async withTransactionAsync(task) {
-    await connection.execAsync('BEGIN');
-    try {
-      await task();
-      await connection.execAsync('COMMIT');
-    } catch (error) {
-      await connection.execAsync('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
-  },
-};
+const connection = createExpoSqliteMock(() => database);
 vi.doMock('expo-sqlite', () => ({ openDatabaseAsync: async () => connection }));
 const { createSqlDatabase } = await import('../../src/adapters/phone/base/createSqlDatabase');
 

@@ -4,11 +4,12 @@ import { WebView } from 'react-native-webview';
 import enginePage from '../../../generated/enginePage.json';
 import type { EngineHostProps } from '../../../ports/EngineEndpoint';
 
-/** The page's origin. WebCodecs needs a secure one, and the tile cache is stored under it. Nothing is fetched from it. */
-const BASE_URL = 'https://localhost/';
-const SOURCE = { html: enginePage.html, baseUrl: BASE_URL };
+interface WebViewEngineHostProps extends EngineHostProps {
+  /** The page's origin. WebCodecs needs a secure one, and the tile cache is stored under it. Nothing is fetched from it. */
+  readonly baseUrl?: string;
+}
 
-export function WebViewEngineHost({ endpoint }: EngineHostProps) {
+export function WebViewEngineHost({ endpoint, baseUrl = 'https://localhost/' }: WebViewEngineHostProps) {
   const webViewRef = useRef<WebView<object>>(null);
   // A WebView whose process has died cannot be reused on Android, so it is replaced.
   const [generation, setGeneration] = useState(0);
@@ -23,12 +24,13 @@ export function WebViewEngineHost({ endpoint }: EngineHostProps) {
     <WebView<object>
       key={generation}
       ref={webViewRef}
-      source={SOURCE}
+      source={{ html: enginePage.html, baseUrl }}
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({ url }) => url === BASE_URL || url === 'about:blank'}
+      onShouldStartLoadWithRequest={({ url }) => url === baseUrl || url === 'about:blank'}
       onMessage={({ nativeEvent }) => endpoint.receiveMessage(nativeEvent.data)}
       onContentProcessDidTerminate={replaceWebView}
       onRenderProcessGone={replaceWebView}
+      webviewDebuggingEnabled={__DEV__}
       domStorageEnabled
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}
