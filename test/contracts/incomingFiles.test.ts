@@ -22,12 +22,19 @@ vi.mock('expo-sharing', () => ({
   clearSharedPayloads: () => phone.payloads.splice(0).forEach(({ value }) => phone.files.delete(value)),
 }));
 vi.mock('expo-file-system', () => ({
+  FileMode: { ReadOnly: 'r' },
   File: class {
     constructor(uri) {
       Object.assign(this, { uri, name: uri.split('/').at(-1), size: phone.files.get(uri)?.length ?? 0 });
     }
     bytes = async () => Buffer.from(phone.files.get(this.uri));
     delete = () => phone.files.delete(this.uri);
+    open() {
+      const readBytes = async (byteCount) =>
+        (await this.bytes()).subarray(handle.offset, handle.offset + byteCount);
+      const handle = { offset: 0, readBytes, close() {} };
+      return handle;
+    }
   },
 }));
 
@@ -120,6 +127,16 @@ describe("the phone's file picker", () => {
   test('gives no files when cancelled', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await createFilePicker().pickFiles('workout')).toEqual([]);
+  });
+
+  test('reads a range of a file', async () => {
+    phone.files.set('file:///cache/1', 'content');
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ name: 'a.gpx', uri: 'file:///cache/1' }],
+    });
+    const [file] = await createFilePicker().pickFiles('workout');
+    expect((await file.readRange(3, 2)).toString()).toBe('te');
   });
 
   test('leaves no copy of a file that was read', async () => {

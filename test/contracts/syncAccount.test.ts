@@ -56,6 +56,14 @@ describe('sign-in', () => {
     expect(await createAccount().isConnected()).toBe(true);
   });
 
+  test('is needed again when the stored tokens cannot be decrypted', async () => {
+    await account.connect();
+    vi.spyOn(keychain, 'get').mockImplementationOnce(() => {
+      throw new Error('Could not decrypt the value');
+    });
+    expect(await createAccount().isConnected()).toBe(false);
+  });
+
   test('is cancelled by closing the browser', async () => {
     openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
     expect(await getFailureKind(account.connect())).toBe('cancelled');

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import type { FilePicker } from '../../../ports/FilePicker';
 
 /** Android gives workout files generic or invented MIME types, so any file can be picked. */
@@ -24,6 +24,16 @@ async function takeCachedCopy(uri: string): Promise<Uint8Array> {
   return bytes;
 }
 
+async function readCachedRange(uri: string, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createFilePicker(): FilePicker {
   let isOpen = false;
   return {
@@ -37,6 +47,7 @@ export function createFilePicker(): FilePicker {
           name,
           sizeBytes: size ?? null,
           readBytes: () => takeCachedCopy(uri),
+          readRange: (offset: number, byteCount: number) => readCachedRange(uri, offset, byteCount),
         }));
       } catch (error) {
         return [createUndeliveredFile(error)];

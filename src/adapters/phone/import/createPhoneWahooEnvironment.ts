@@ -31,7 +31,8 @@ export function createPhoneWahooEnvironment({
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     computeSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
     secretStore: {
-      readSecret: () => getItemAsync(SECRET_KEY),
+      // Android's Keystore can lose the key, as after a system update. The user then signs in again.
+      readSecret: () => getItemAsync(SECRET_KEY).catch(() => null),
       writeSecret: (secret) =>
         setItemAsync(SECRET_KEY, secret, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
       deleteSecret: () => deleteItemAsync(SECRET_KEY),
