@@ -29,6 +29,9 @@ function Credits() {
           />
         ))}
       </Section>
+      <Section title={t('credits.translations')}>
+        <Text color="muted">{t('credits.translations.body')}</Text>
+      </Section>
       <Section title={t('credits.software')}>
         <Text color="muted">{t('credits.software.body')}</Text>
       </Section>
