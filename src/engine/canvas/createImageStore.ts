@@ -10,6 +10,7 @@ type ImageRequest = Readonly<Record<ImageDetail, readonly AssetId[]>>;
 export interface ImageStore {
   /** Decodes the requested images and closes every other full-size one. */
   prepareImages(request: ImageRequest): Promise<void>;
+  /** Until a full-size image is decoded, its thumbnail is returned. */
   getImage(assetId: AssetId, detail: ImageDetail): ImageBitmap | undefined;
   dispose(): void;
 }
@@ -47,7 +48,7 @@ export function createImageStore(assets: Assets): ImageStore {
   return {
     prepareImages: (request) => runSerially(decodeImages, request),
     getImage: (assetId, detail) =>
-      detail === 'full' ? fullImages.get(assetId) : thumbnails.get(assets.getBlob(assetId)),
+      (detail === 'full' ? fullImages.get(assetId) : undefined) ?? thumbnails.get(assets.getBlob(assetId)),
     dispose: () => void runSerially(closeImagesExcept, []),
   };
 }
