@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: TARGET_SIZE, paddingHorizontal: SPACE.md },

@@ -6,7 +6,7 @@ import { ScrollRow } from './ScrollRow';
 export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollRow initialIndex={options.findIndex((option) => option.value === value)}>
+      <ScrollRow selectedIndex={options.findIndex((option) => option.value === value)}>
         {options.map(({ value: optionValue, ...option }) => (
           <Chip
             key={String(optionValue)}

@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     maxWidth: 360,
     maxHeight: '85%',
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: COLORS.line,
     backgroundColor: COLORS.surface,
   },
   content: { gap: SPACE.sm, padding: 20 },

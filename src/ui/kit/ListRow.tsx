@@ -33,21 +33,23 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
-      <View style={styles.texts}>
-        <Text variant="strong" color={color}>
-          {label}
-        </Text>
-        {hint ? (
-          <Text variant="caption" color={isDisabled ? 'text' : 'muted'}>
-            {hint}
+      <View style={[styles.content, !hint && styles.wrapping]}>
+        <View style={styles.texts}>
+          <Text variant="strong" color={color}>
+            {label}
+          </Text>
+          {hint ? (
+            <Text variant="caption" color={isDisabled ? 'text' : 'muted'}>
+              {hint}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="muted" style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {accessory === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="muted" /> : accessory}
     </>
   );
@@ -70,6 +72,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: COLORS.line,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACE.md },
+  // A value that does not fit beside the label moves under it.
+  wrapping: { flexWrap: 'wrap' },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 0, maxWidth: '100%' },
 });

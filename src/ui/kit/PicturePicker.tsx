@@ -37,7 +37,7 @@ export function PicturePicker<Value>({
   const size = { width, height: Math.round(width / aspectRatio) };
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollRow initialIndex={options.findIndex((option) => option.value === value)}>
+      <ScrollRow selectedIndex={options.findIndex((option) => option.value === value)}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

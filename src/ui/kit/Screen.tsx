@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
-  title: { flex: 1, minWidth: 0, marginRight: SPACE.md },
+  title: { flex: 1, minWidth: 0, marginRight: SPACE.md, paddingVertical: SPACE.sm },
   firstTitle: { paddingLeft: GUTTER - SPACE.xs },
   body: { flex: 1 },
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },

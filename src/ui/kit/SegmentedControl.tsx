@@ -3,7 +3,7 @@ import { Chip } from './Chip';
 import type { ChoiceProps } from './Option';
 import { COLORS, RADIUS, SPACE } from './tokens';
 
-/** Two to four short choices that fill the width. Use `ChipRow` for more. */
+/** Two to five short choices that fill the width. Use `ChipRow` for more. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     backgroundColor: COLORS.raised,
   },
-  segment: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  segment: { flexGrow: 1, paddingHorizontal: SPACE.xs / 2 },
 });

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.line,
   },
   back: { marginLeft: SPACE.xs, marginRight: -SPACE.md },
-  title: { flex: 1, minWidth: 0, paddingLeft: GUTTER },
+  title: { flex: 1, minWidth: 0, paddingLeft: GUTTER, paddingVertical: SPACE.sm },
   footer: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.md },
 });

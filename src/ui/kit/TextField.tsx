@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Text } from './Text';
-import { COLORS, FONTS, RADIUS, SPACE, TARGET_SIZE } from './tokens';
+import { COLORS, COLUMN_MAX_FONT_SCALE, FONTS, RADIUS, SPACE, TARGET_SIZE } from './tokens';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -40,7 +40,7 @@ export function TextField({
   const [draft, setDraft] = useState<string | null>(null);
   return (
     <View style={[styles.field, style]}>
-      <Text aria-hidden variant="caption" color="muted">
+      <Text aria-hidden variant="caption" color="muted" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
         {label}
       </Text>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>

@@ -27,4 +27,7 @@ export const RADIUS = { control: 6, sheet: 14 } as const;
 export const GUTTER = 16;
 export const TARGET_SIZE = 44;
 
+/** The limit on the system's text scale for text that shares its row with other columns. */
+export const COLUMN_MAX_FONT_SCALE = 1.4;
+
 export const MOTION_MS = 180;

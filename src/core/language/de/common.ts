@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'Aus',
   'common.openSettings': 'Einstellungen öffnen',
   'common.pro': 'Pro',
-  'common.remove': 'Entfernen',
   'common.retry': 'Erneut versuchen',
   'common.notInWorkout': 'Nicht aufgezeichnet',
   'sport.run': 'Lauf',

@@ -7,7 +7,7 @@ export const decor: Translation<typeof english> = {
   'decor.kind.photo': 'Foto',
   'decor.add.text': 'Text hinzufügen',
   'decor.add.emoji': 'Emoji hinzufügen',
-  'decor.add.photo': 'Fotos hinzufügen',
+  'decor.add.photo': 'Foto hinzufügen',
   'decor.timeline.empty':
     'Wähle einen Moment und füge Text oder ein Emoji hinzu. Fotos landen dort, wo du sie gemacht hast.',
   'decor.timeline.hint':
@@ -20,6 +20,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': 'Bei {time} für {duration} s',
   'decor.parked.decoration': 'Beginnt nach dem Ende des Videos',
   'decor.parked.photo': 'In einem abgeschnittenen Teil',
+  'decor.parked.tooManyPhotos': 'Zu viele Fotos für diese Länge. Verlängere das Video oder lösche einige.',
   'decor.parked.restore': 'Ins Video holen',
   'decor.locked.text': {
     one: 'Gratis ist {count} Text pro Video. Für diesen brauchst du Pro.',
@@ -51,7 +52,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': 'Dauer',
   'decor.secondsUnit': 's',
   'decor.position': 'Position',
-  'decor.position.hint': 'Verschiebe es direkt im Bild. Mit zwei Fingern änderst du die Größe.',
+  'decor.position.hint': 'Oben ziehen oder zoomen',
   'decor.position.x': 'Horizontal',
   'decor.position.y': 'Vertikal',
   'decor.photo.caption': 'Bildtext',

@@ -2,7 +2,7 @@ import type { Translation } from '../Catalogue';
 import type { importing as english } from '../en/importing';
 
 export const importing: Translation<typeof english> = {
-  'import.title': 'Aktivität importieren',
+  'import.title': 'Importieren',
   'import.defaultTitle': '{sport} am {date}',
   'import.unnamedWorkout': 'Aktivität',
 

@@ -68,7 +68,7 @@ export const route: Translation<typeof english> = {
   'route.crew.defaultName': 'Freund {number}',
   'route.crew.addFiles': 'Aus Dateien',
   'route.crew.addFromLibrary': 'Aus Bibliothek',
-  'route.crew.library': 'Zur Crew hinzufügen',
+  'route.crew.library': 'Crew ergänzen',
   'route.crew.library.empty':
     'Deine Bibliothek hat keine weitere Aktivität. Importiere eine oder füge eine Datei von Freunden hinzu.',
   'route.crew.reading': 'Dateien werden gelesen',

@@ -16,7 +16,7 @@ export const video: Translation<typeof english> = {
   'theme.outro': 'Outro',
   'theme.race': 'Dein Wettkampf',
   'theme.raceName': 'Wettkampf',
-  'theme.bib': 'Startnummer',
+  'theme.bib': 'Startnr.',
   'theme.finishTime.hours': 'Stunden',
   'theme.finishTime.minutes': 'Minuten',
   'theme.finishTime.seconds': 'Sekunden',

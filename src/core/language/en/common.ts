@@ -8,7 +8,6 @@ export const common = {
   'common.off': 'Off',
   'common.openSettings': 'Open settings',
   'common.pro': 'Pro',
-  'common.remove': 'Remove',
   'common.retry': 'Retry',
   'common.notInWorkout': 'Not in this workout',
   'sport.run': 'Run',

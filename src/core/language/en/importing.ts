@@ -27,7 +27,7 @@ export const importing = {
   'import.list.empty': 'No outdoor workouts found',
   'import.list.empty.health': 'If you have some, allow this app to read workouts and routes in {source}.',
   'import.list.empty.watch':
-    "In your watch's app, turn on sharing with {source}. Then allow this app to read workouts and routes there.",
+    'In your watch’s app, turn on sharing with {source}. Then allow this app to read workouts and routes there.',
   'import.list.empty.sync':
     'Sync your device with the {source} app first. Workouts from other apps are not listed.',
   'import.list.pickFile': 'Pick a file instead',

@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'No',
   'common.openSettings': 'Abrir ajustes',
   'common.pro': 'Pro',
-  'common.remove': 'Quitar',
   'common.retry': 'Reintentar',
   'common.notInWorkout': 'No está en esta actividad',
   'sport.run': 'Carrera',

@@ -28,7 +28,7 @@ export const exporting: Translation<typeof english> = {
   'export.setup.checking': 'Revisando el mapa…',
   'export.estimate.length': 'Duración',
   'export.estimate.size': 'Tamaño',
-  'export.estimate.download': 'Descarga de mapa',
+  'export.estimate.download': 'Datos de mapa',
   'export.estimate.download.none': 'Nada',
   'export.estimate.megabytes': '≈ {value} MB',
   'export.blocked.space.hint': 'Libera al menos {value} MB en el teléfono o crea un vídeo más corto.',

@@ -37,7 +37,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable': 'Tienda no disponible',
   'purchases.unavailable.hint': 'Revisa tu conexión y vuelve a intentarlo. Conservas lo que compraste.',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': 'Cada subida en Full HD',
+  'paywall.headline': 'Cada subida en Full HD',
   'paywall.locks': 'Opciones Pro de este vídeo',
   'paywall.revert': 'Volver a las opciones gratis',
   'paywall.loading': 'Cargando precios',

@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'Non',
   'common.openSettings': 'Ouvrir les réglages',
   'common.pro': 'Pro',
-  'common.remove': 'Retirer',
   'common.retry': 'Réessayer',
   'common.notInWorkout': 'Absent de cette activité',
   'sport.run': 'Course',

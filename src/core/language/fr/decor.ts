@@ -7,7 +7,7 @@ export const decor: Translation<typeof english> = {
   'decor.kind.photo': 'Photo',
   'decor.add.text': 'Ajouter un texte',
   'decor.add.emoji': 'Ajouter un emoji',
-  'decor.add.photo': 'Ajouter des photos',
+  'decor.add.photo': 'Ajouter une photo',
   'decor.timeline.empty':
     'Choisissez un moment, puis ajoutez un texte ou un emoji. Les photos se placent là où vous les avez prises.',
   'decor.timeline.hint':
@@ -20,6 +20,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': 'À {time}, pendant {duration} s',
   'decor.parked.decoration': 'Commence après la fin de la vidéo',
   'decor.parked.photo': 'Dans une partie que vous avez coupée',
+  'decor.parked.tooManyPhotos': 'Trop de photos pour cette durée. Allongez la vidéo ou supprimez-en.',
   'decor.parked.restore': 'Placer dans la vidéo',
   'decor.locked.text': {
     one: 'Une vidéo gratuite accepte {count} texte. Celui-ci nécessite Pro.',
@@ -51,7 +52,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': 'Durée',
   'decor.secondsUnit': 's',
   'decor.position': 'Position',
-  'decor.position.hint': 'Faites glisser sur l’image pour déplacer. Pincez pour redimensionner.',
+  'decor.position.hint': 'Glissez ou pincez en haut',
   'decor.position.x': 'Horizontale',
   'decor.position.y': 'Verticale',
   'decor.photo.caption': 'Légende',

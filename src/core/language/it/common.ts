@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'No',
   'common.openSettings': 'Apri impostazioni',
   'common.pro': 'Pro',
-  'common.remove': 'Rimuovi',
   'common.retry': 'Riprova',
   'common.notInWorkout': 'Non presente nell’attività',
   'sport.run': 'Corsa',

@@ -20,6 +20,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': 'A {time}, per {duration} s',
   'decor.parked.decoration': 'Inizia dopo la fine del video',
   'decor.parked.photo': 'In un tratto che hai tagliato',
+  'decor.parked.tooManyPhotos': 'Troppe foto per questa durata. Allunga il video o eliminane alcune.',
   'decor.parked.restore': 'Sposta nel video',
   'decor.locked.text': {
     one: 'I video gratuiti hanno {count} testo. Questo richiede Pro.',
@@ -51,7 +52,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': 'Durata',
   'decor.secondsUnit': 's',
   'decor.position': 'Posizione',
-  'decor.position.hint': 'Trascina sull’immagine per spostare. Pizzica per ridimensionare.',
+  'decor.position.hint': 'Trascina o pizzica in alto',
   'decor.position.x': 'Orizzontale',
   'decor.position.y': 'Verticale',
   'decor.photo.caption': 'Didascalia',

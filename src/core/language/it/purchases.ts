@@ -37,7 +37,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable': 'Store non disponibile',
   'purchases.unavailable.hint': 'Controlla la connessione e riprova. I tuoi acquisti restano validi.',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': 'Ogni salita in Full HD',
+  'paywall.headline': 'Ogni salita in Full HD',
   'paywall.locks': 'Opzioni Pro in questo video',
   'paywall.revert': 'Torna alle opzioni gratuite',
   'paywall.loading': 'Caricamento dei prezzi',

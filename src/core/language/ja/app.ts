@@ -27,7 +27,7 @@ export const app: Translation<typeof english> = {
   'kit.color.purple': '紫',
   'kit.color.pink': 'ピンク',
 
-  'library.empty': '最初の記録を読み込もう',
+  'library.empty': '最初の記録を\n読み込もう',
   'library.empty.hint': 'ランやライド、ウォークを3Dの空撮動画に。アカウント不要で、この端末だけで作れます。',
   'library.import': '読み込む',
   'library.trySample': 'サンプルを試す',

@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'オフ',
   'common.openSettings': '設定を開く',
   'common.pro': 'Pro',
-  'common.remove': '削除',
   'common.retry': '再試行',
   'common.notInWorkout': 'この記録にはありません',
   'sport.run': 'ラン',

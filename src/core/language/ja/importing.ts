@@ -61,7 +61,7 @@ export const importing: Translation<typeof english> = {
   'import.failure.severalWorkouts.hint': '展開してから、使うファイルを選んでください。',
   'import.failure.healthUnavailable': '{source}を利用できません',
   'import.failure.healthUnavailable.hint': 'インストールか更新をするか、ファイルから読み込んでください。',
-  'import.failure.healthDenied': '記録へのアクセスを許可してください',
+  'import.failure.healthDenied': 'アクセスの許可が必要です',
   'import.failure.healthDenied.hint':
     'ルートとデータを描くため、{source}からワークアウト、ルート、心拍数を読み取ります。これらはこの端末だけに保存されます。',
   'import.failure.routeDenied': 'ルートが共有されませんでした',

@@ -64,8 +64,8 @@ export const route: Translation<typeof english> = {
   'route.crew.hint': '友達の記録を同じ動画で再生したり、過去の自分と競ったりできます。',
   'route.crew.me': '自分',
   'route.crew.defaultName': '友達{number}',
-  'route.crew.addFiles': 'ファイル追加',
-  'route.crew.addFromLibrary': 'ライブラリから',
+  'route.crew.addFiles': 'ファイル',
+  'route.crew.addFromLibrary': 'ライブラリ',
   'route.crew.library': '仲間に追加',
   'route.crew.library.empty':
     'ライブラリに他の記録がありません。読み込むか、友達のファイルを追加してください。',

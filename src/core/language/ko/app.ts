@@ -26,7 +26,7 @@ export const app: Translation<typeof english> = {
   'kit.color.purple': '보라',
   'kit.color.pink': '분홍',
 
-  'library.empty': '첫 운동을 가져오세요',
+  'library.empty': '첫 운동을\n가져오세요',
   'library.empty.hint':
     '러닝, 라이딩, 걷기를 3D 비행 영상으로 만들어 보세요. 계정 없이 이 휴대폰에서 바로 만들어요.',
   'library.import': '가져오기',

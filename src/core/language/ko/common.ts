@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': '끔',
   'common.openSettings': '설정 열기',
   'common.pro': 'Pro',
-  'common.remove': '제거',
   'common.retry': '다시 시도',
   'common.notInWorkout': '이 운동에는 기록 없음',
   'sport.run': '러닝',

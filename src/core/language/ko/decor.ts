@@ -18,6 +18,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': '{time}부터 {duration}초 동안',
   'decor.parked.decoration': '영상이 끝난 뒤에 시작돼요',
   'decor.parked.photo': '잘라 낸 구간에 있어요',
+  'decor.parked.tooManyPhotos': '영상 길이에 비해 사진이 너무 많아요. 영상을 늘리거나 사진을 줄여 주세요.',
   'decor.parked.restore': '영상 안으로 옮기기',
   'decor.locked.text': {
     other: '무료 영상에는 텍스트를 {count}개까지 넣을 수 있어요. 이 텍스트는 Pro가 필요해요.',
@@ -46,7 +47,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': '표시 시간',
   'decor.secondsUnit': '초',
   'decor.position': '위치',
-  'decor.position.hint': '화면에서 끌어서 옮기고, 두 손가락으로 크기를 조절하세요.',
+  'decor.position.hint': '위에서 끌거나 확대하세요',
   'decor.position.x': '가로 위치',
   'decor.position.y': '세로 위치',
   'decor.photo.caption': '설명',

@@ -33,7 +33,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable': '스토어를 사용할 수 없어요',
   'purchases.unavailable.hint': '연결을 확인하고 다시 시도하세요. 구매한 항목은 그대로 유지돼요.',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': '모든 오르막을 풀 HD로',
+  'paywall.headline': '모든 오르막을\n풀 HD로',
   'paywall.locks': '이 영상의 Pro 항목',
   'paywall.revert': '무료 옵션으로 되돌리기',
   'paywall.loading': '가격을 불러오는 중',

@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'Uit',
   'common.openSettings': 'Instellingen openen',
   'common.pro': 'Pro',
-  'common.remove': 'Verwijderen',
   'common.retry': 'Opnieuw proberen',
   'common.notInWorkout': 'Niet in deze activiteit',
   'sport.run': 'Hardlopen',

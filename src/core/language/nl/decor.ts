@@ -7,7 +7,7 @@ export const decor: Translation<typeof english> = {
   'decor.kind.photo': 'Foto',
   'decor.add.text': 'Tekst toevoegen',
   'decor.add.emoji': 'Emoji toevoegen',
-  'decor.add.photo': 'Foto’s toevoegen',
+  'decor.add.photo': 'Foto toevoegen',
   'decor.timeline.empty':
     'Schuif naar een moment en voeg tekst of een emoji toe. Foto’s komen waar je ze hebt gemaakt.',
   'decor.timeline.hint':
@@ -20,6 +20,8 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': 'Op {time}, {duration} s lang',
   'decor.parked.decoration': 'Begint na het einde van de video',
   'decor.parked.photo': 'In een weggeknipt deel',
+  'decor.parked.tooManyPhotos':
+    'Te veel foto’s voor deze lengte. Maak de video langer of verwijder er een paar.',
   'decor.parked.restore': 'In de video zetten',
   'decor.locked.text': {
     one: 'Gratis video’s hebben {count} tekst. Voor deze heb je Pro nodig.',
@@ -51,7 +53,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': 'Duur',
   'decor.secondsUnit': 's',
   'decor.position': 'Positie',
-  'decor.position.hint': 'Sleep in het beeld om te verplaatsen. Knijp om de grootte te wijzigen.',
+  'decor.position.hint': 'Sleep of knijp hierboven',
   'decor.position.x': 'Horizontaal',
   'decor.position.y': 'Verticaal',
   'decor.photo.caption': 'Bijschrift',

@@ -38,7 +38,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable.hint':
     'Controleer je verbinding en probeer het opnieuw. Je houdt wat je hebt gekocht.',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': 'Elke klim in Full HD',
+  'paywall.headline': 'Elke klim in Full HD',
   'paywall.locks': 'Pro-opties in deze video',
   'paywall.revert': 'Terug naar gratis opties',
   'paywall.loading': 'Prijzen laden',

@@ -16,7 +16,7 @@ export const video: Translation<typeof english> = {
   'theme.outro': 'Outro',
   'theme.race': 'Je wedstrijd',
   'theme.raceName': 'Wedstrijdnaam',
-  'theme.bib': 'Startnummer',
+  'theme.bib': 'Startnr.',
   'theme.finishTime.hours': 'Uren',
   'theme.finishTime.minutes': 'Minuten',
   'theme.finishTime.seconds': 'Seconden',

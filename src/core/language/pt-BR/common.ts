@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': 'Não',
   'common.openSettings': 'Abrir ajustes',
   'common.pro': 'Pro',
-  'common.remove': 'Remover',
   'common.retry': 'Tentar de novo',
   'common.notInWorkout': 'Não consta nesta atividade',
   'sport.run': 'Corrida',

@@ -7,7 +7,7 @@ export const decor: Translation<typeof english> = {
   'decor.kind.photo': 'Foto',
   'decor.add.text': 'Adicionar texto',
   'decor.add.emoji': 'Adicionar emoji',
-  'decor.add.photo': 'Adicionar fotos',
+  'decor.add.photo': 'Adicionar foto',
   'decor.timeline.empty':
     'Deslize até um momento e adicione um texto ou emoji. As fotos vão para onde foram tiradas.',
   'decor.timeline.hint': 'Arraste um clipe para mover. Toque para selecionar e de novo para editar.',
@@ -19,6 +19,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.timing': 'Em {time}, por {duration} s',
   'decor.parked.decoration': 'Começa depois do fim do vídeo',
   'decor.parked.photo': 'Em um trecho que você cortou',
+  'decor.parked.tooManyPhotos': 'Fotos demais para esta duração. Aumente o vídeo ou exclua algumas.',
   'decor.parked.restore': 'Mover para o vídeo',
   'decor.locked.text': {
     one: 'Vídeos grátis têm {count} texto. Este exige o Pro.',
@@ -50,7 +51,7 @@ export const decor: Translation<typeof english> = {
   'decor.duration': 'Duração',
   'decor.secondsUnit': 's',
   'decor.position': 'Posição',
-  'decor.position.hint': 'Arraste na imagem para mover. Use dois dedos para redimensionar.',
+  'decor.position.hint': 'Arraste ou amplie acima',
   'decor.position.x': 'Horizontal',
   'decor.position.y': 'Vertical',
   'decor.photo.caption': 'Legenda',

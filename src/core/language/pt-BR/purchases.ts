@@ -36,7 +36,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable': 'Loja indisponível',
   'purchases.unavailable.hint': 'Verifique sua conexão e tente de novo. Você mantém o que comprou.',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': 'Cada subida em Full HD',
+  'paywall.headline': 'Cada subida em Full HD',
   'paywall.locks': 'Itens Pro neste vídeo',
   'paywall.revert': 'Voltar às opções grátis',
   'paywall.loading': 'Carregando preços',

@@ -26,7 +26,7 @@ export const app: Translation<typeof english> = {
   'kit.color.purple': '紫色',
   'kit.color.pink': '粉色',
 
-  'library.empty': '导入你的第一条运动记录',
+  'library.empty': '导入你的\n第一条运动记录',
   'library.empty.hint': '把跑步、骑行或步行变成 3D 航拍视频。在手机上直接生成，无需账号。',
   'library.import': '导入',
   'library.trySample': '试用示例',

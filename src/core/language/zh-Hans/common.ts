@@ -11,7 +11,6 @@ export const common: Translation<typeof english> = {
   'common.off': '关闭',
   'common.openSettings': '打开设置',
   'common.pro': 'Pro',
-  'common.remove': '移除',
   'common.retry': '重试',
   'common.notInWorkout': '本次运动无此数据',
   'sport.run': '跑步',

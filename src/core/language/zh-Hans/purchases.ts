@@ -33,7 +33,7 @@ export const purchases: Translation<typeof english> = {
   'purchases.unavailable': '商店不可用',
   'purchases.unavailable.hint': '请检查网络后重试。已购内容不受影响。',
   'paywall.title': 'Flyover Pro',
-  'paywall.headline': '每一段爬坡，都是全高清',
+  'paywall.headline': '每一段爬坡\n都是全高清',
   'paywall.locks': '此视频中的 Pro 内容',
   'paywall.revert': '改用免费选项',
   'paywall.loading': '正在加载价格',

@@ -63,7 +63,7 @@ export function AdvancedTools() {
                 style={styles.tab}
               >
                 <Icon icon={TABS[tab].icon} color={color} />
-                <Text variant="tiny" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                <Text variant="bar" color={color} numberOfLines={1} adjustsFontSizeToFit>
                   {t(`editor.tab.${tab}`)}
                 </Text>
               </Touchable>

@@ -24,15 +24,10 @@ export function DestinationPicker() {
             onPress={() => applyEdit(edit)}
             style={[styles.option, isSelected && styles.selected]}
           >
-            <Text
-              variant="figure"
-              color={isSelected ? 'accent' : 'text'}
-              numberOfLines={1}
-              style={styles.name}
-            >
+            <Text variant="bar" color={isSelected ? 'accent' : 'text'} numberOfLines={1} style={styles.name}>
               {t(`editor.destination.${destination}`)}
             </Text>
-            <Text variant="tiny" color="muted">
+            <Text variant="bar" color="muted">
               {lengthMode === 'fixed' ? t('unit.seconds', { value: fixedS }) : aspect}
             </Text>
           </Touchable>
@@ -50,7 +45,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.xs,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: 'transparent',

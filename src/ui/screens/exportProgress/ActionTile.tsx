@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../../kit/Icon';
 import { Spinner } from '../../kit/Spinner';
 import { Text } from '../../kit/Text';
-import { COLORS, RADIUS, SPACE, TARGET_SIZE, type ColorName } from '../../kit/tokens';
+import { COLORS, RADIUS, TARGET_SIZE, type ColorName } from '../../kit/tokens';
 import { Touchable } from '../../kit/Touchable';
 
 interface ActionTileProps {
@@ -23,7 +23,7 @@ export function ActionTile({ icon, iconColor, label, isBusy, onPress }: ActionTi
       style={styles.tile}
     >
       <View style={styles.iconBox}>{isBusy ? <Spinner /> : <Icon icon={icon} color={iconColor} />}</View>
-      <Text variant="tiny" style={styles.label}>
+      <Text variant="bar" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     backgroundColor: COLORS.raised,
   },
-  label: { paddingHorizontal: SPACE.xs / 2, textAlign: 'center' },
+  label: { textAlign: 'center' },
 });

@@ -21,12 +21,12 @@ function Estimate({ label, value }: { readonly label: string; readonly value: st
         {value === null ? (
           <Spinner />
         ) : (
-          <Text variant="figure" style={styles.value}>
+          <Text variant="bar" style={styles.value}>
             {value}
           </Text>
         )}
       </View>
-      <Text variant="tiny" color="muted">
+      <Text variant="bar" color="muted">
         {label}
       </Text>
     </View>

@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../kit/Banner';
 import { Spinner } from '../../../kit/Spinner';
-import { GUTTER, SPACE } from '../../../kit/tokens';
+import { GUTTER } from '../../../kit/tokens';
 import { useFlows } from '../../../shell/useFlows';
 import { useTranslator } from '../../../shell/useTranslator';
 
@@ -27,17 +27,18 @@ export function PreviewStatusLayer() {
   if (status.state !== 'failed') return null;
   const messageKey = FAILURE_KEYS[status.failure.kind];
   return (
-    <Banner
-      tone="error"
-      message={t(messageKey)}
-      hint={t(`${messageKey}.hint`)}
-      action={{ label: t('common.retry'), onPress: preview.reload }}
-      style={styles.failure}
-    />
+    <ScrollView alwaysBounceVertical={false} style={styles.failure}>
+      <Banner
+        tone="error"
+        message={t(messageKey)}
+        hint={t(`${messageKey}.hint`)}
+        action={{ label: t('common.retry'), onPress: preview.reload }}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   loading: { position: 'absolute', pointerEvents: 'none' },
-  failure: { position: 'absolute', top: SPACE.xs, left: GUTTER, right: GUTTER },
+  failure: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, maxHeight: '100%' },
 });

@@ -26,7 +26,7 @@ function RailSwitch({ label, isOn, onChange, children }: RailSwitchProps) {
   return (
     <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.railSwitch}>
       {children}
-      <Text variant="tiny" color={isOn ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="bar" color={isOn ? 'accent' : 'text'} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

@@ -40,7 +40,7 @@ export function LegStartPicker({ track, range: { startS, endS }, value, onChange
   const moveBy = (offsetS: number) => onChange(clamp(value + offsetS, startS, endS));
 
   return (
-    <Section title={t('route.leg.start')} isList>
+    <Section title={t('route.leg.start')} hint={t('route.leg.start.hint')} isList>
       <SliderTrack
         label={t('route.leg.start')}
         value={value}
@@ -54,9 +54,6 @@ export function LegStartPicker({ track, range: { startS, endS }, value, onChange
         <View style={[styles.cursor, { left: toPercent(getFraction(value, startS, endS)) }]} />
       </SliderTrack>
       <View style={styles.stepper}>
-        <Text variant="caption" color="muted" style={styles.hint}>
-          {t('route.leg.start.hint')}
-        </Text>
         <IconButton
           icon={Minus}
           label={t('route.leg.start.earlier')}
@@ -81,6 +78,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.surface,
     backgroundColor: COLORS.accent,
   },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  hint: { flex: 1 },
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
 });

@@ -43,7 +43,7 @@ export function LegsSection() {
               key={index}
               icon={segment.sport ? SPORT_ICONS[segment.sport] : ArrowRightLeft}
               label={segment.sport ? segment.name?.trim() || t(`sport.${segment.sport}`) : segment.kind}
-              value={describeTotals(getAt(segmentTotals, index), project.units, t)}
+              hint={describeTotals(getAt(segmentTotals, index), project.units, t)}
               accessory={
                 <ColorDot color={clipIntervals(storyboard.overlay.summary.segments, segment)[0]?.color} />
               }
