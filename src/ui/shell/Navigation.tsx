@@ -26,7 +26,11 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.background } };
 const SHEET: NativeStackNavigationOptions = { presentation: 'transparentModal', animation: 'fade' };
-const FULL_SCREEN: NativeStackNavigationOptions = { presentation: 'fullScreenModal' };
+// On iOS a `fullScreenModal` takes the background engine's WebView out of the window, which suspends it.
+const FULL_SCREEN: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'slide_from_bottom',
+};
 // iOS 26 goes back on a swipe anywhere on the screen, which would take the drags of sliders and the scrubber.
 const DEFAULT_OPTIONS: NativeStackNavigationOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
