@@ -38,7 +38,7 @@ export function LockedItems({
           {locks.map((lock) => {
             const { name, revertEffect } = describeLock(lock, t);
             return (
-              <View key={lock.kind} role="listitem" style={styles.lock}>
+              <View key={lock.kind} role="listitem">
                 <Text variant="strong">{name}</Text>
                 <Text variant="caption" color="muted">
                   {revertEffect}
@@ -70,11 +70,4 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.raised,
   },
   list: { flex: 1, alignSelf: 'center', gap: SPACE.sm },
-  lock: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
 });
