@@ -9,6 +9,14 @@ export interface ShapeStyle {
   readonly strokeWidthU?: number;
 }
 
+/** Part of a circle. Angles run clockwise from the x axis. */
+export interface Arc {
+  readonly center: Point;
+  readonly radiusU: number;
+  readonly fromRad: number;
+  readonly toRad: number;
+}
+
 /** Moves the origin to `origin`, then rotates clockwise and scales about it. */
 export interface Transform {
   readonly origin: Point;
@@ -74,6 +82,8 @@ export interface Pen extends TextMeasurer {
   drawBox(box: Box, style: ShapeStyle, radiusU?: number): void;
   drawEllipse(center: Point, radiusXU: number, radiusYU: number, style: ShapeStyle): void;
   drawPolyline(points: readonly Point[], style: ShapeStyle): void;
+  /** One closed shape, in which straight lines join the arcs. */
+  drawArcs(arcs: readonly Arc[], style: ShapeStyle): void;
   /** `pathData` is SVG path data in U. */
   drawPath(pathData: string, style: ShapeStyle): void;
   /** Scales the image to cover `box` and crops the overflow. */

@@ -38,12 +38,19 @@ const lines = new LRUCache<string, TextLine>({ max: 4000 });
 const widthsPx = new LRUCache<string, number>({ max: 4000 });
 let measuringContext: CanvasRenderingContext2D | undefined;
 
+function formatCssFont(fontId: FontId, language: Language): string {
+  const { family, weight } = FONTS[fontId].fallback;
+  const families = [getFontFamily(fontId), HAN_FAMILIES[language]?.[family], family].filter(Boolean);
+  return `${weight} ${EM_PX}px ${families.join(', ')}`;
+}
+
 /** The fonts that it is asked for must be loaded already, since measurements are cached for the life of the page. */
 export function createTypesetter(language: Language): Typesetter {
+  const cssFonts = new Map<FontId, string>();
+
   function selectFont(context: CanvasRenderingContext2D, fontId: FontId): void {
-    const { family, weight } = FONTS[fontId].fallback;
-    const families = [getFontFamily(fontId), HAN_FAMILIES[language]?.[family], family].filter(Boolean);
-    Object.assign(context, { lang: language, font: `${weight} ${EM_PX}px ${families.join(', ')}` });
+    if (!cssFonts.has(fontId)) cssFonts.set(fontId, formatCssFont(fontId, language));
+    Object.assign(context, { lang: language, font: cssFonts.get(fontId) });
   }
 
   function measurePx(text: string, fontId: FontId): number {

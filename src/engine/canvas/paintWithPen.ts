@@ -22,22 +22,28 @@ const parsedPaths = new LRUCache<string, Path2D>({
   memoMethod: (pathData) => new Path2D(pathData),
 });
 
-function createBoxPath({ xU, yU, widthU, heightU }: Box, radiusU: number): Path2D {
-  const path = new Path2D();
-  if (radiusU > 0) path.roundRect(xU, yU, widthU, heightU, radiusU);
-  else path.rect(xU, yU, widthU, heightU);
-  return path;
+function beginBoxPath({ context }: Surface, { xU, yU, widthU, heightU }: Box, radiusU: number): void {
+  context.beginPath();
+  if (radiusU > 0) context.roundRect(xU, yU, widthU, heightU, radiusU);
+  else context.rect(xU, yU, widthU, heightU);
 }
 
-function drawShape({ context }: Surface, path: Path2D, { fill, stroke, strokeWidthU = 0 }: ShapeStyle): void {
+/** Draws `path`, or else the context's current path, which is cheaper than a Path2D that is used once. */
+function drawShape(
+  { context }: Surface,
+  { fill, stroke, strokeWidthU = 0 }: ShapeStyle,
+  path?: Path2D,
+): void {
   if (fill) {
     context.fillStyle = fill;
-    context.fill(path);
+    if (path) context.fill(path);
+    else context.fill();
   }
   if (stroke && strokeWidthU > 0) {
     context.strokeStyle = stroke;
     context.lineWidth = strokeWidthU;
-    context.stroke(path);
+    if (path) context.stroke(path);
+    else context.stroke();
   }
 }
 
@@ -96,30 +102,41 @@ function createPen(surface: Surface, { typesetter, images }: PenResources): Pen 
     },
     withClip(box, radiusU, paint) {
       context.save();
-      context.clip(createBoxPath(box, radiusU));
+      beginBoxPath(surface, box, radiusU);
+      context.clip();
       paint();
       context.restore();
     },
     withCutout(box, paint) {
-      const path = createBoxPath(box, 0);
-      path.rect(-CUTOUT_EXTENT_U, -CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U);
+      beginBoxPath(surface, box, 0);
+      context.rect(-CUTOUT_EXTENT_U, -CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U, 2 * CUTOUT_EXTENT_U);
       context.save();
-      context.clip(path, 'evenodd');
+      context.clip('evenodd');
       paint();
       context.restore();
     },
-    drawBox: (box, style, radiusU = 0) => drawShape(surface, createBoxPath(box, radiusU), style),
+    drawBox(box, style, radiusU = 0) {
+      beginBoxPath(surface, box, radiusU);
+      drawShape(surface, style);
+    },
     drawEllipse(center, radiusXU, radiusYU, style) {
-      const path = new Path2D();
-      path.ellipse(center.xU, center.yU, radiusXU, radiusYU, 0, 0, 2 * Math.PI);
-      drawShape(surface, path, style);
+      context.beginPath();
+      context.ellipse(center.xU, center.yU, radiusXU, radiusYU, 0, 0, 2 * Math.PI);
+      drawShape(surface, style);
     },
     drawPolyline(points, style) {
-      const path = new Path2D();
-      for (const { xU, yU } of points) path.lineTo(xU, yU);
-      drawShape(surface, path, style);
+      context.beginPath();
+      for (const { xU, yU } of points) context.lineTo(xU, yU);
+      drawShape(surface, style);
     },
-    drawPath: (pathData, style) => drawShape(surface, parsedPaths.memo(pathData), style),
+    drawArcs(arcs, style) {
+      context.beginPath();
+      for (const { center, radiusU, fromRad, toRad } of arcs)
+        context.arc(center.xU, center.yU, radiusU, fromRad, toRad);
+      context.closePath();
+      drawShape(surface, style);
+    },
+    drawPath: (pathData, style) => drawShape(surface, style, parsedPaths.memo(pathData)),
     drawImage(assetId, box, detail = 'full') {
       const image = images.getImage(assetId, detail);
       if (image) drawCoveringImage(surface, image, box);

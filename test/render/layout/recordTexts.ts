@@ -65,6 +65,7 @@ export function recordTexts(typesetter: Typesetter, paint: (pen: Pen) => void): 
     drawImage: ignoreCall,
     drawPath: ignoreCall,
     drawPolyline: ignoreCall,
+    drawArcs: ignoreCall,
     drawScrim: ignoreCall,
     drawShadow: ignoreCall,
   });

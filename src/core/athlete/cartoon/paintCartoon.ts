@@ -14,7 +14,7 @@ import { createRotation } from '../rig/Rotation';
 import { rotateSkeleton, transformPoint, type Skeleton } from '../rig/Skeleton';
 import { paintDrawing } from './Drawing';
 import { HEAD_DRAWINGS } from './headDrawings';
-import { paintArm, paintLeg, paintTorso } from './paintCartoonBody';
+import { createTorsoPainter, paintArm, paintLeg } from './paintCartoonBody';
 import { paintCartoonFace, paintCartoonHead } from './paintCartoonHead';
 import { createOutlinePen, projectBone, projectPoint, type ShapePen } from './sideView';
 
@@ -56,12 +56,17 @@ function paintFarSide(pen: ShapePen, outfit: Outfit, skeleton: Skeleton): void {
   paintLeg(pen, outfit, skeleton, 'left');
 }
 
-function paintNearSide(pen: ShapePen, outfit: Outfit, skeleton: Skeleton, turnDeg: number): void {
+function paintNearSide(
+  pen: ShapePen,
+  outfit: Outfit,
+  skeleton: Skeleton,
+  paintTorso: (pen: ShapePen) => void,
+): void {
   pen.withTransform(projectBone(skeleton.pelvis, PELVIS), () =>
     paintDrawing(pen, HEAD_DRAWINGS[outfit.head].tail, outfit.colors),
   );
   paintLeg(pen, outfit, skeleton, 'right');
-  paintTorso(pen, outfit, skeleton, turnDeg);
+  paintTorso(pen);
   paintArm(pen, outfit, skeleton, 'right');
 }
 
@@ -86,15 +91,16 @@ export function paintCartoon(pen: Pen, outfit: Outfit, motion: Motion, videoS: V
   pen.withOpacity(1 - motion.swimWeight, () => paintSoftShadow(pen, ORIGIN, 52 + 45 * motion.bikeWeight, 11));
   const turnDeg = REST_TURN_DEG * motion.viewerWeight;
   const skeleton = rotateSkeleton(motion.skeleton, createRotation({ twistDeg: -turnDeg }));
+  const paintTorso = createTorsoPainter(outfit, skeleton, turnDeg);
 
   const outlinePen = createOutlinePen(pen, RIM_COLOR, OUTLINE_CM);
   paintFarSide(outlinePen, outfit, skeleton);
-  paintNearSide(outlinePen, outfit, skeleton, turnDeg);
+  paintNearSide(outlinePen, outfit, skeleton, paintTorso);
   paintCartoonHead(outlinePen, outfit, skeleton);
 
   paintFarSide(pen, outfit, skeleton);
   if (motion.bikeWeight > 0) paintBike(pen, outfit, motion);
-  paintNearSide(pen, outfit, skeleton, turnDeg);
+  paintNearSide(pen, outfit, skeleton, paintTorso);
   paintCartoonHead(pen, outfit, skeleton, () => paintCartoonFace(pen, outfit));
   pen.withOpacity(motion.swimWeight, () => paintWater(pen, videoS));
 }

@@ -19,7 +19,7 @@ const SHADED_BRIGHTNESS = 0.88;
 const HEM_HEIGHT_M = 0.96;
 const COLLAR_HEIGHT_M = 1.455;
 const FABRIC_M = 0.014;
-const TORSO_STEP_M = 0.02;
+const TORSO_STEP_M = 0.03;
 
 /** About the ankle. */
 const SHOE_DRAWING: Drawing = [
@@ -40,7 +40,7 @@ function createLimbPainter(pen: ShapePen, scale: number) {
     fill: string,
     endShape: 'round' | 'flat' = 'round',
   ) =>
-    pen.drawPolyline(
+    pen.drawArcs(
       traceLimb(projectPoint(start), projectPoint(end), [radiiCm[0] * scale, radiiCm[1] * scale], endShape),
       { fill },
     );
@@ -93,13 +93,15 @@ export function paintLeg(
   });
 }
 
-/** `turnDeg` is how far `skeleton` has been turned from the side view towards the viewer. */
-export function paintTorso(
-  pen: ShapePen,
+/**
+ * Traces the torso once, for both the outline and the colours. `turnDeg` is how far `skeleton` has been turned from
+ * the side view towards the viewer.
+ */
+export function createTorsoPainter(
   { body, colors }: Outfit,
   skeleton: Skeleton,
   turnDeg: number,
-): void {
+): (pen: ShapePen) => void {
   const { hipRadiiM, waistRadiiM, chestRadiiM, bulges } = BUILDS[body];
   const turnSine = Math.sin(turnDeg * RADIANS_PER_DEGREE);
   const turnCosine = Math.cos(turnDeg * RADIANS_PER_DEGREE);
@@ -134,20 +136,25 @@ export function paintTorso(
     return Math.max(getBackM(heightM), ...bulgeFrontsM);
   }
 
-  function paintSection(fromM: number, toM: number, fill: string): void {
+  function traceSection(fromM: number, toM: number) {
     const stepCount = Math.ceil((toM - fromM) / TORSO_STEP_M);
     const heightsM = Array.from({ length: stepCount + 1 }, (_, index) => lerp(fromM, toM, index / stepCount));
     const front = heightsM.map((heightM) => projectTorsoPoint(getFrontM(heightM), heightM));
     const back = heightsM.map((heightM) => projectTorsoPoint(-getBackM(heightM), heightM));
-    pen.drawPolyline([...front, ...back.reverse()], { fill });
+    return [...front, ...back.reverse()];
   }
 
   const neck = [
     projectTorsoPoint(0, COLLAR_HEIGHT_M),
     projectPoint(transformPoint(skeleton.head, HEAD_CENTER)),
   ];
-  pen.drawPolyline(neck, { stroke: darkenColor(colors.skin, SHADED_BRIGHTNESS), strokeWidthU: 9.5 });
-  paintSection(0.86, HEM_HEIGHT_M + TORSO_STEP_M, colors.bottom);
-  paintSection(HEM_HEIGHT_M, COLLAR_HEIGHT_M, colors.top);
-  paintSection(1.15, 1.19, WHITE);
+  const sections = [
+    { points: traceSection(0.86, HEM_HEIGHT_M + TORSO_STEP_M), fill: colors.bottom },
+    { points: traceSection(HEM_HEIGHT_M, COLLAR_HEIGHT_M), fill: colors.top },
+    { points: traceSection(1.15, 1.19), fill: WHITE },
+  ];
+  return (pen) => {
+    pen.drawPolyline(neck, { stroke: darkenColor(colors.skin, SHADED_BRIGHTNESS), strokeWidthU: 9.5 });
+    for (const { points, fill } of sections) pen.drawPolyline(points, { fill });
+  };
 }

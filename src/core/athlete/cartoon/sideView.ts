@@ -1,7 +1,7 @@
 import type { Point } from '../../basics/frameGeometry';
 import { RADIANS_PER_DEGREE } from '../../basics/units';
 import type { Vector } from '../../geo/CameraPose';
-import type { Pen, ShapeStyle, Transform } from '../../overlay/Pen';
+import type { Arc, Pen, ShapeStyle, Transform } from '../../overlay/Pen';
 import { CENTIMETRES_PER_METRE } from '../paintFace';
 import { rotateVector } from '../rig/Rotation';
 import { transformPoint, type BoneTransform } from '../rig/Skeleton';
@@ -9,9 +9,7 @@ import { transformPoint, type BoneTransform } from '../rig/Skeleton';
 // The 2D avatar is the rig seen from its right side, in centimetres about the ground point, with y down.
 
 /** The calls with which the figure is drawn, so that one painter gives both its outline and its colours. */
-export type ShapePen = Pick<Pen, 'withTransform' | 'drawPath' | 'drawPolyline' | 'drawEllipse'>;
-
-const CAP_SEGMENT_COUNT = 10;
+export type ShapePen = Pick<Pen, 'withTransform' | 'drawPath' | 'drawPolyline' | 'drawArcs' | 'drawEllipse'>;
 
 export function projectPoint([, y, z]: Vector): Point {
   return { xU: y * CENTIMETRES_PER_METRE, yU: -z * CENTIMETRES_PER_METRE };
@@ -32,17 +30,14 @@ export function traceLimb(
   end: Point,
   [startRadius, endRadius]: readonly [number, number],
   endShape: 'round' | 'flat',
-): Point[] {
-  const axisRad = Math.atan2(end.yU - start.yU, end.xU - start.xU);
-  const traceCap = ({ xU, yU }: Point, radius: number, fromRad: number, segmentCount: number) =>
-    Array.from({ length: segmentCount + 1 }, (_, index) => {
-      const angleRad = fromRad + (Math.PI * index) / segmentCount;
-      return { xU: xU + radius * Math.cos(angleRad), yU: yU + radius * Math.sin(angleRad) };
-    });
-  return [
-    ...traceCap(start, startRadius, axisRad + Math.PI / 2, CAP_SEGMENT_COUNT),
-    ...traceCap(end, endRadius, axisRad - Math.PI / 2, endShape === 'round' ? CAP_SEGMENT_COUNT : 1),
-  ];
+): Arc[] {
+  const leftRad = Math.atan2(end.yU - start.yU, end.xU - start.xU) - Math.PI / 2;
+  const rightRad = leftRad + Math.PI;
+  const startCap = { center: start, radiusU: startRadius, fromRad: rightRad, toRad: rightRad + Math.PI };
+  const traceEnd = (fromRad: number, toRad: number) => ({ center: end, radiusU: endRadius, fromRad, toRad });
+  return endShape === 'round'
+    ? [startCap, traceEnd(leftRad, rightRad)]
+    : [startCap, traceEnd(leftRad, leftRad), traceEnd(rightRad, rightRad)];
 }
 
 /** A pen that draws every shape in `color`, grown by `marginU`. */
@@ -56,6 +51,7 @@ export function createOutlinePen(pen: ShapePen, color: string, marginU: number):
     drawPath: (pathData, style) => pen.drawPath(pathData, growStyle(style)),
     drawPolyline: (points, style) =>
       pen.drawPolyline(style.fill ? [...points, ...points.slice(0, 1)] : points, growStyle(style)),
+    drawArcs: (arcs, style) => pen.drawArcs(arcs, growStyle(style)),
     drawEllipse: (center, radiusXU, radiusYU, style) =>
       pen.drawEllipse(center, radiusXU, radiusYU, growStyle(style)),
   };
