@@ -1,6 +1,7 @@
 import type { Aspect } from '../basics/frameGeometry';
 import type { HexColor, Units } from '../basics/units';
 import type { Language } from '../language/Language';
+import type { LineMetric } from '../route/LineStyle';
 import type { StatId } from '../stats/StatId';
 import type { Summary } from '../stats/Summary';
 import type { Totals } from '../workout/Analysis';
@@ -16,6 +17,13 @@ export interface CrewEntry {
   readonly name: string;
   readonly color: HexColor;
   readonly totals: Totals;
+}
+
+/** The values at the ends of the line's colour ramp: metres per second, beats per minute, or rise over run. */
+export interface LineLegend {
+  readonly metric: LineMetric;
+  readonly low: number;
+  readonly high: number;
 }
 
 /** Everything that the 2D painters need and that is constant through the video. */
@@ -34,6 +42,8 @@ export interface OverlaySpec {
   readonly crew: readonly CrewEntry[];
   /** Already fitted inside the video. */
   readonly decorations: readonly Decoration[];
+  /** Null unless the line is coloured by a metric. */
+  readonly legend: LineLegend | null;
   readonly mapCredit: string;
   readonly hasBranding: boolean;
 }

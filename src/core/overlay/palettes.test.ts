@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computeContrast, ensureContrast, NAVY, PAPER, pickTextColor } from './palettes';
+import { computeContrast, createPlatePalette, ensureContrast, NAVY, PAPER, pickTextColor } from './palettes';
 
 const anyColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
 
@@ -18,6 +18,16 @@ test('text reads on a block of any route colour', () => {
 test.each([NAVY, PAPER])('any route colour is adjusted until it stands out on %s', (plate) => {
   fc.assert(
     fc.property(anyColor, (color) => computeContrast(ensureContrast(color, plate), plate) >= 3),
+    { seed: 1 },
+  );
+});
+
+test.each([NAVY, PAPER])('small text in any route colour has a contrast of 4.5 on %s', (plate) => {
+  fc.assert(
+    fc.property(
+      anyColor,
+      (color) => computeContrast(createPlatePalette(plate, color).accentText, plate) >= 4.5,
+    ),
     { seed: 1 },
   );
 });

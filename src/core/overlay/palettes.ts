@@ -16,13 +16,14 @@ export interface Palette {
   /** Rules, and the unfilled part of a chart. */
   readonly faint: string;
   readonly accent: HexColor;
-  /** For emphasis in small text. On the picture it is white, since no colour reads over snow. */
+  /** For emphasis in all but the largest text. On the picture it is white, since no colour reads over snow. */
   readonly accentText: HexColor;
   readonly shadow?: TextShadow;
 }
 
 /** WCAG's minimum for large text and graphics. */
 const MIN_ACCENT_CONTRAST = 3;
+const MIN_SMALL_TEXT_CONTRAST = 4.5;
 /** The picture under a scrim, which is lighter than a solid dark plate. */
 const SHADED_PICTURE = '#444B50';
 
@@ -36,7 +37,8 @@ export function setAlpha(color: HexColor, alpha: number): string {
 
 export function mixColors(from: HexColor, to: HexColor, fraction: number): HexColor {
   const bytes = toBytes(mixRgb(parseHexColor(from), parseHexColor(to), fraction));
-  return `#${bytes.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`;
+  const value = bytes.reduce((sum, byte) => 256 * sum + byte);
+  return `#${value.toString(16).padStart(6, '0')}`;
 }
 
 function computeLuminance(color: HexColor): number {
@@ -57,22 +59,25 @@ export function pickTextColor(background: HexColor): HexColor {
 }
 
 /** Lightens or darkens `color` just enough to stand out on `background`. */
-export function ensureContrast(color: HexColor, background: HexColor): HexColor {
+export function ensureContrast(
+  color: HexColor,
+  background: HexColor,
+  minContrast = MIN_ACCENT_CONTRAST,
+): HexColor {
   const textColor = pickTextColor(background);
   const shades = Array.from({ length: 10 }, (_, step) => mixColors(color, textColor, step / 10));
-  return shades.find((shade) => computeContrast(shade, background) >= MIN_ACCENT_CONTRAST) ?? textColor;
+  return shades.find((shade) => computeContrast(shade, background) >= minContrast) ?? textColor;
 }
 
 /** For a plate of one solid colour. */
 export function createPlatePalette(background: HexColor, accentColor: HexColor): Palette {
   const text = pickTextColor(background);
-  const accent = ensureContrast(accentColor, background);
   return {
     text,
     mutedText: setAlpha(text, 0.8),
     faint: setAlpha(text, 0.2),
-    accent,
-    accentText: accent,
+    accent: ensureContrast(accentColor, background),
+    accentText: ensureContrast(accentColor, background, MIN_SMALL_TEXT_CONTRAST),
   };
 }
 

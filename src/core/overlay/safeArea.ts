@@ -4,7 +4,9 @@ import type { OverlaySpec } from './OverlaySpec';
 
 const PX_PER_U_AT_1080 = 10.8;
 const BRANDING_SIZE = { widthU: 24, heightU: 7 };
-const FOOTER_GAP_U = 1.8;
+const LEGEND_HEIGHT_U = 3.4;
+const LEGEND_GAP_U = 0.4;
+export const FOOTER_GAP_U = 1.8;
 
 export const CREDIT_SIZE_U = 1.7;
 const CREDIT_LINE_HEIGHT_U = 2.4;
@@ -38,13 +40,22 @@ export function getBrandingBox(aspect: Aspect): Box {
   return alignBox(BRANDING_SIZE, getLayoutArea(aspect), 'end', 'end');
 }
 
-/** What the map credit leaves for the intro and the travel phase. */
-export function getContentArea(spec: OverlaySpec): Box {
-  return splitBottom(getLayoutArea(spec.aspect), getCreditArea(spec).heightU, FOOTER_GAP_U)[0];
+export function getLegendArea(spec: OverlaySpec): Box {
+  const credit = getCreditArea(spec);
+  return { ...credit, yU: credit.yU - LEGEND_GAP_U - LEGEND_HEIGHT_U, heightU: LEGEND_HEIGHT_U };
 }
 
-/** What the map credit and the branding card leave for the outro. */
+function getFooterHeightU(spec: OverlaySpec): number {
+  return getCreditArea(spec).heightU + (spec.legend ? LEGEND_HEIGHT_U + LEGEND_GAP_U : 0);
+}
+
+/** What the map credit and the legend leave for the intro and the travel phase. */
+export function getContentArea(spec: OverlaySpec): Box {
+  return splitBottom(getLayoutArea(spec.aspect), getFooterHeightU(spec), FOOTER_GAP_U)[0];
+}
+
+/** What the map credit, the legend and the branding card leave for the outro. */
 export function getOutroArea(spec: OverlaySpec): Box {
-  const footerHeightU = Math.max(getCreditArea(spec).heightU, spec.hasBranding ? BRANDING_SIZE.heightU : 0);
+  const footerHeightU = Math.max(getFooterHeightU(spec), spec.hasBranding ? BRANDING_SIZE.heightU : 0);
   return splitBottom(getLayoutArea(spec.aspect), footerHeightU, FOOTER_GAP_U)[0];
 }

@@ -1,4 +1,5 @@
 import { getMarkerHeightU, getMarkerScale } from '../athlete/Marker';
+import { getAt } from '../basics/interpolation';
 import { getMidpointS } from '../basics/intervals';
 import { MILLISECONDS_PER_SECOND, type VideoS } from '../basics/units';
 import type { CameraSpec } from '../camera/Flight';
@@ -6,13 +7,16 @@ import { TIER_LIMITS, type Tier } from '../entitlement/tiers';
 import type { MapProvider } from '../maps/MapProvider';
 import type { MapSpec } from '../maps/MapSpec';
 import { planSoundtrack } from '../music/planSoundtrack';
-import type { OverlaySpec } from '../overlay/OverlaySpec';
+import type { LineLegend, OverlaySpec } from '../overlay/OverlaySpec';
 import { estimateLength } from '../project/estimateLength';
 import { fitDecorations } from '../project/fitDecorations';
 import { getEditedWorkout } from '../project/getEditedWorkout';
 import { getRouteSet } from '../project/getRouteSet';
 import type { Project } from '../project/Project';
 import type { RouteInput } from '../project/RouteInput';
+import type { LineStyle } from '../route/LineStyle';
+import { measureLineMetric } from '../route/measureLineMetric';
+import type { RouteSeries } from '../route/RouteSet';
 import { STAT_IDS } from '../stats/StatId';
 import type { Summary } from '../stats/Summary';
 import { getFraming } from '../themes/getFraming';
@@ -40,10 +44,15 @@ function compileMap({ project, workout, mapProvider }: StoryboardInput): MapSpec
   };
 }
 
+function compileLegend(line: LineStyle, series: RouteSeries): LineLegend | null {
+  if (line.kind !== 'metric') return null;
+  const { low, high } = measureLineMetric(line.metric, series);
+  return { metric: line.metric, low, high };
+}
+
 function compileOverlay(
   input: StoryboardInput,
-  summary: Summary,
-  map: MapSpec,
+  { summary, legend, mapCredit }: Pick<OverlaySpec, 'summary' | 'legend' | 'mapCredit'>,
   durationS: VideoS,
 ): OverlaySpec {
   const { project } = input;
@@ -63,7 +72,8 @@ function compileOverlay(
     },
     crew: compileCrew(input),
     decorations: fitDecorations(project.decorations, durationS),
-    mapCredit: map.imagery.credit,
+    legend,
+    mapCredit,
     hasBranding: TIER_LIMITS[input.tier].hasBranding,
   };
 }
@@ -96,7 +106,8 @@ export function compileStoryboard(input: StoryboardInput): Storyboard {
   const timeline = compileTimeline(input, { routes, summary, durationS, beatsS: soundtrack?.beatsS ?? [] });
   const athletes = compileAthletes(input, { routes, summary, timeline });
   const map = compileMap(input);
-  const overlay = compileOverlay(input, summary, map, durationS);
+  const legend = compileLegend(getAt(athletes, 0).line, routes.series);
+  const overlay = compileOverlay(input, { summary, legend, mapCredit: map.imagery.credit }, durationS);
   return {
     routes,
     timeline,

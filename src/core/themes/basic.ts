@@ -24,9 +24,9 @@ import { divideArea, getPosterArrangement, getSummaryArrangement, type Regions }
 import type { Theme } from './Theme';
 
 const INTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
-  '9:16': 31,
-  '4:5': 29,
-  '1:1': 21,
+  '9:16': 29,
+  '4:5': 27,
+  '1:1': 18,
   '16:9': 46,
 };
 const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
@@ -148,7 +148,8 @@ export const basic: Theme = {
     layOut(spec) {
       const { aspect } = spec;
       const isOneLine = aspect !== '16:9' && getShownTitle(spec).length <= SHORT_TITLE.maxLength;
-      const headHeightU = isOneLine ? SHORT_TITLE.headHeightU : INTRO_HEAD_HEIGHTS_U[aspect];
+      const fullHeightU = INTRO_HEAD_HEIGHTS_U[aspect];
+      const headHeightU = isOneLine ? Math.min(SHORT_TITLE.headHeightU, fullHeightU) : fullHeightU;
       const footHeightU = STRIP_HEIGHT_U + PROFILE_HEIGHTS_U[aspect];
       return divideArea(aspect, getContentArea(spec), getPosterArrangement(aspect), headHeightU, footHeightU);
     },

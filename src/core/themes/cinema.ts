@@ -31,11 +31,11 @@ import type { ChartStyle } from '../overlay/summary/createSplitBars';
 import { fitText, type Block } from '../overlay/text/fitText';
 import { listShownStatFigures, listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
-import { centerArea, divideArea, getPosterArrangement, type Regions } from './regions';
+import { avoidOverhang, centerArea, divideArea, getPosterArrangement, type Regions } from './regions';
 import type { Theme } from './Theme';
 
 const INTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
-  '9:16': 27,
+  '9:16': 21,
   '4:5': 19,
   '1:1': 15,
   '16:9': 14,
@@ -114,14 +114,14 @@ export const cinema: Theme = {
     titleTrackingEm: 0.2,
   },
   intro: {
-    layOut: (spec) =>
-      divideArea(
-        spec.aspect,
-        centerArea(getContentArea(spec), spec.aspect),
-        'split',
-        INTRO_HEAD_HEIGHTS_U[spec.aspect],
-        8.4,
-      ),
+    layOut(spec) {
+      const { aspect } = spec;
+      const area = centerArea(getContentArea(spec), aspect);
+      return avoidOverhang(
+        divideArea(aspect, area, 'split', INTRO_HEAD_HEIGHTS_U[aspect], 8.4),
+        BAR_MARGIN_U,
+      );
+    },
     createDrawing(pictureStage, regions) {
       const stage = getCinemaStage(pictureStage);
       const [taglineBox, titleBox] = splitTop(regions.head, 3.4, 0.6);
@@ -145,13 +145,15 @@ export const cinema: Theme = {
     layOut(spec) {
       const { aspect } = spec;
       const footHeightU = getCreditsHeight(spec) + 1.5 + getBreakdownHeight(spec);
-      return divideArea(
+      const area = centerArea(getOutroArea(spec), aspect);
+      const regions = divideArea(
         aspect,
-        centerArea(getOutroArea(spec), aspect),
+        area,
         getPosterArrangement(aspect),
         OUTRO_HEAD_HEIGHTS_U[aspect],
         footHeightU,
       );
+      return avoidOverhang(regions, BAR_MARGIN_U);
     },
     createDrawing(pictureStage, regions) {
       const stage = getCinemaStage(pictureStage);

@@ -5,6 +5,7 @@ import { createBrandingCard } from '../overlay/createBrandingCard';
 import { createCredit } from '../overlay/createCredit';
 import { createDecorationPainter } from '../overlay/createDecorationPainter';
 import { createTravelOverlay, TRAVEL_TRANSITION_S, type Overlay } from '../overlay/createTravelOverlay';
+import { createLegend } from '../overlay/legend';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
 import type { TextMeasurer } from '../overlay/Pen';
 import { createStage } from './createStage';
@@ -24,6 +25,7 @@ export function createOverlay(spec: OverlaySpec, mapStyle: MapStyle, measurer: T
   const travel = createTravelOverlay(stage);
   const paintDecorations = createDecorationPainter(stage);
   const brandingCard = spec.hasBranding ? createBrandingCard(stage) : null;
+  const legend = spec.legend && createLegend(stage, spec.legend);
   const credit = createCredit(stage);
 
   return {
@@ -40,6 +42,7 @@ export function createOverlay(spec: OverlaySpec, mapStyle: MapStyle, measurer: T
       if (outroProgress > 0) getOutro()(pen, outroProgress);
       paintDecorations(pen, videoS);
       brandingCard?.(pen, getFraction(outroElapsedS, BRANDING_ENTRANCE.startS, BRANDING_ENTRANCE.endS));
+      legend?.(pen, 1);
       credit(pen, 1);
     },
   };

@@ -31,6 +31,7 @@ test('any choice leaves the camera boxes inside the frame', () => {
     aspect: fc.constantFrom(...ASPECTS),
     panelTheme: fc.constantFrom(...PANEL_THEME_IDS),
     statIds: fc.oneof(fc.constant(STAT_IDS), fc.subarray([...STAT_IDS])),
+    legend: fc.constantFrom(null, { metric: 'pace', low: 2, high: 4 }),
     crew: fc.constantFrom([], Array(21).fill(member)),
   });
   const property = fc.property(choice, (choices) => {

@@ -6,8 +6,8 @@ import { layOutTravel } from '../overlay/layOutTravel';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { THEMES } from './themes';
 
-/** A theme's regions leave this much above the route already. */
-const BUILT_IN_HEADROOM_U = 6;
+/** The camera leaves this much above the route already. */
+const BUILT_IN_HEADROOM_U = 2;
 const MAX_HEADROOM_FRACTION = 0.3;
 
 function addHeadroom(route: Box, markerHeightU: number): Box {

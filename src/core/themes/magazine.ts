@@ -32,6 +32,7 @@ import { fitText } from '../overlay/text/fitText';
 import { listTotals } from '../stats/stats';
 import { fitTitle } from './fitTitle';
 import {
+  avoidOverhang,
   createRegionScrims,
   divideArea,
   getPosterArrangement,
@@ -41,9 +42,9 @@ import {
 import type { Theme } from './Theme';
 
 const INTRO_HEIGHTS_U: Readonly<Record<Aspect, readonly [head: number, foot: number]>> = {
-  '9:16': [32, 29],
-  '4:5': [29, 27],
-  '1:1': [22, 21],
+  '9:16': [26, 27],
+  '4:5': [24, 26],
+  '1:1': [19, 20],
   '16:9': [31, 48],
 };
 const PAGE_TITLE_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
@@ -53,6 +54,7 @@ const PAGE_TITLE_HEIGHTS_U: Readonly<Record<Aspect, number>> = {
   '16:9': 19,
 };
 const BORDER_U = 2;
+const PAGE_MARGIN_U = 3;
 const FOLIO_HEIGHT_U = 4.2;
 const COVER_LINE_HEIGHT_U = 5.4;
 const PRINT_RED = '#C2301F';
@@ -108,9 +110,9 @@ function createBarcode(box: Box): Drawing {
 function createPage(frame: Box, { arrangement, foot }: Regions): Drawing {
   const [rightU, bottomU] = [frame.widthU + 1, frame.heightU + 1];
   const { page, directionX, directionY } = {
-    split: { page: createBox(-1, foot.yU - 3, rightU, bottomU), directionX: 0, directionY: 1 },
+    split: { page: createBox(-1, foot.yU - PAGE_MARGIN_U, rightU, bottomU), directionX: 0, directionY: 1 },
     stacked: {
-      page: createBox(-1, foot.yU - 4.5, rightU, getBottom(foot) + 3),
+      page: createBox(-1, foot.yU - 4.5, rightU, getBottom(foot) + PAGE_MARGIN_U),
       directionX: -1,
       directionY: 0,
     },
@@ -175,7 +177,8 @@ export const magazine: Theme = {
     layOut(spec) {
       const { aspect } = spec;
       const pageHeightU = FOLIO_HEIGHT_U + PAGE_TITLE_HEIGHTS_U[aspect] + getSummaryHeight(spec);
-      return divideArea(aspect, getOutroArea(spec), getSummaryArrangement(aspect), 0, pageHeightU);
+      const regions = divideArea(aspect, getOutroArea(spec), getSummaryArrangement(aspect), 0, pageHeightU);
+      return avoidOverhang(regions, PAGE_MARGIN_U);
     },
     createDrawing(pictureStage, regions) {
       const stage = { ...pictureStage, palette: createPlatePalette(PAPER, PRINT_RED) };

@@ -91,8 +91,8 @@ function createRegions(aspect: Aspect, print: Box, note: Box): Regions {
   const [photo] = splitPrint(print);
   const scale = getPictureScale(frame, photo);
   const route = centerBox(getCenter(frame), {
-    widthU: (0.8 * photo.widthU) / scale,
-    heightU: (0.7 * photo.heightU) / scale,
+    widthU: (0.9 * photo.widthU) / scale,
+    heightU: (0.86 * photo.heightU) / scale,
   });
   return { arrangement: 'split', head: print, foot: note, route };
 }

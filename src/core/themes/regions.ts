@@ -10,7 +10,7 @@ import {
   splitTop,
 } from '../overlay/boxes';
 import { groupDrawings, type Drawing } from '../overlay/Drawing';
-import { getFrameBox } from '../overlay/safeArea';
+import { FOOTER_GAP_U, getFrameBox } from '../overlay/safeArea';
 import type { Stage } from '../overlay/Stage';
 import { createScrim } from '../overlay/createScrim';
 
@@ -30,10 +30,11 @@ export interface Regions {
 
 const COLUMN_WIDTH_U = 72;
 const SECTION_GAP_U = 3;
-const ROUTE_SIDE_MARGIN_U = 9;
-/** Markers stand above their ground point, so the route keeps further from what is above it. */
-const ROUTE_TOP_MARGIN_U = 6;
-const ROUTE_BOTTOM_MARGIN_U = 4.2;
+/** The camera keeps the route about 3 U inside its box, in addition to these margins. */
+const ROUTE_MARGIN_X_U = 4.5;
+const ROUTE_MARGIN_Y_U = 0.5;
+/** Clears Cinema's letterbox and the branding card. */
+const COLUMN_ROUTE_MARGIN_Y_U = 13.5;
 
 export const getPosterArrangement = (aspect: Aspect): Arrangement => (aspect === '16:9' ? 'column' : 'split');
 
@@ -56,12 +57,7 @@ export function divideArea(
 ): Regions {
   const frame = getFrameBox(aspect);
   const getRouteBetween = (topU: number, bottomU: number) =>
-    createBox(
-      ROUTE_SIDE_MARGIN_U,
-      topU + ROUTE_TOP_MARGIN_U,
-      frame.widthU - ROUTE_SIDE_MARGIN_U,
-      bottomU - ROUTE_BOTTOM_MARGIN_U,
-    );
+    insetBox(createBox(0, topU, frame.widthU, bottomU), ROUTE_MARGIN_X_U, ROUTE_MARGIN_Y_U);
   const stackHeightU = headHeightU + SECTION_GAP_U + footHeightU;
 
   switch (arrangement) {
@@ -72,16 +68,29 @@ export function divideArea(
     }
     case 'stacked': {
       const [head, foot] = splitTop({ ...area, heightU: stackHeightU }, headHeightU, SECTION_GAP_U);
-      const route = getRouteBetween(getBottom(foot), getBottom(area) + ROUTE_BOTTOM_MARGIN_U - 1);
-      return { arrangement, head, foot, route };
+      return {
+        arrangement,
+        head,
+        foot,
+        route: getRouteBetween(getBottom(foot), getBottom(area) + FOOTER_GAP_U),
+      };
     }
     case 'column': {
       const column = alignBox({ widthU: COLUMN_WIDTH_U, heightU: stackHeightU }, area, 'start', 'center');
       const [head, foot] = splitTop(column, headHeightU, SECTION_GAP_U);
       const [, besideColumn] = splitLeft(frame, getRight(column));
-      return { arrangement, head, foot, route: insetBox(besideColumn, ROUTE_SIDE_MARGIN_U, 18) };
+      const route = insetBox(besideColumn, ROUTE_MARGIN_X_U, COLUMN_ROUTE_MARGIN_Y_U);
+      return { arrangement, head, foot, route };
     }
   }
+}
+
+/** Keeps the route clear of a plate that extends `overhangU` beyond the head or the foot. */
+export function avoidOverhang(regions: Regions, overhangU: number): Regions {
+  return {
+    ...regions,
+    route: insetBox(regions.route, regions.arrangement === 'column' ? overhangU : 0, overhangU),
+  };
 }
 
 /** Shades the picture behind the head and the foot. */

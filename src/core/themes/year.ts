@@ -22,9 +22,9 @@ import { createRegionScrims, divideArea, getPosterArrangement, getSummaryArrange
 import type { Theme } from './Theme';
 
 const INTRO_HEIGHTS_U: Readonly<Record<Aspect, readonly [head: number, foot: number]>> = {
-  '9:16': [43, 22],
-  '4:5': [38, 19],
-  '1:1': [29, 17],
+  '9:16': [37, 20],
+  '4:5': [33, 19],
+  '1:1': [26, 17],
   '16:9': [39, 26],
 };
 const OUTRO_HEAD_HEIGHTS_U: Readonly<Record<Aspect, number>> = {

@@ -52,6 +52,7 @@ const SCENARIOS: Record<string, OverlaySpec> = {
     'Ägypten (Querfeldein)',
   ),
   'a triathlon': { ...triathlon, hasBranding: false },
+  'the legend of a line coloured by pace': { ...marathon, legend: { metric: 'pace', low: 0.9, high: 1.5 } },
   'a crew of 21': { ...marathon, crew },
   'a ride with a Japanese title and a long map credit': {
     ...buildSpec(

@@ -33,7 +33,7 @@ export function getBreakdownHeight(spec: OverlaySpec): number {
   const chartHeightsU = {
     crew: Math.min(4.2 * spec.crew.length, maxTableHeightU),
     legs: Math.min(4.2 * spec.summary.segments.length, maxTableHeightU),
-    splits: isCompact ? 15 : 19,
+    splits: isCompact ? 14 : 17,
     profile: 9,
     none: 0,
   };

@@ -45,12 +45,12 @@ function createRisingRow(stage: Stage, figures: readonly Figure[], box: Box) {
   return { blocks, drawings: blocks.map((block) => addRise(block.box, block.draw)) };
 }
 
-/** The workout's totals: one strong figure in the accent colour, and the rest small. */
+/** The workout's totals: one strong figure, and the rest small. */
 export function createTotals(stage: Stage, box: Box, density: SummaryDensity): Drawing {
   const figures = listTotals(stage.spec, stage);
   const smallFigures = figures.slice(1, 1 + MAX_SMALL_FIGURE_COUNTS[density]);
   const heroLine = density === 'roomy' ? splitTop(box, HERO_HEIGHTS_U.roomy)[0] : box;
-  const heroStage = { ...stage, palette: { ...stage.palette, text: stage.palette.accent } };
+  const heroStage = { ...stage, palette: { ...stage.palette, text: stage.palette.accentText } };
   const [heroArea] = splitLeft(heroLine, HERO_WIDTH_FRACTIONS[density] * box.widthU);
   const hero = createRisingRow(heroStage, figures.slice(0, 1), heroArea);
   const [, besideHero] = splitLeft(

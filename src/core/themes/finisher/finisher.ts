@@ -1,5 +1,5 @@
 import type { Aspect, Box } from '../../basics/frameGeometry';
-import { alignBox, insetBox, splitLeft, splitTop } from '../../overlay/boxes';
+import { alignBox, getRight, insetBox, splitLeft, splitTop } from '../../overlay/boxes';
 import { addSlide, groupDrawings, staggerDrawings, type Drawing } from '../../overlay/Drawing';
 import { getRaceTitle, getShownDate, joinWithDots } from '../../overlay/headings';
 import type { OverlaySpec } from '../../overlay/OverlaySpec';
@@ -8,8 +8,13 @@ import { getLabelStyle, getTitleStyle, omitStat, type Stage } from '../../overla
 import type { ChartStyle } from '../../overlay/summary/createSplitBars';
 import { createSummary, getSummaryHeight } from '../../overlay/summary/createSummary';
 import { fitText } from '../../overlay/text/fitText';
-
-import { centerArea, createRegionScrims, divideArea, getSummaryArrangement } from '../regions';
+import {
+  centerArea,
+  createRegionScrims,
+  divideArea,
+  getPosterArrangement,
+  getSummaryArrangement,
+} from '../regions';
 import type { Theme } from '../Theme';
 import { createBib } from './createBib';
 import { createRaceClock } from './createRaceClock';
@@ -70,7 +75,7 @@ export const finisher: Theme = {
   },
   intro: {
     layOut(spec) {
-      const arrangement = getSummaryArrangement(spec.aspect);
+      const arrangement = getPosterArrangement(spec.aspect);
       const [, area] = splitIntroTape(spec);
       return arrangement === 'split'
         ? divideArea(spec.aspect, area, arrangement, 0, SMALL_SIZES.bib.heightU + 3)
@@ -81,8 +86,9 @@ export const finisher: Theme = {
       const bibBox = isSideBySide
         ? alignBox(SMALL_SIZES.bib, insetBox(foot, 1), 'start', 'center')
         : alignBox(LARGE_SIZES.bib, head, 'center', 'start');
+      const smallClockWidthU = Math.min(SMALL_SIZES.clock.widthU, getRight(foot) - getRight(bibBox) - 3);
       const clockBox = isSideBySide
-        ? alignBox(SMALL_SIZES.clock, foot, 'end', 'center')
+        ? alignBox({ ...SMALL_SIZES.clock, widthU: smallClockWidthU }, foot, 'end', 'center')
         : alignBox(LARGE_SIZES.clock, foot, 'center', 'start');
       const finishTimeS = getFinishTime(stage.spec);
       const clock = finishTimeS === null ? null : createRaceClock(stage, clockBox, finishTimeS, 'stopped');
