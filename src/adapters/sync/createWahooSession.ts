@@ -74,19 +74,19 @@ export function createWahooSession(environment: WahooEnvironment) {
    * a user only ten unrevoked tokens.
    */
   async function sendWithToken(path: string, init: RequestInit): Promise<Result<Reply, SyncFailure>> {
-    const send = ({ accessToken }: Tokens) =>
+    const sendBearerRequest = ({ accessToken }: Tokens) =>
       sendRequest(environment, apiUrl + path, {
         ...init,
         headers: { Authorization: `Bearer ${accessToken}` },
       });
     const tokens = await readTokens();
     if (!tokens) return fail({ kind: 'signedOut' });
-    const reply = await send(tokens);
+    const reply = await sendBearerRequest(tokens);
     if (!reply.ok || reply.value.status !== 401) return reply;
 
     const grant = { grant_type: 'refresh_token', refresh_token: tokens.refreshToken };
     const refreshed = await requestTokens(grant, tokens.codeVerifier);
-    if (refreshed.ok) return send(refreshed.value);
+    if (refreshed.ok) return sendBearerRequest(refreshed.value);
     if (refreshed.failure.kind === 'signedOut') await secretStore.deleteSecret();
     return refreshed;
   }

@@ -2,7 +2,7 @@ import { gpx } from './gpx';
 import { tcx } from './tcx';
 import { MAX_POINT_COUNT } from './WorkoutFormat';
 
-const CHUNK_BYTES = 1024 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 const TAG_END_BYTE = '>'.charCodeAt(0);
 
 /** Resolves to at most `byteCount` bytes from `offset`. */

@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
-// fit-file-parser decodes a whole file in one blocking call and refuses an unfinished one. This reader streams
-// instead, so an import can show progress, be cancelled, and keep only the fields that it uses.
+// fit-file-parser decodes every field of a file in one blocking call and refuses an unfinished one. This reader streams
+// instead, so an import can show progress, be cancelled, and decode only the fields that it uses.
 
 const SIGNATURE = '.FIT';
 const MIN_HEADER_BYTES = 12;

@@ -4,7 +4,7 @@ import type { Language } from '../language/Language';
 import type { LineMetric } from '../route/LineStyle';
 import type { StatId } from '../stats/StatId';
 import type { Summary } from '../stats/Summary';
-import type { Totals } from '../workout/Analysis';
+import type { PaceTotals } from '../workout/Analysis';
 import type { Decoration } from './Decoration';
 
 export const THEME_IDS = ['basic', 'minimal', 'year', 'finisher', 'cinema', 'magazine', 'polaroid'] as const;
@@ -16,7 +16,7 @@ export type PanelThemeId = (typeof PANEL_THEME_IDS)[number];
 export interface CrewEntry {
   readonly name: string;
   readonly color: HexColor;
-  readonly totals: Totals;
+  readonly totals: PaceTotals;
 }
 
 /** The values at the ends of the line's colour ramp: metres per second, beats per minute, or rise over run. */

@@ -1,4 +1,5 @@
 import { clamp } from '../basics/interpolation';
+import { toSingleLine } from '../basics/toSingleLine';
 import type { HexColor } from '../basics/units';
 import type { StatId } from '../stats/StatId';
 import type { Project, ProjectEdit } from './Project';
@@ -10,8 +11,6 @@ export const MAX_HEART_RATE_RANGE_BPM = { min: 100, max: 230 };
 type GraphicsChoice = Partial<
   Pick<Project, 'themeId' | 'panelTheme' | 'routeColorBy' | 'units' | 'videoLang'>
 >;
-
-const truncateText = (text: string, maxLength: number) => [...text].slice(0, maxLength).join('').trim();
 
 export function setGraphicsChoice(choice: GraphicsChoice): ProjectEdit {
   return (project) => ({ ...project, ...choice });
@@ -33,11 +32,11 @@ export function setMaxHeartRate(heartRateBpm: number | null): ProjectEdit {
 }
 
 export function setRaceName(text: string): ProjectEdit {
-  return (project) => ({ ...project, raceName: truncateText(text, MAX_RACE_NAME_LENGTH) });
+  return (project) => ({ ...project, raceName: toSingleLine(text, MAX_RACE_NAME_LENGTH) });
 }
 
 export function setBib(text: string): ProjectEdit {
-  return (project) => ({ ...project, bib: truncateText(text, MAX_BIB_LENGTH) });
+  return (project) => ({ ...project, bib: toSingleLine(text, MAX_BIB_LENGTH) });
 }
 
 /** Null returns to the recording's time, and 0 shows no time. */

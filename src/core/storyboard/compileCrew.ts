@@ -5,12 +5,13 @@ import { getEditedWorkout, type EditedWorkout } from '../project/getEditedWorkou
 import { listAthleteNames } from '../project/listAthleteNames';
 import { listCrewWorkouts, type RouteInput } from '../project/RouteInput';
 import { getCrewOffsetS } from '../route/getCrewOffsetS';
+import type { PaceTotals } from '../workout/Analysis';
 import { getWorkoutRange } from '../workout/analyzeRange';
 import { computePaceTotals } from '../workout/computeTotals';
 import type { Workout } from '../workout/Workout';
 
 /** A member's recording is cut only at the ends at which the owner's is trimmed. */
-function computeMemberTotals({ workout: owner, range }: EditedWorkout, member: Workout): CrewEntry['totals'] {
+function computeMemberTotals({ workout: owner, range }: EditedWorkout, member: Workout): PaceTotals {
   const { track, segments, analysis, isTimed } = member;
   const offsetS = getCrewOffsetS(owner, member);
   const lastS = getWorkoutRange(member).endS;
@@ -18,7 +19,7 @@ function computeMemberTotals({ workout: owner, range }: EditedWorkout, member: W
   const endS = range.endS < getWorkoutRange(owner).endS ? clamp(range.endS - offsetS, 0, lastS) : lastS;
   if (startS === 0 && endS === lastS) return analysis.totals;
   const input = { series: track, segments, pauses: analysis.pauses, isTimed };
-  return { ...analysis.totals, ...computePaceTotals(input, { startS, endS }) };
+  return computePaceTotals(input, { startS, endS });
 }
 
 /** The owner first; empty without a crew. */

@@ -18,7 +18,6 @@ import type { LineStyle } from '../route/LineStyle';
 import { measureLineMetric } from '../route/measureLineMetric';
 import type { RouteSeries } from '../route/RouteSet';
 import { STAT_IDS } from '../stats/StatId';
-import type { Summary } from '../stats/Summary';
 import { getFraming } from '../themes/getFraming';
 import { compileAthletes } from './compileAthletes';
 import { compileCrew } from './compileCrew';

@@ -31,13 +31,13 @@ function createEase(cue: Cue, { easeS, minSpeed }: Slowdown, base: BaseClock, tr
   const radiusS = easeS / (1 + 1 / minSpeed);
   const fromS = Math.max(0, centerS - radiusS);
   const toS = Math.min(travelS, centerS + radiusS);
-  const integrate = (baseS: number) => integrateBell((baseS - centerS) / radiusS);
+  const getBellArea = (baseS: number) => integrateBell((baseS - centerS) / radiusS);
   return {
     delayS: easeS - 2 * radiusS,
     knotsS: Array.from({ length: KNOTS_PER_EASE + 1 }, (_value, index) =>
       interpolateSeries(base.baseS, base.workoutS, lerp(fromS, toS, index / KNOTS_PER_EASE)),
     ),
-    getShare: (_workoutS, baseS) => getFraction(integrate(baseS), integrate(fromS), integrate(toS)),
+    getShare: (_workoutS, baseS) => getFraction(getBellArea(baseS), getBellArea(fromS), getBellArea(toS)),
   };
 }
 

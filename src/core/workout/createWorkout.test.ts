@@ -107,13 +107,13 @@ test('splits follow each unit and leave out a stop', () => {
     speedMps: 2.5,
     stops: [{ startS: 500, durationS: 200 }],
   }).analysis;
-  const round = (split) => [Math.round(split.distanceM), Math.round(split.durationS)];
-  expect(splits.km.map(round)).toEqual([
+  const roundSplit = (split) => [Math.round(split.distanceM), Math.round(split.durationS)];
+  expect(splits.km.map(roundSplit)).toEqual([
     [1000, 400],
     [1000, 400],
     [500, 200],
   ]);
-  expect(splits.mi.map(round)).toEqual([
+  expect(splits.mi.map(roundSplit)).toEqual([
     [1609, 644],
     [891, 356],
   ]);

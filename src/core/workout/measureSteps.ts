@@ -18,12 +18,12 @@ export interface Steps {
 }
 
 export function measureSteps(fixes: readonly Fix[], cruiseSpeedMps: number): Steps {
-  const measure = (getValue: (from: Fix, to: Fix) => number) =>
+  const mapSteps = (getValue: (from: Fix, to: Fix) => number) =>
     createColumn(fixes.length, (index) =>
       getValue(getAt(fixes, Math.max(0, index - 1)), getAt(fixes, index)),
     );
-  const lengthM = measure(getDistanceM);
-  const durationS = measure((from, to) => to.timeS - from.timeS);
+  const lengthM = mapSteps(getDistanceM);
+  const durationS = mapSteps((from, to) => to.timeS - from.timeS);
   const speedMps = lengthM.map((stepM, index) => (index === 0 ? 0 : stepM / getAt(durationS, index)));
   const expectedSpeedMps = applyMedianFilter(speedMps, LOCAL_RADIUS_COUNT).map((localSpeedMps) =>
     Math.max(localSpeedMps, cruiseSpeedMps),

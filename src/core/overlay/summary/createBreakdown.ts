@@ -4,7 +4,7 @@ import { formatDuration } from '../../language/formatTime';
 import { formatSportDistance } from '../../stats/distance';
 import { formatSportSpeed } from '../../stats/pace';
 import { getShownProfile, isStatShown } from '../../stats/stats';
-import type { Totals } from '../../workout/Analysis';
+import type { PaceTotals } from '../../workout/Analysis';
 import type { Sport } from '../../workout/Workout';
 import { splitBottom } from '../boxes';
 import { getSegmentName } from '../cards/describeCard';
@@ -42,7 +42,7 @@ export function getBreakdownHeight(spec: OverlaySpec): number {
 }
 
 /** Time, distance and pace. `sport` is null in a transition, which has only a time. */
-function listRowValues(stage: Stage, totals: Totals, sport: Sport | null): string[] {
+function listRowValues(stage: Stage, totals: PaceTotals, sport: Sport | null): string[] {
   const { elapsedS, distanceM, averageSpeedMps } = totals;
   const hasDistance = sport !== null && distanceM > 0;
   const hasPace = hasDistance && sport !== 'multi' && averageSpeedMps !== null;
