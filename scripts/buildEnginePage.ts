@@ -14,6 +14,14 @@ const CONTENT_SECURITY_POLICY = [
   'connect-src https: http:',
 ].join('; ');
 
+/** esbuild leaves regular expressions unescaped, and one such character makes Hermes store the page as UTF-16. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Bundles `entryPath` (relative to the repository root) into one self-contained HTML page. */
 export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise<string> {
   const { outputFiles } = await build({
@@ -30,6 +38,6 @@ export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     '<style>html,body,canvas{display:block;margin:0;width:100%;height:100%;overflow:hidden}</style>',
-    `<body><script>${outputFiles.map((file) => file.text).join('')}</script></body></html>`,
+    `<body><script>${outputFiles.map((file) => escapeNonAscii(file.text)).join('')}</script></body></html>`,
   ].join('');
 }
