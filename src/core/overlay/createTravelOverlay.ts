@@ -27,6 +27,8 @@ export interface Overlay {
 export const TRAVEL_TRANSITION_S = 0.5;
 /** What a card displaces is gone by this point of the card's entrance. */
 const YIELD_FRACTION = 0.3;
+/** The travelled line passes behind the panel, and must not compete with its figures. */
+const PANEL_SCRIM_STRENGTH = 1.3;
 
 function getTravelProgress({ videoS, phases }: OverlayFrame): number {
   const endS = phases.durationS - phases.outroS;
@@ -42,7 +44,8 @@ function getTravelProgress({ videoS, phases }: OverlayFrame): number {
 export function createTravelOverlay(stage: Stage): Overlay {
   const layout = layOutTravel(stage.spec);
   const hasScrim = PANEL_THEMES[stage.spec.panelTheme].backing === 'scrim';
-  const scrim = hasScrim && layout.panel ? createScrim(stage, 'bottom', layout.panel.box) : null;
+  const scrim =
+    hasScrim && layout.panel ? createScrim(stage, 'bottom', layout.panel.box, PANEL_SCRIM_STRENGTH) : null;
   const getPanel = layout.panel && createPanel(stage, layout.panel);
   const header = createHeader(stage, layout.header);
   const getStandings = layout.standings && createStandings(stage, layout.standings);

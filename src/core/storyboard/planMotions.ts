@@ -5,6 +5,7 @@ import { resampleSeries } from '../basics/resampleSeries';
 import { RADIANS_PER_DEGREE, type VideoS } from '../basics/units';
 import { unwrapAngleDeg } from '../basics/unwrapAngleDeg';
 import type { Ground } from '../geo/Ground';
+import { placeOnGround } from '../geo/placeOnGround';
 import { listPathBreaks } from '../route/pathIntervals';
 import type { RoutePath, RouteSet } from '../route/RouteSet';
 import { toVideoInterval, type Timeline } from '../timeline/Timeline';
@@ -44,10 +45,9 @@ function planPathMotion(
   ground: Ground,
 ): Motion {
   const ysM = resampleSeries(path.timeS, path.yM, workoutTimesS);
-  const points = resampleSeries(path.timeS, path.xM, workoutTimesS).map((xM, index) => {
-    const yM = getAt(ysM, index);
-    return { xM, yM, zM: ground.getHeightM(xM, yM) };
-  });
+  const points = resampleSeries(path.timeS, path.xM, workoutTimesS).map((xM, index) =>
+    placeOnGround({ xM, yM: getAt(ysM, index) }, ground),
+  );
 
   let headingDeg = 0;
   const steps = points.slice(1).map((to, index) => {

@@ -7,6 +7,8 @@ import { paintSoftShadow, RIM_COLOR } from './markerStyle';
 
 const RIM_RADIUS_U = 2.3;
 const CORE_RADIUS_U = 1.6;
+/** Sets a pale core off from the white rim. */
+const CORE_EDGE = { stroke: 'rgba(6, 10, 16, 0.3)', strokeWidthU: 0.2 };
 const PULSE_RADIUS_U = 6;
 const PULSE_PERIOD_S = 1.6;
 
@@ -22,5 +24,5 @@ export function paintDot(pen: Pen, { marker }: AthleteFrame, videoS: VideoS): vo
   });
   paintSoftShadow(pen, { xU: 0, yU: 0.3 }, 3.1, 3.1);
   pen.drawEllipse(ORIGIN, RIM_RADIUS_U, RIM_RADIUS_U, { fill: RIM_COLOR });
-  pen.drawEllipse(ORIGIN, CORE_RADIUS_U, CORE_RADIUS_U, { fill: marker.color });
+  pen.drawEllipse(ORIGIN, CORE_RADIUS_U, CORE_RADIUS_U, { fill: marker.color, ...CORE_EDGE });
 }
