@@ -22,6 +22,6 @@ test('beside an unreadable file, a rotated photo is added upright at its capture
   const photo = await buildPhoto({ orientation: 6, takenAt: '2026:06:14 09:15:00' });
   await pickPhotos(app, [Buffer.from('not a photo'), photo]);
 
-  await app.page.getByText("Couldn't read 1 photo").waitFor();
+  await app.page.getByText('Couldn’t read 1 photo').waitFor();
   expect((await app.getProject()).photos).toMatchObject([{ workoutS: 900, aspectRatio: 3 / 4 }]);
 });

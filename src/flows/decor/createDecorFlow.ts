@@ -27,19 +27,15 @@ export function createDecorFlow(
   context: Pick<FlowContext, 'ports' | 'store' | 'notices' | 'purchases' | 'library' | 'editor'>,
 ) {
   const { ports, store, editor } = context;
-  const { setDraft, ...selection } = createDecorSelection(context);
-  const photoImport = createPhotoImport(context, (photoId) => {
-    if (store.get(selection.sheetItemAtom)) return;
-    selection.selectItem(photoId);
-    selection.revealSelectedItem();
-  });
+  const selection = createDecorSelection(context);
+  const photoImport = createPhotoImport(context, selection);
 
   function saveDecoration(decoration: Decoration, coalesceKey?: string): void {
     selection.selectItem(decoration.id);
     // The draft covers the moment in which the decoration enters or leaves the project, so its sheet stays mounted.
-    setDraft(decoration);
+    selection.setDraft(decoration);
     editor.applyEdit(putDecoration(decoration), { coalesceKey });
-    if (!isDecorationBlank(decoration)) setDraft(null);
+    if (!isDecorationBlank(decoration)) selection.setDraft(null);
     selection.revealSelectedItem();
   }
 

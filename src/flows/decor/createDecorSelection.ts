@@ -14,6 +14,8 @@ interface Selection {
 /** An item is animating in or out for about this long at each end of its clip. */
 const TRANSITION_S = 0.5;
 
+export type DecorSelection = ReturnType<typeof createDecorSelection>;
+
 /** The open project's items, which of them is selected, and whether its sheet is open. */
 export function createDecorSelection({
   store,
@@ -23,9 +25,9 @@ export function createDecorSelection({
   const { preview } = editor;
   const selectionAtom = atom<Selection | null>(null);
   const itemsAtom = atom((get): readonly DecorItem[] => {
-    const project = get(editor.projectAtom);
+    const loaded = get(editor.loadedProjectAtom);
     const storyboard = get(editor.storyboardAtom);
-    return project && storyboard ? listDecorItems(project, storyboard, get(purchases.tierAtom)) : [];
+    return loaded && storyboard ? listDecorItems(loaded, storyboard, get(purchases.tierAtom)) : [];
   });
   const selectedItemAtom = atom((get): DecorItem | null => {
     const selection = get(selectionAtom);

@@ -127,3 +127,11 @@ test('an import that ends while a text is being written leaves its sheet open', 
   await importing;
   expect(getSheetItem().kind).toBe('text');
 });
+
+test('photos that a short video has no room for are kept, and the user is told', async () => {
+  const { pickPhotos, getProject, getNotice } = await buildImport(Array(10).fill(buildPicked()), {
+    fixedS: 10,
+  });
+  await pickPhotos();
+  expect([getProject().photos.length, getNotice().hintKey]).toEqual([10, 'decor.parked.tooManyPhotos']);
+});

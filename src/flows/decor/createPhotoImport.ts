@@ -1,16 +1,15 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { UserAssetId } from '../../core/basics/AssetId';
 import { clamp, getAt } from '../../core/basics/interpolation';
-import { containsTime } from '../../core/basics/intervals';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import { TIER_LIMITS } from '../../core/entitlement/tiers';
-import { getEditedWorkout } from '../../core/project/getEditedWorkout';
 import { addPhotos } from '../../core/project/photoEdits';
 import { placePhotos } from '../../core/project/placePhotos';
 import type { DiskFull } from '../../ports/FileStore';
 import type { PickedPhoto } from '../../ports/Photos';
 import { STORAGE_FULL_NOTICE } from '../createNotices';
 import type { FlowContext } from '../FlowContext';
+import type { DecorSelection } from './createDecorSelection';
 import { describePhotoImport, PHOTO_LIMIT_NOTICE } from './describePhotoImport';
 
 export interface PhotoImportProgress {
@@ -41,7 +40,7 @@ export function createPhotoImport(
     library,
     editor,
   }: Pick<FlowContext, 'ports' | 'store' | 'notices' | 'library' | 'editor'>,
-  onAdded: (firstPhotoId: string) => void,
+  selection: DecorSelection,
 ) {
   const progressAtom = atom<PhotoImportProgress | null>(null);
   let controller = new AbortController();
@@ -73,7 +72,7 @@ export function createPhotoImport(
   function addCopies(copies: readonly CopiedPhoto[]) {
     const loaded = store.get(editor.loadedProjectAtom);
     const storyboard = store.get(editor.storyboardAtom);
-    if (!loaded || !storyboard || copies.length === 0) return { hasSpread: false, hasParked: false };
+    if (!loaded || !storyboard || copies.length === 0) return {};
     const placements = placePhotos(copies, loaded, storyboard.timeline);
     const photos = copies.map(({ assetId, widthPx, heightPx }, index) => ({
       id: ports.system.createId(),
@@ -83,11 +82,18 @@ export function createPhotoImport(
       workoutS: getAt(placements, index).workoutS,
     }));
     editor.applyEdit(addPhotos(photos));
-    onAdded(getAt(photos, 0).id);
-    const { range } = getEditedWorkout(loaded.project, loaded.workout);
+    if (!store.get(selection.sheetItemAtom)) {
+      selection.selectItem(getAt(photos, 0).id);
+      selection.revealSelectedItem();
+    }
+    const parkedItems = store
+      .get(selection.itemsAtom)
+      .filter((item) => item.kind === 'photo')
+      .filter(({ clip }) => !clip);
     return {
       hasSpread: placements.some(({ method }) => method === 'spread'),
-      hasParked: placements.some(({ workoutS }) => !containsTime(range, workoutS)),
+      hasOutsideTrim: parkedItems.some(({ photo, isOutsideTrim }) => isOutsideTrim && photos.includes(photo)),
+      isVideoTooShort: parkedItems.some(({ isOutsideTrim }) => !isOutsideTrim),
     };
   }
 

@@ -1,12 +1,14 @@
 import { TIER_LIMITS } from '../../core/entitlement/tiers';
+import type { MessageKey } from '../../core/language/Catalogue';
 import type { Notice } from '../createNotices';
 
 interface PhotoImportOutcome {
   readonly addedCount: number;
   readonly unreadableCount: number;
   readonly isOverLimit: boolean;
-  readonly hasSpread: boolean;
-  readonly hasParked: boolean;
+  readonly hasSpread?: boolean;
+  readonly hasOutsideTrim?: boolean;
+  readonly isVideoTooShort?: boolean;
 }
 
 export const PHOTO_LIMIT_NOTICE: Notice = {
@@ -16,9 +18,15 @@ export const PHOTO_LIMIT_NOTICE: Notice = {
   parameters: { max: TIER_LIMITS.pro.maxItemCounts.photo },
 };
 
+function getPlacementHintKey(outcome: PhotoImportOutcome): MessageKey | null {
+  if (outcome.isVideoTooShort) return 'decor.parked.tooManyPhotos';
+  if (outcome.hasOutsideTrim) return 'decor.import.parked.hint';
+  return outcome.hasSpread ? 'decor.import.spread.hint' : null;
+}
+
 /** The most important thing to tell the user; null when every photo shows where it was taken. */
 export function describePhotoImport(outcome: PhotoImportOutcome): Notice | null {
-  const { addedCount, unreadableCount, isOverLimit, hasSpread, hasParked } = outcome;
+  const { addedCount, unreadableCount, isOverLimit } = outcome;
   if (isOverLimit && unreadableCount === 0) return PHOTO_LIMIT_NOTICE;
   if (unreadableCount > 0) {
     const isRestAdded = addedCount > 0 && !isOverLimit;
@@ -29,11 +37,12 @@ export function describePhotoImport(outcome: PhotoImportOutcome): Notice | null 
       parameters: { count: unreadableCount },
     };
   }
-  if (!hasParked && !hasSpread) return null;
+  const hintKey = getPlacementHintKey(outcome);
+  if (!hintKey) return null;
   return {
     tone: 'info',
     messageKey: 'decor.import.added',
-    hintKey: hasParked ? 'decor.import.parked.hint' : 'decor.import.spread.hint',
+    hintKey,
     parameters: { count: addedCount },
   };
 }

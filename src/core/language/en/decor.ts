@@ -15,6 +15,7 @@ export const decor = {
   'decor.list.timing': 'At {time} for {duration} s',
   'decor.parked.decoration': 'Starts after the video ends',
   'decor.parked.photo': 'In a part that you trimmed off',
+  'decor.parked.tooManyPhotos': 'Too many photos for this length. Make the video longer or delete some.',
   'decor.parked.restore': 'Move into the video',
   'decor.locked.text': {
     one: 'Free videos have {count} text. This one needs Pro.',
@@ -58,7 +59,7 @@ export const decor = {
   'decor.import.spread.hint':
     'Photos with no time or place from this workout are spread along the route. Drag them to where they belong.',
   'decor.import.parked.hint': 'Photos from a part that you trimmed off are listed under “Not in the video”.',
-  'decor.import.unreadable': { one: "Couldn't read {count} photo", other: "Couldn't read {count} photos" },
+  'decor.import.unreadable': { one: 'Couldn’t read {count} photo', other: 'Couldn’t read {count} photos' },
   'decor.import.unreadable.hint': 'Check that it opens in your photo app, then try again.',
   'decor.import.unreadable.partial.hint': 'The rest were added.',
   'decor.import.limit': 'A video holds up to {max} photos',

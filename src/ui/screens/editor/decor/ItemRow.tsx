@@ -20,8 +20,14 @@ import { PhotoImage } from './PhotoImage';
 
 const ICONS = { text: Type, emoji: Smile };
 
-function describeTiming({ kind, clip }: DecorItem, t: Translator): string {
-  if (!clip) return t(kind === 'photo' ? 'decor.parked.photo' : 'decor.parked.decoration');
+function describeParking(item: DecorItem, t: Translator): string {
+  if (item.kind !== 'photo') return t('decor.parked.decoration');
+  return t(item.isOutsideTrim ? 'decor.parked.photo' : 'decor.parked.tooManyPhotos');
+}
+
+function describeTiming(item: DecorItem, t: Translator): string {
+  const { clip } = item;
+  if (!clip) return describeParking(item, t);
   return t('decor.list.timing', {
     time: formatDuration(clip.startS),
     duration: formatNumber(getDurationS(clip), t.language, 1),
