@@ -41,7 +41,7 @@ export function Slider({ rail, ...track }: SliderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACE.sm, marginBottom: -SPACE.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: -SPACE.xs },
   label: { flex: 1 },
   rail: { height: 4, borderRadius: 2, backgroundColor: COLORS.line },
   fill: { height: 4, borderRadius: 2, backgroundColor: COLORS.accent },
