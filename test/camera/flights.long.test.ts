@@ -26,7 +26,7 @@ test('400 random routes over steep ground keep every limit', () => {
       const { storyboard, ground } = buildFlightCase(flightCase);
       expectFlightLimits(measureFlight(storyboard, ground));
     }),
-    { seed: 400, numRuns: 400 },
+    { seed: 400, numRuns: 400, endOnFailure: true },
   );
 });
 

@@ -8,6 +8,8 @@ import { buildWorkout } from '../builders/buildWorkout';
 import { buildMountains } from './grounds';
 
 const POINT_COUNT = 600;
+/** The importer takes a smaller tangle for GPS wander at a standstill, and finds no route. */
+const MIN_LAP_M = 400;
 
 /** Equal straight legs joined by `turnsDeg`, then a leg back to the start if there is a further lap. */
 function createLapPath(turnsDeg: readonly number[], lapCount: number) {
@@ -30,25 +32,27 @@ function createLapPath(turnsDeg: readonly number[], lapCount: number) {
 }
 
 /** Routes from 600 m to 430 km, with every camera setting, over steep ground. */
-export const arbitraryFlightCase = fc.record({
-  groundSeed: fc.nat(1000),
-  turnsDeg: fc.array(fc.integer({ min: -175, max: 175 }), { minLength: 1, maxLength: 40, size: 'max' }),
-  lapCount: fc.constantFrom(1, 1, 1, 2, 6),
-  speedMps: fc.constantFrom(1, 3, 7, 12),
-  durationS: fc.constantFrom(600, 1800, 3600, 10_800, 36_000),
-  project: fc.record({
-    camera: fc.constantFrom(...CAMERA_MODES),
-    aspect: fc.constantFrom(...ASPECTS),
-    themeId: fc.constantFrom(...THEME_IDS),
-    mapStyle: fc.constantFrom('satellite', 'standard'),
-    cameraHeading: fc.constantFrom('auto', 'north'),
-    cameraDistance: fc.constantFrom(0, -1, 1),
-    highlightEmphasis: fc.constantFrom(0, 0.6, 1),
-    privacyM: fc.constantFrom(0, 300),
-    lengthMode: fc.constant('fixed'),
-    fixedS: fc.constantFrom(30, 10, 16, 45),
-  }),
-});
+export const arbitraryFlightCase = fc
+  .record({
+    groundSeed: fc.nat(1000),
+    turnsDeg: fc.array(fc.integer({ min: -175, max: 175 }), { minLength: 1, maxLength: 40, size: 'max' }),
+    lapCount: fc.constantFrom(1, 1, 1, 2, 6),
+    speedMps: fc.constantFrom(1, 3, 7, 12),
+    durationS: fc.constantFrom(600, 1800, 3600, 10_800, 36_000),
+    project: fc.record({
+      camera: fc.constantFrom(...CAMERA_MODES),
+      aspect: fc.constantFrom(...ASPECTS),
+      themeId: fc.constantFrom(...THEME_IDS),
+      mapStyle: fc.constantFrom('satellite', 'standard'),
+      cameraHeading: fc.constantFrom('auto', 'north'),
+      cameraDistance: fc.constantFrom(0, -1, 1),
+      highlightEmphasis: fc.constantFrom(0, 0.6, 1),
+      privacyM: fc.constantFrom(0, 300),
+      lengthMode: fc.constant('fixed'),
+      fixedS: fc.constantFrom(30, 10, 16, 45),
+    }),
+  })
+  .filter(({ speedMps, durationS, lapCount }) => (speedMps * durationS) / lapCount >= MIN_LAP_M);
 
 type FlightCase = typeof arbitraryFlightCase extends fc.Arbitrary<infer Case> ? Case : never;
 

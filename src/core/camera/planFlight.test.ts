@@ -51,7 +51,7 @@ describe('limits', () => {
         const { storyboard, ground } = buildFlightCase(flightCase);
         expectFlightLimits(measureFlight(storyboard, ground));
       }),
-      { seed: 4, numRuns: 40 },
+      { seed: 4, numRuns: 40, endOnFailure: true },
     );
   });
 
