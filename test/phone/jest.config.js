@@ -27,4 +27,4 @@ function createProject(platform) {
 }
 
 // The first test of a run waits for Babel to transform the whole app.
-module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: 1, testTimeout: 600_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: 2, testTimeout: 600_000 };
