@@ -19,6 +19,7 @@ export function ToolPanel({ style, children }: ToolPanelProps) {
 
 const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

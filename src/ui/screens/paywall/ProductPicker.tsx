@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { getYearlySavingPercent, type Product, type ProductId } from '../../../core/entitlement/products';
 import type { Translator } from '../../../core/language/Translator';
 import { Text } from '../../kit/Text';
-import { COLORS, RADIUS, SPACE } from '../../kit/tokens';
+import { COLORS, COLUMN_MAX_FONT_SCALE, RADIUS, SPACE } from '../../kit/tokens';
 import { Touchable } from '../../kit/Touchable';
 import { useTranslator } from '../../shell/useTranslator';
 
@@ -46,7 +46,7 @@ export function ProductPicker({ products, selectedId, onChange }: ProductPickerP
             </View>
             <View style={styles.price}>
               <Text variant="figure">{product.displayPrice}</Text>
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={COLUMN_MAX_FONT_SCALE}>
                 {t(`product.${product.id}.period`)}
               </Text>
             </View>

@@ -40,5 +40,5 @@ export function PreviewStatusLayer() {
 
 const styles = StyleSheet.create({
   loading: { position: 'absolute', pointerEvents: 'none' },
-  failure: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, maxHeight: '100%' },
+  failure: { position: 'absolute', top: 0, left: GUTTER, right: GUTTER, maxHeight: '80%' },
 });
