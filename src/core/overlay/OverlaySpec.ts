@@ -1,7 +1,6 @@
 import type { Aspect } from '../basics/frameGeometry';
 import type { HexColor, Units } from '../basics/units';
 import type { Language } from '../language/Language';
-import type { LineMetric } from '../route/LineStyle';
 import type { StatId } from '../stats/StatId';
 import type { Summary } from '../stats/Summary';
 import type { PaceTotals } from '../workout/Analysis';
@@ -21,7 +20,9 @@ export interface CrewEntry {
 
 /** The values at the ends of the line's colour ramp: metres per second, beats per minute, or rise over run. */
 export interface LineLegend {
-  readonly metric: LineMetric;
+  readonly metric: 'pace' | 'heartRate' | 'gradient';
+  /** From `low` to `high`. */
+  readonly colors: readonly HexColor[];
   readonly low: number;
   readonly high: number;
 }

@@ -2,7 +2,6 @@ import type { Box } from '../basics/frameGeometry';
 import { getAt } from '../basics/interpolation';
 import { formatNumber } from '../language/formatNumber';
 import { joinQuantity } from '../language/formatQuantity';
-import { METRIC_COLORS } from '../route/measureLineMetric';
 import { formatSportSpeed } from '../stats/pace';
 import type { StatContext } from '../stats/Stat';
 import { isStatShown } from '../stats/stats';
@@ -64,8 +63,8 @@ export function createLegend(stage: Stage, legend: LineLegend): Drawing {
   const lowEnd = fitText(stage, lowText, getRowAfter(insetBox(name.box, -GAP_U, 0)), TEXT_STYLE);
   const ramp = { ...getRowAfter(lowEnd.box), widthU: RAMP_WIDTH_U };
   const highEnd = fitText(stage, highText, getRowAfter(ramp), TEXT_STYLE);
-  const swatches = splitColumns(insetBox(ramp, 0, 1.1), METRIC_COLORS.length, 0.25).map((box, index) =>
-    createBoxDrawing(box, { fill: getAt(METRIC_COLORS, index) }, 0.3),
+  const swatches = splitColumns(insetBox(ramp, 0, 1.1), legend.colors.length, 0.25).map((box, index) =>
+    createBoxDrawing(box, { fill: getAt(legend.colors, index) }, 0.3),
   );
   const plate = { ...area, widthU: getRight(highEnd.box) + GAP_U - area.xU };
   return groupDrawings([

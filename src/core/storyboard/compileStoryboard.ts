@@ -15,7 +15,7 @@ import { getRouteSet } from '../project/getRouteSet';
 import type { Project } from '../project/Project';
 import type { RouteInput } from '../project/RouteInput';
 import type { LineStyle } from '../route/LineStyle';
-import { measureLineMetric } from '../route/measureLineMetric';
+import { measureLineMetric, METRIC_COLORS } from '../route/measureLineMetric';
 import type { RouteSeries } from '../route/RouteSet';
 import { STAT_IDS } from '../stats/StatId';
 import { getFraming } from '../themes/getFraming';
@@ -46,7 +46,7 @@ function compileMap({ project, workout, mapProvider }: StoryboardInput): MapSpec
 function compileLegend(line: LineStyle, series: RouteSeries): LineLegend | null {
   if (line.kind !== 'metric') return null;
   const { low, high } = measureLineMetric(line.metric, series);
-  return { metric: line.metric, low, high };
+  return { metric: line.metric, colors: METRIC_COLORS, low, high };
 }
 
 function compileOverlay(

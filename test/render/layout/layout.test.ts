@@ -52,7 +52,10 @@ const SCENARIOS: Record<string, OverlaySpec> = {
     'Ägypten (Querfeldein)',
   ),
   'a triathlon': { ...triathlon, hasBranding: false },
-  'the legend of a line coloured by pace': { ...marathon, legend: { metric: 'pace', low: 0.9, high: 1.5 } },
+  'the legend of a line coloured by pace': {
+    ...marathon,
+    legend: { metric: 'pace', colors: ['#2F9BFF', '#FF2E4D'], low: 0.9, high: 1.5 },
+  },
   'a crew of 21': { ...marathon, crew },
   'a ride with a Japanese title and a long map credit': {
     ...buildSpec(
@@ -101,6 +104,12 @@ test('no text leaves the safe area or overlaps in any video language', async () 
   expect(
     await findFaults(LANGUAGES.flatMap((language) => varyThemeAndAspect({ ...marathon, language }))),
   ).toEqual([]);
+});
+
+test('the legend is shown in full in every video language', async () => {
+  const legend = { metric: 'heartRate', colors: ['#2F9BFF', '#FF2E4D'], low: 100, high: 200 };
+  const specs = LANGUAGES.map((language) => ({ ...marathon, legend, language }));
+  for (const { texts } of await inspectLayouts(specs)) expect(texts.poster.join(' ')).not.toContain('…');
 });
 
 test('the panel lays itself out for any number of stats', async () => {
