@@ -1,7 +1,8 @@
 import { clamp, getAt, lerp } from '../basics/interpolation';
 import type { VideoS } from '../basics/units';
+import { widenForSwing } from './Composition';
 import type { FlightContext } from './FlightContext';
-import { frameOutline, widenForSwing } from './frameOutline';
+import { frameOutline } from './frameOutline';
 import { MAX_HEADINGS_DEG } from './headingLimits';
 import { getSummarySettledS, getTravelEndS } from './phaseTimes';
 import type { Shot } from './Shot';

@@ -1,5 +1,6 @@
 import { getAt } from '../basics/interpolation';
 import type { Ground } from '../geo/Ground';
+import { placeOnGround } from '../geo/placeOnGround';
 import type { WorldPoint } from '../geo/WorldSpace';
 import type { RoutePath } from '../route/RouteSet';
 
@@ -40,7 +41,7 @@ export function createOutline(paths: readonly RoutePath[], ground: Ground): Outl
         Math.floor((yM - yRange.min) / cellSizeM) * rowLength + Math.floor((xM - xRange.min) / cellSizeM);
       if (isCellUsed[cellIndex]) return;
       isCellUsed[cellIndex] = 1;
-      points.push({ xM, yM, zM: ground.getHeightM(xM, yM) });
+      points.push(placeOnGround({ xM, yM }, ground));
     });
   }
   return { points, extentM };

@@ -1,6 +1,6 @@
 import { getAt } from '../basics/interpolation';
+import { unwrapAngleDeg } from '../basics/unwrapAngleDeg';
 import type { EndCosts } from './HeadingCost';
-import { wrapAngleDeg } from './headingLimits';
 
 const BIN_COUNT = 75;
 const BIN_DEG = 360 / BIN_COUNT;
@@ -34,7 +34,7 @@ export function findCheapestHeadings(
         bestTurns[bin] = turn;
       }
     }
-    totalCosts = nextCosts.map((cost, bin) => cost + step.getFacingCost(wrapAngleDeg(bin * BIN_DEG)));
+    totalCosts = nextCosts.map((cost, bin) => cost + step.getFacingCost(unwrapAngleDeg(bin * BIN_DEG, 0)));
     return bestTurns;
   });
 

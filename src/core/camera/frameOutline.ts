@@ -1,19 +1,16 @@
-import type { Box } from '../basics/frameGeometry';
 import { getAt } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../basics/units';
 import { getCameraAxes } from '../geo/CameraPose';
+import { fitComposition, type Composition } from './Composition';
 import { findMinimum } from './findMinimum';
 import type { FlightContext } from './FlightContext';
-import { getViewBounds, getViewCenter, type Lens, type ViewBounds } from './Lens';
+import { getViewBounds, getViewCenter } from './Lens';
 import { getGrazingCost, measureClearanceLiftDeg, measureSightLiftDeg } from './measureLift';
-import { MIN_METRES_PER_U } from './planScale';
-import { fromCameraSpace, getContainingDistanceM, getEye, toCameraSpace, type Shot } from './Shot';
+import { getEye, toCameraSpace, type Shot } from './Shot';
 
-/** Room for the line's width and for the points that the outline leaves out, as a fraction of the box. */
-const MARGIN_RATIO = 0.032;
 const MAX_PITCH_DEG = 64;
-/** Steeper alternatives to the preferred sight angle, for a route that lies deep in a valley. */
-const RISES_DEG = [0, 10, 22, 38];
+/** Alternatives to the preferred sight angle: flatter for a low box, steeper for a route deep in a valley. */
+const RISES_DEG = [-8, 0, 10, 22, 38];
 const ESTIMATE_RISES_DEG = [0, 22];
 /** Keeps the eye clear while the view drifts. */
 const CLEARANCE_MARGIN_DEG = 8;
@@ -23,60 +20,39 @@ const PROBE_COUNT = 16;
 /** Probes float about 1 U above the route, since a lower bank hides nothing visible from this far. */
 const PROBE_HEIGHT_RATIO = 0.008;
 const SIGHT_SAMPLE_COUNT = 7;
-const SWING_SAMPLE_COUNT = 5;
 
-/** Costs are relative to the logarithm of the distance: 0.1 is as bad as a route drawn 10% smaller. */
+/** Keeps the size of a route without any movement above 0. */
+const MIN_DIAGONAL_U = 1;
+/** A route that spans the frame's width looks larger than one that recedes as far. */
+const HEIGHT_WEIGHT = 0.6;
+
+/** Multiplies the logarithm of the size, so that a route drawn 10% smaller costs 0.15. */
+const SIZE_COST = 1.5;
 const GRAZING_COST = 2;
 const COST_PER_RISE_DEG = 0.032;
-
-/** How a shot of the whole route should look. */
-export interface Composition {
-  readonly box: Box;
-  /** The preferred line of sight to the middle of the route, from straight down. */
-  readonly sightAngleDeg: number;
-}
+const COST_PER_DROP_DEG = 0.008;
 
 interface HeadingCandidate {
   readonly headingDeg: number;
   readonly cost: number;
 }
 
-function getRouteBounds(lens: Lens, box: Box): ViewBounds {
-  return getViewBounds(lens, box, MARGIN_RATIO * Math.max(box.widthU, box.heightU));
-}
-
-/** The closest shot at this heading and pitch in which the whole outline lies inside `bounds`. */
-function fitOutline(context: FlightContext, bounds: ViewBounds, headingDeg: number, pitchDeg: number): Shot {
-  const { left, right, bottom, top } = bounds;
-  const { points } = context.outline;
-  const axes = getCameraAxes(headingDeg, pitchDeg);
-  const origin = getAt(points, 0);
-
-  // Each side of `bounds` is a plane through the eye. These are its intercepts when it just touches the outline.
-  let [leftM, rightM, bottomM, topM] = [Infinity, -Infinity, Infinity, -Infinity];
-  let [nearM, farM] = [Infinity, -Infinity];
-  for (const point of points) {
-    const [x, y, z] = toCameraSpace(axes, origin, point);
-    leftM = Math.min(leftM, x - left * z);
-    rightM = Math.max(rightM, x - right * z);
-    bottomM = Math.min(bottomM, y - bottom * z);
-    topM = Math.max(topM, y - top * z);
-    nearM = Math.min(nearM, z);
-    farM = Math.max(farM, z);
+/** The weighted diagonal of the outline's bounding box on screen. A route seen end-on is near, but small. */
+function measureDiagonalU({ lens, outline }: FlightContext, shot: Shot): number {
+  const axes = getCameraAxes(shot.headingDeg, shot.pitchDeg);
+  const eye = getEye(shot);
+  let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const point of outline.points) {
+    const [x, y, z] = toCameraSpace(axes, eye, point);
+    left = Math.min(left, x / z);
+    right = Math.max(right, x / z);
+    bottom = Math.min(bottom, y / z);
+    top = Math.max(top, y / z);
   }
-  const depthM = (nearM + farM) / 2;
-  const distanceM = Math.max(
-    depthM + (rightM - leftM) / (right - left),
-    depthM + (topM - bottomM) / (top - bottom),
-    MIN_METRES_PER_U * context.lens.focalLengthU,
+  return Math.max(
+    MIN_DIAGONAL_U,
+    lens.focalLengthU * Math.hypot(right - left, HEIGHT_WEIGHT * (top - bottom)),
   );
-  const anchor = getViewCenter(bounds);
-  const target = fromCameraSpace(axes, origin, [
-    (leftM + rightM) / 2 + anchor.x * depthM,
-    (bottomM + topM) / 2 + anchor.y * depthM,
-    depthM,
-  ]);
-  return { target, anchor, distanceM, headingDeg, pitchDeg };
 }
 
 function measureGrazingCost({ ground, outline }: FlightContext, shot: Shot): number {
@@ -101,15 +77,16 @@ function pullClearOfGround({ ground }: FlightContext, shot: Shot): Shot {
 }
 
 function composeShot(context: FlightContext, composition: Composition, headingDeg: number, riseDeg: number) {
-  const bounds = getRouteBounds(context.lens, composition.box);
+  const bounds = getViewBounds(context.lens, composition.box, 0);
   const anchorAngleDeg = Math.atan(getViewCenter(bounds).y) / RADIANS_PER_DEGREE;
   const pitchDeg = Math.min(MAX_PITCH_DEG, composition.sightAngleDeg - anchorAngleDeg);
   const shot = pullClearOfGround(
     context,
-    fitOutline(context, bounds, headingDeg, Math.max(0, pitchDeg - riseDeg)),
+    fitComposition(context, composition, headingDeg, Math.max(0, pitchDeg - riseDeg)),
   );
-  const cost = Math.log(shot.distanceM) + measureGrazingCost(context, shot) + COST_PER_RISE_DEG * riseDeg;
-  return { shot, cost };
+  const sizeCost = -SIZE_COST * Math.log(measureDiagonalU(context, shot));
+  const pitchCost = Math.abs(riseDeg) * (riseDeg > 0 ? COST_PER_RISE_DEG : COST_PER_DROP_DEG);
+  return { shot, cost: sizeCost + pitchCost + measureGrazingCost(context, shot) };
 }
 
 export function measureCompositionCost(
@@ -135,19 +112,4 @@ export function frameOutline(
     }),
   );
   return findMinimum(options, ({ cost }) => cost).shot;
-}
-
-/** Pulls `shot` back until the outline stays inside `box` while the heading swings by ±`swingDeg`. */
-export function widenForSwing(
-  { lens, outline }: FlightContext,
-  shot: Shot,
-  box: Box,
-  swingDeg: number,
-): Shot {
-  const bounds = getRouteBounds(lens, box);
-  const distancesM = Array.from({ length: SWING_SAMPLE_COUNT }, (_value, index) => {
-    const headingDeg = shot.headingDeg + swingDeg * ((2 * index) / (SWING_SAMPLE_COUNT - 1) - 1);
-    return getContainingDistanceM({ ...shot, headingDeg }, outline.points, bounds);
-  });
-  return { ...shot, distanceM: Math.max(...distancesM) };
 }

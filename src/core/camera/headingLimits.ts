@@ -6,7 +6,3 @@ export const MAX_HEADINGS_DEG: Readonly<Record<CameraSpec['heading'], number>> =
   nearNorth: 58,
   north: 0,
 };
-
-export function wrapAngleDeg(angleDeg: number): number {
-  return angleDeg - 360 * Math.round(angleDeg / 360);
-}

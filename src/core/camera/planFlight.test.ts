@@ -10,6 +10,7 @@ import { arbitraryFlightCase, buildFlightCase } from '../../../test/camera/rando
 import { ASPECTS, getFrameSize } from '../basics/frameGeometry';
 import { createProjector, getFocalLength } from '../geo/CameraPose';
 import type { Ground } from '../geo/Ground';
+import { THEME_IDS } from '../overlay/OverlaySpec';
 import type { Project } from '../project/Project';
 import { LINK } from '../workout/Track';
 import { CAMERA_MODES, type Flight, type FlightInput } from './Flight';
@@ -141,6 +142,31 @@ describe('Overview', () => {
     const points = projectRoute(buildInput({ path: 'loop' }, { camera: 'overview' }), videoS);
     const { widthU, heightU } = getFrameSize('9:16');
     expect(points.filter(({ xU, yU }) => xU < 0 || xU > widthU || yU < 0 || yU > heightU)).toEqual([]);
+  });
+});
+
+describe('the poster and the summary', () => {
+  const measureWidthU = (input: FlightInput, videoS: number) => {
+    const xU = projectRoute(input, videoS).map((point) => point.xU);
+    return Math.max(...xU) - Math.min(...xU);
+  };
+
+  test.each(THEME_IDS)('show a loop over two thirds of the width of 9:16 in %s', (themeId) => {
+    const input = buildInput({ path: 'loop' }, { themeId, marker: 'avatar3d' });
+    expect(Math.min(measureWidthU(input, 0), measureWidthU(input, 29))).toBeGreaterThan(67);
+  });
+
+  test('keep the head of an avatar at the far end of the route inside the box', () => {
+    const input = buildInput({}, { cameraHeading: 'north', marker: 'avatar3d' });
+    const { outroRoute, markerHeightU } = input.camera.framing;
+    expect(projectRoute(input, 28).at(-1).yU - markerHeightU).toBeGreaterThan(outroRoute.yU);
+  });
+
+  test('lose no room to an avatar at the near end of the route', () => {
+    const [dotPoints, avatarPoints] = (['dot', 'avatar3d'] as const).map((marker) =>
+      projectRoute(buildInput({}, { cameraHeading: 'north', marker }), 0),
+    );
+    expect(avatarPoints).toEqual(dotPoints);
   });
 });
 

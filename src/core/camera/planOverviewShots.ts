@@ -1,7 +1,8 @@
 import { getAt, lerp } from '../basics/interpolation';
 import { adjustDistanceM } from './adjustDistance';
+import { widenForSwing } from './Composition';
 import type { FlightContext } from './FlightContext';
-import { frameOutline, widenForSwing } from './frameOutline';
+import { frameOutline } from './frameOutline';
 import { MAX_HEADINGS_DEG } from './headingLimits';
 import type { Shot } from './Shot';
 import { lerpPoint, smoothPoints } from './worldPoints';
@@ -24,7 +25,11 @@ export function planOverviewShots(context: FlightContext): Shot[] {
   const candidates = HEADINGS_DEG.filter(
     (headingDeg) => Math.abs(headingDeg) + swingDeg <= maxHeadingDeg,
   ).map((headingDeg) => ({ headingDeg, cost: OFF_NORTH_COST_PER_DEG * Math.abs(headingDeg) }));
-  const bestShot = frameOutline(context, { box, sightAngleDeg: SIGHT_ANGLE_DEG }, candidates);
+  const bestShot = frameOutline(
+    context,
+    { box, sightAngleDeg: SIGHT_ANGLE_DEG, markerPositions: [] },
+    candidates,
+  );
   const wideShot = widenForSwing(context, bestShot, box, swingDeg);
   const athletePoints = smoothPoints(subject, ATHLETE_RADIUS_S);
   const maxDistanceM = Math.max(wideShot.distanceM, adjustDistanceM(context, wideShot.distanceM, 0));

@@ -1,6 +1,7 @@
 import { getAt } from '../basics/interpolation';
 import type { VideoS } from '../basics/units';
 import type { Ground } from '../geo/Ground';
+import { placeOnGround } from '../geo/placeOnGround';
 import type { PlanePoint, WorldPoint } from '../geo/WorldSpace';
 import { samplePath } from '../route/samplePath';
 import { getFollowedIndex, toWorkoutTime, type CloseUp } from '../timeline/Timeline';
@@ -56,7 +57,7 @@ export function sampleSubject({ routes, timeline }: FlightInput, ground: Ground)
     for (let substep = 1; substep < SUBSTEP_COUNT; substep++) {
       const { point } = sampleAthlete(startS + substep / SUBSTEP_COUNT / KNOTS_PER_S);
       if (getPlaneDistanceM(points.at(-1) ?? start, point) < SUBSTEP_SPACING_M) continue;
-      points.push({ xM: point.xM, yM: point.yM, zM: ground.getHeightM(point.xM, point.yM) });
+      points.push(placeOnGround(point, ground));
     }
     return points;
   }
@@ -67,9 +68,7 @@ export function sampleSubject({ routes, timeline }: FlightInput, ground: Ground)
     const previous = getAt(samples, Math.max(0, index - 1));
     const isContinuous = previous.path === path && previous.point.isVisible && point.isVisible;
     return {
-      xM: point.xM,
-      yM: point.yM,
-      zM: ground.getHeightM(point.xM, point.yM),
+      ...placeOnGround(point, ground),
       videoS,
       isTravel: videoS >= timeline.introS && previous.videoS < getTravelEndS(timeline),
       isContinuous,

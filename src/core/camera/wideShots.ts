@@ -1,17 +1,31 @@
+import type { VideoS } from '../basics/units';
+import { placeOnGround } from '../geo/placeOnGround';
+import type { WorldPoint } from '../geo/WorldSpace';
+import { samplePath } from '../route/samplePath';
+import { toWorkoutTime } from '../timeline/Timeline';
+import type { Composition } from './Composition';
 import type { FlightContext } from './FlightContext';
-import { measureCompositionCost, type Composition } from './frameOutline';
+import { measureCompositionCost } from './frameOutline';
 import { COST_STEP_DEG, tabulateHeadingCost, type EndCosts, type HeadingCost } from './HeadingCost';
 
 /** Converts a composition's cost into that of travel. The poster weighs most, because feeds show it as the cover. */
-const POSTER_WEIGHT = 9;
+const POSTER_WEIGHT = 12;
 const SUMMARY_WEIGHT = 5;
 
-export function getPosterComposition({ camera }: FlightContext): Composition {
-  return { box: camera.framing.introRoute, sightAngleDeg: 60 };
+function listAthletePositions({ routes, timeline, ground }: FlightContext, videoS: VideoS): WorldPoint[] {
+  return routes.paths
+    .filter((path) => path.timeS.length > 0)
+    .map((path) => placeOnGround(samplePath(path, toWorkoutTime(timeline, videoS)), ground));
 }
 
-export function getSummaryComposition({ camera }: FlightContext): Composition {
-  return { box: camera.framing.outroRoute, sightAngleDeg: 52 };
+export function getPosterComposition(context: FlightContext): Composition {
+  const markerPositions = listAthletePositions(context, 0);
+  return { box: context.camera.framing.introRoute, sightAngleDeg: 60, markerPositions };
+}
+
+export function getSummaryComposition(context: FlightContext): Composition {
+  const markerPositions = listAthletePositions(context, context.timeline.durationS);
+  return { box: context.camera.framing.outroRoute, sightAngleDeg: 52, markerPositions };
 }
 
 /** The dive and the rise can turn by about `COST_STEP_DEG`, so a heading costs as little as its better neighbour. */

@@ -8,4 +8,6 @@ export interface Framing {
   readonly athlete: Box;
   /** Holds the whole route under the summary. */
   readonly outroRoute: Box;
+  /** How far the tallest marker extends above its ground point in frame 0 and under the summary. */
+  readonly markerHeightU: number;
 }

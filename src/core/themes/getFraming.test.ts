@@ -13,11 +13,16 @@ const { overlay } = buildStoryboard({
   workout: buildWorkout({ heartRateBpm: 150, cadencePerMin: 85, powerW: 250 }),
 });
 
+function getBoxes(choices) {
+  const { introRoute, athlete, outroRoute } = getFraming({ ...overlay, ...choices }, 0);
+  return { introRoute, athlete, outroRoute };
+}
+
 test.each(THEME_IDS)(
   'with the default stats, %s leaves the route a quarter of the short side in every aspect',
   (themeId) => {
     for (const aspect of ASPECTS) {
-      for (const [name, box] of Object.entries(getFraming({ ...overlay, themeId, aspect }, 3))) {
+      for (const [name, box] of Object.entries(getBoxes({ themeId, aspect }))) {
         expect.soft(Math.min(box.widthU, box.heightU), `${aspect} ${name}`).toBeGreaterThanOrEqual(25);
       }
     }
@@ -35,7 +40,7 @@ test('any choice leaves the camera boxes inside the frame', () => {
     crew: fc.constantFrom([], Array(21).fill(member)),
   });
   const property = fc.property(choice, (choices) => {
-    for (const box of Object.values(getFraming({ ...overlay, ...choices }, 16))) {
+    for (const box of Object.values(getBoxes(choices))) {
       expect(measureMarginU(box, getFrameBox(choices.aspect))).toBeGreaterThan(0);
       expect(Math.min(box.widthU, box.heightU)).toBeGreaterThan(12);
     }
