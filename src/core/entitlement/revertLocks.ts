@@ -1,3 +1,4 @@
+import { excludeItems } from '../project/parkedItems';
 import type { Project, ProjectEdit } from '../project/Project';
 import type { Lock } from './findLocks';
 import { TIER_LIMITS } from './tiers';
@@ -17,13 +18,12 @@ function revertLock(project: Project, lock: Lock): Project {
       return { ...project, mapColoring: 'natural' };
     case 'text':
     case 'emoji':
-      return { ...project, decorations: project.decorations.filter(({ id }) => !lock.itemIds.includes(id)) };
     case 'photo':
-      return { ...project, photos: project.photos.filter(({ id }) => !lock.itemIds.includes(id)) };
+      return excludeItems(lock.itemIds)(project);
   }
 }
 
-/** The edit that replaces each locked choice with the nearest one that Free can export. */
+/** The edit that replaces each locked choice with the nearest one that Free can export. It deletes no item. */
 export function revertLocks(locks: readonly Lock[]): ProjectEdit {
   return (project) => locks.reduce(revertLock, project);
 }

@@ -1,15 +1,23 @@
 import { expect, test } from 'vitest';
 import { buildProject } from '../../../test/builders/buildStoryboard';
 import { buildWorkout } from '../../../test/builders/buildWorkout';
+import { omitParkedItems } from '../project/parkedItems';
 import type { Project } from '../project/Project';
 import { findLocks } from './findLocks';
 import { revertLocks } from './revertLocks';
 import { reviewExport } from './reviewExport';
 
 const listItems = (type: string, count: number) =>
-  Array.from({ length: count }, (_value, index) => ({ id: `${type}-${index + 1}`, type }));
+  Array.from({ length: count }, (_value, index) => ({
+    id: `${type}-${index + 1}`,
+    type,
+    startS: 20,
+    durationS: 3,
+    workoutS: 300,
+  }));
 
-const AT_FREE_LIMITS = buildProject(buildWorkout({ intervalS: 30 }), {
+const WORKOUT = buildWorkout({ intervalS: 30 });
+const AT_FREE_LIMITS = buildProject(WORKOUT, {
   lengthMode: 'fixed',
   fixedS: 180,
   themeId: 'year',
@@ -35,7 +43,13 @@ const LOCKED_CHOICES = [
 
 function reviewChoice(choice: Partial<Project>, { tier = 'free', hdCreditCount = 0 } = {}) {
   const project = { ...AT_FREE_LIMITS, ...choice };
-  return reviewExport({ project, durationS: project.fixedS, tier, hdCreditCount });
+  const durationS = project.fixedS;
+  return reviewExport({
+    project: omitParkedItems(project, WORKOUT, durationS),
+    durationS,
+    tier,
+    hdCreditCount,
+  });
 }
 
 test('Free exports a project that is exactly at its limits, without a credit', () => {
@@ -57,9 +71,19 @@ test.each(LOCKED_CHOICES)('reverting $lock gives a project that Free exports', (
   expect(reviewChoice(revertLocks([lock])({ ...AT_FREE_LIMITS, ...choice })).ok).toBe(true);
 });
 
-test('reverting keeps the items that are within the limits', () => {
+test('reverting excludes the items beyond the limits and deletes none', () => {
   const project = { ...AT_FREE_LIMITS, decorations: [...listItems('emoji', 5), ...listItems('text', 2)] };
-  expect(revertLocks(findLocks(project, 180, 'free'))(project)).toEqual(AT_FREE_LIMITS);
+  const { decorations } = revertLocks(findLocks(project, 180, 'free'))(project);
+  expect(decorations).toMatchObject(project.decorations);
+  expect(decorations.filter(({ isExcluded }) => !isExcluded)).toEqual(AT_FREE_LIMITS.decorations);
+});
+
+test('texts that start after the end of the video count against no limit', () => {
+  expect(reviewChoice({ decorations: listItems('text', 5), fixedS: 15 }).ok).toBe(true);
+});
+
+test('photos outside the trim count against no limit', () => {
+  expect(reviewChoice({ photos: listItems('photo', 5), trim: { startS: 0, endS: 200 } }).ok).toBe(true);
 });
 
 test('an HD credit lifts the resolution limit', () => {

@@ -4,6 +4,7 @@ import { findLocks, type Lock } from './findLocks';
 import { TIER_LIMITS, type Tier } from './tiers';
 
 export interface ExportReviewRequest {
+  /** Every item in it counts, so pass the result of `omitParkedItems`. */
   readonly project: Project;
   /** The length of the project's video. */
   readonly durationS: number;

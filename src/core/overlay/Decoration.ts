@@ -16,4 +16,6 @@ export interface Decoration {
   /** The centre, as fractions of the frame's width and height. */
   readonly x: number;
   readonly y: number;
+  /** Kept in the project but left out of the video. */
+  readonly isExcluded?: boolean;
 }

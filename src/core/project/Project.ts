@@ -28,6 +28,8 @@ export interface Photo {
   readonly aspectRatio: number;
   readonly caption: string;
   readonly workoutS: WorkoutS;
+  /** Kept in the project but left out of the video. */
+  readonly isExcluded?: boolean;
 }
 
 export interface CrewMember {

@@ -2,9 +2,12 @@ import { clamp } from '../basics/interpolation';
 import type { VideoS } from '../basics/units';
 import type { Decoration } from '../overlay/Decoration';
 
-/** A parked decoration starts after the video has ended. It stays in the project and returns if the video grows. */
-export function isDecorationParked({ startS }: Decoration, videoDurationS: VideoS): boolean {
-  return startS >= videoDurationS;
+/** A decoration that is excluded or starts after the video's end is parked: it stays in the project but not in the video. */
+export function isDecorationParked(
+  { startS, isExcluded = false }: Decoration,
+  videoDurationS: VideoS,
+): boolean {
+  return isExcluded || startS >= videoDurationS;
 }
 
 /** Leaves out the parked decorations, and moves one that would run past the end so that it ends with the video. */

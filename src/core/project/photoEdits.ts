@@ -1,6 +1,6 @@
 import type { Photo, ProjectEdit } from './Project';
 
-export type PhotoChanges = Partial<Pick<Photo, 'caption' | 'workoutS'>>;
+export type PhotoChanges = Partial<Pick<Photo, 'caption' | 'workoutS' | 'isExcluded'>>;
 
 export const MAX_CAPTION_LENGTH = 80;
 

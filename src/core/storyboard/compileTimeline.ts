@@ -1,7 +1,7 @@
-import { containsTime } from '../basics/intervals';
 import type { VideoS } from '../basics/units';
 import { getFollowTarget } from '../project/crewEdits';
 import { getEditedWorkout } from '../project/getEditedWorkout';
+import { listUnparkedPhotos } from '../project/parkedItems';
 import type { RouteInput } from '../project/RouteInput';
 import type { RouteSet } from '../route/RouteSet';
 import type { Summary } from '../stats/Summary';
@@ -27,13 +27,10 @@ export function compileTimeline(
       ({ content }) => project.highlightToggles[content.kind],
     ),
     highlightEmphasis: project.highlightEmphasis,
-    // A photo outside the trim is parked: it stays in the project and returns when the trim widens.
-    photos: project.photos
-      .filter(({ workoutS }) => containsTime(range, workoutS))
-      .map(({ id, workoutS, assetId, aspectRatio, caption }) => ({
-        workoutS,
-        content: { kind: 'photo', photoId: id, assetId, aspectRatio, caption },
-      })),
+    photos: listUnparkedPhotos(project, workout).map(({ id, workoutS, assetId, aspectRatio, caption }) => ({
+      workoutS,
+      content: { kind: 'photo', photoId: id, assetId, aspectRatio, caption },
+    })),
     distanceMarkUnits: project.highlightToggles.km ? project.units : null,
     beatsS,
     followTarget: getFollowTarget(project),

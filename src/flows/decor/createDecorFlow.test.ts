@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { buildDecorFlow } from '../../../test/builders/buildDecorFlow';
 import { getMidpointS } from '../../core/basics/intervals';
 import { setFixedLength } from '../../core/project/lengthEdits';
+import { excludeItems } from '../../core/project/parkedItems';
 
 const PHOTO = { id: 'photo', assetId: 'user:assets/a.jpg', aspectRatio: 1, caption: '', workoutS: 400 };
 
@@ -46,6 +47,30 @@ test('a shorter video parks a decoration, and a longer one brings it back', asyn
   expect(getItems()).toMatchObject([{ clip: null }]);
   editor.applyEdit(setFixedLength(50));
   expect(getItems()).toMatchObject([{ clip: { startS: 40 } }]);
+});
+
+test('parked emoji do not lock a new one', async () => {
+  const { flow, editor, getSheetItem } = await buildWithEmoji(40);
+  flow.addDecoration('emoji');
+  editor.applyEdit(setFixedLength(30));
+  flow.addDecoration('emoji');
+  expect(getSheetItem().isLocked).toBe(false);
+});
+
+test('an excluded photo is parked until it is restored', async () => {
+  const { flow, editor, getItems } = await buildDecorFlow({ choices: { photos: [PHOTO] } });
+  const [{ clip }] = getItems();
+  editor.applyEdit(excludeItems([PHOTO.id]));
+  expect(getItems()).toMatchObject([{ clip: null, isExcluded: true }]);
+  flow.restoreItem(getItems()[0]);
+  expect(getItems()).toMatchObject([{ clip, isExcluded: false }]);
+});
+
+test('restoring a decoration that starts after the video moves it to the end of the flight', async () => {
+  const { flow, editor, getItems } = await buildWithEmoji(40);
+  editor.applyEdit(setFixedLength(30));
+  flow.restoreItem(getItems()[0]);
+  expect(getItems()).toMatchObject([{ clip: { startS: 22, endS: 25 } }]);
 });
 
 test('undo restores a deleted item', async () => {

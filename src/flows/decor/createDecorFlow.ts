@@ -1,4 +1,5 @@
 import { atom } from 'jotai/vanilla';
+import { clamp } from '../../core/basics/interpolation';
 import { getDurationS, getMidpointS } from '../../core/basics/intervals';
 import type { Interval, VideoS, WorkoutS } from '../../core/basics/units';
 import type { Decoration } from '../../core/overlay/Decoration';
@@ -10,6 +11,7 @@ import {
   removeDecoration,
   type DecorationChanges,
 } from '../../core/project/decorationEdits';
+import { getEditedWorkout } from '../../core/project/getEditedWorkout';
 import { changePhoto, removePhoto, type PhotoChanges } from '../../core/project/photoEdits';
 import type { ProjectEdit } from '../../core/project/Project';
 import { toVideoTime, toWorkoutTime } from '../../core/timeline/Timeline';
@@ -84,6 +86,27 @@ export function createDecorFlow(
     else updateDecoration(item.decoration, { startS: clip.startS, durationS: getDurationS(clip) });
   }
 
+  /** Returns a parked item to the video, at its own time if the video has that time. */
+  function restoreItem(item: DecorItem): void {
+    const loaded = store.get(editor.loadedProjectAtom);
+    const timeline = store.get(editor.storyboardAtom)?.timeline;
+    if (!loaded || !timeline) return;
+    if (item.kind === 'photo') {
+      const { range } = getEditedWorkout(loaded.project, loaded.workout);
+      updatePhoto(item.id, {
+        isExcluded: false,
+        workoutS: clamp(item.photo.workoutS, range.startS, range.endS),
+      });
+    } else {
+      const { startS, durationS } = item.decoration;
+      const lastFlightStartS = timeline.durationS - timeline.outroS - durationS;
+      updateDecoration(item.decoration, {
+        isExcluded: false,
+        startS: startS < timeline.durationS ? startS : lastFlightStartS,
+      });
+    }
+  }
+
   function deleteItem({ id, kind }: DecorItem): void {
     selection.clearSelection();
     editor.applyEdit(kind === 'photo' ? removePhoto(id) : removeDecoration(id));
@@ -95,5 +118,14 @@ export function createDecorFlow(
     photoImport.cancelImport();
   });
 
-  return { ...selection, photoImport, addDecoration, updateDecoration, updatePhoto, setClip, deleteItem };
+  return {
+    ...selection,
+    photoImport,
+    addDecoration,
+    updateDecoration,
+    updatePhoto,
+    setClip,
+    restoreItem,
+    deleteItem,
+  };
 }

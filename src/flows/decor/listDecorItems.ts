@@ -4,6 +4,7 @@ import { listLockedItemIds } from '../../core/entitlement/findLocks';
 import type { Tier } from '../../core/entitlement/tiers';
 import type { Decoration } from '../../core/overlay/Decoration';
 import { getEditedWorkout } from '../../core/project/getEditedWorkout';
+import { omitParkedItems } from '../../core/project/parkedItems';
 import type { Photo } from '../../core/project/Project';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
 import type { LoadedProject } from '../library/LoadedProject';
@@ -13,6 +14,8 @@ interface ItemBase {
   /** When it shows in the video; null while it is parked. */
   readonly clip: Interval<VideoS> | null;
   readonly isLocked: boolean;
+  /** Parked by the Paywall's revert, until the user moves it back into the video. */
+  readonly isExcluded: boolean;
 }
 
 export interface DecorationItem extends ItemBase {
@@ -31,8 +34,8 @@ export interface PhotoItem extends ItemBase {
 export type DecorItem = DecorationItem | PhotoItem;
 
 export function createDecorationItem(decoration: Decoration, isLocked: boolean): DecorationItem {
-  const { id, type, startS, durationS } = decoration;
-  return { id, kind: type, decoration, clip: { startS, endS: startS + durationS }, isLocked };
+  const { id, type, startS, durationS, isExcluded = false } = decoration;
+  return { id, kind: type, decoration, clip: { startS, endS: startS + durationS }, isLocked, isExcluded };
 }
 
 /** Every photo, text and emoji of `project`, each kind in order of addition, timed as `storyboard` shows it. */
@@ -41,12 +44,13 @@ export function listDecorItems(
   { overlay, timeline }: Storyboard,
   tier: Tier,
 ): DecorItem[] {
+  const countedProject = omitParkedItems(project, workout, timeline.durationS);
   const lockedIds = new Set(
-    (['text', 'emoji', 'photo'] as const).flatMap((kind) => listLockedItemIds(project, kind, tier)),
+    (['text', 'emoji', 'photo'] as const).flatMap((kind) => listLockedItemIds(countedProject, kind, tier)),
   );
   const trim = getEditedWorkout(project, workout).range;
   const photoItems = project.photos.map((photo): PhotoItem => {
-    const { id } = photo;
+    const { id, isExcluded = false } = photo;
     const card = timeline.cards.find((other) => other.kind === 'photo' && other.photoId === id);
     const clip = card ? { startS: card.startS, endS: card.endS } : null;
     return {
@@ -57,6 +61,7 @@ export function listDecorItems(
       hasPin: Boolean(card?.anchor),
       isOutsideTrim: !containsTime(trim, photo.workoutS),
       isLocked: lockedIds.has(id),
+      isExcluded,
     };
   });
   const decorationItems = project.decorations.map((decoration) => {

@@ -2,6 +2,7 @@ import { limitFunction } from 'p-limit';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import type { ExportDenial, ExportGrant } from '../../core/entitlement/reviewExport';
 import { createCaption } from '../../core/overlay/createCaption';
+import { omitParkedItems } from '../../core/project/parkedItems';
 import { needsPrivacyChoice } from '../../core/project/privacyChoice';
 import type { ExportSettings } from '../../core/project/Project';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
@@ -121,7 +122,8 @@ export function createExportLauncher(context: FlowContext, records: ExportRecord
     if (needsPrivacyChoice({ ...loaded, privacySeed })) return fail({ kind: 'privacyUndecided' });
     const storyboard = compileProject(loaded, context, store.get);
     const { durationS } = storyboard.timeline;
-    const grant = purchases.authorizeExport({ exportId, project: loaded.project, durationS });
+    const project = omitParkedItems(loaded.project, loaded.workout, durationS);
+    const grant = purchases.authorizeExport({ exportId, project, durationS });
     if (!grant.ok) return grant;
 
     const result = await checkAndEnqueue({ exportId, loaded, storyboard, grant: grant.value, signal }).catch(

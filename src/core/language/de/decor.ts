@@ -18,6 +18,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'In diesem Video',
   'decor.list.parked': 'Nicht im Video',
   'decor.list.timing': 'Bei {time} für {duration} s',
+  'decor.parked.excluded': 'Weggelassen, damit das Video gratis bleibt',
   'decor.parked.decoration': 'Beginnt nach dem Ende des Videos',
   'decor.parked.photo': 'In einem abgeschnittenen Teil',
   'decor.parked.tooManyPhotos': 'Zu viele Fotos für diese Länge. Verlängere das Video oder lösche einige.',

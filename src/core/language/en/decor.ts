@@ -13,6 +13,7 @@ export const decor = {
   'decor.list.shown': 'In this video',
   'decor.list.parked': 'Not in the video',
   'decor.list.timing': 'At {time} for {duration} s',
+  'decor.parked.excluded': 'Left out to keep the video free',
   'decor.parked.decoration': 'Starts after the video ends',
   'decor.parked.photo': 'In a part that you trimmed off',
   'decor.parked.tooManyPhotos': 'Too many photos for this length. Make the video longer or delete some.',

@@ -16,6 +16,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'En este vídeo',
   'decor.list.parked': 'Fuera del vídeo',
   'decor.list.timing': 'En {time}, durante {duration} s',
+  'decor.parked.excluded': 'Se omitió para que el vídeo siga siendo gratis',
   'decor.parked.decoration': 'Empieza después del final del vídeo',
   'decor.parked.photo': 'En un tramo que recortaste',
   'decor.parked.tooManyPhotos': 'Demasiadas fotos para esta duración. Alarga el vídeo o elimina algunas.',

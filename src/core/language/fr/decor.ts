@@ -18,6 +18,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'Dans cette vidéo',
   'decor.list.parked': 'Hors de la vidéo',
   'decor.list.timing': 'À {time}, pendant {duration} s',
+  'decor.parked.excluded': 'Mis de côté pour que la vidéo reste gratuite',
   'decor.parked.decoration': 'Commence après la fin de la vidéo',
   'decor.parked.photo': 'Dans une partie que vous avez coupée',
   'decor.parked.tooManyPhotos': 'Trop de photos pour cette durée. Allongez la vidéo ou supprimez-en.',

@@ -18,6 +18,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'In questo video',
   'decor.list.parked': 'Fuori dal video',
   'decor.list.timing': 'A {time}, per {duration} s',
+  'decor.parked.excluded': 'Elemento escluso per mantenere il video gratis',
   'decor.parked.decoration': 'Inizia dopo la fine del video',
   'decor.parked.photo': 'In un tratto che hai tagliato',
   'decor.parked.tooManyPhotos': 'Troppe foto per questa durata. Allunga il video o eliminane alcune.',

@@ -17,6 +17,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'この動画に表示',
   'decor.list.parked': '動画の範囲外',
   'decor.list.timing': '{time}から{duration}秒間',
+  'decor.parked.excluded': '無料で作成できるように外しました',
   'decor.parked.decoration': '動画の終了後に始まります',
   'decor.parked.photo': 'トリミングした区間にあります',
   'decor.parked.tooManyPhotos': 'この長さには写真が多すぎます。動画を長くするか、写真を減らしてください。',

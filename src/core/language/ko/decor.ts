@@ -16,6 +16,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': '영상에 있는 항목',
   'decor.list.parked': '영상에 없는 항목',
   'decor.list.timing': '{time}부터 {duration}초 동안',
+  'decor.parked.excluded': '무료로 만들 수 있도록 제외했어요',
   'decor.parked.decoration': '영상이 끝난 뒤에 시작돼요',
   'decor.parked.photo': '잘라 낸 구간에 있어요',
   'decor.parked.tooManyPhotos': '영상 길이에 비해 사진이 너무 많아요. 영상을 늘리거나 사진을 줄여 주세요.',

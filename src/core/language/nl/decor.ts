@@ -18,6 +18,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'In deze video',
   'decor.list.parked': 'Niet in de video',
   'decor.list.timing': 'Op {time}, {duration} s lang',
+  'decor.parked.excluded': 'Weggelaten om de video gratis te houden',
   'decor.parked.decoration': 'Begint na het einde van de video',
   'decor.parked.photo': 'In een weggeknipt deel',
   'decor.parked.tooManyPhotos':

@@ -17,6 +17,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': 'Neste vídeo',
   'decor.list.parked': 'Fora do vídeo',
   'decor.list.timing': 'Em {time}, por {duration} s',
+  'decor.parked.excluded': 'Ficou de fora para o vídeo continuar grátis',
   'decor.parked.decoration': 'Começa depois do fim do vídeo',
   'decor.parked.photo': 'Em um trecho que você cortou',
   'decor.parked.tooManyPhotos': 'Fotos demais para esta duração. Aumente o vídeo ou exclua algumas.',

@@ -16,6 +16,7 @@ export const decor: Translation<typeof english> = {
   'decor.list.shown': '在此视频中',
   'decor.list.parked': '不在视频中',
   'decor.list.timing': '从 {time} 起，持续 {duration} 秒',
+  'decor.parked.excluded': '为免费制作视频，已暂时移出',
   'decor.parked.decoration': '在视频结束后才开始',
   'decor.parked.photo': '位于已裁掉的路段',
   'decor.parked.tooManyPhotos': '照片太多，当前时长放不下。请延长视频或删除一些照片。',

@@ -16,14 +16,10 @@ import { Touchable } from '../../../kit/Touchable';
 import { useFlows } from '../../../shell/useFlows';
 import { useTranslator } from '../../../shell/useTranslator';
 import { areJsonPropsEqual } from './areJsonPropsEqual';
+import { describeParking } from './describeParking';
 import { PhotoImage } from './PhotoImage';
 
 const ICONS = { text: Type, emoji: Smile };
-
-function describeParking(item: DecorItem, t: Translator): string {
-  if (item.kind !== 'photo') return t('decor.parked.decoration');
-  return t(item.isOutsideTrim ? 'decor.parked.photo' : 'decor.parked.tooManyPhotos');
-}
 
 function describeTiming(item: DecorItem, t: Translator): string {
   const { clip } = item;

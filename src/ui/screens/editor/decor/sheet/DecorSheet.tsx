@@ -14,6 +14,7 @@ import { useFlows } from '../../../../shell/useFlows';
 import { useTranslator } from '../../../../shell/useTranslator';
 import { ToolPanel } from '../../ToolPanel';
 import { DecorationForm } from './DecorationForm';
+import { ParkedBanner } from './ParkedBanner';
 import { PhotoForm } from './PhotoForm';
 
 /** The header and one field, which must stay in view when the keyboard shrinks a small screen. */
@@ -67,6 +68,7 @@ export function DecorSheet({ item, style }: DecorSheetProps) {
             {t(`decor.locked.${item.kind}`, { count: TIER_LIMITS.free.maxItemCounts[item.kind] })}
           </Text>
         )}
+        {!item.clip && <ParkedBanner item={item} />}
         {item.kind === 'photo' ? <PhotoForm item={item} /> : <DecorationForm item={item} />}
       </ScrollBody>
     </ToolPanel>
