@@ -11,6 +11,8 @@ async function startApp(): Promise<void> {
   const { ports, controls, panels } = await createStandIns(config);
   const flows = createFlows(ports);
   Object.assign(window, { standIns: controls, flows });
+  // On a phone, a double tap or a drag selects no text outside a field.
+  document.body.style.userSelect = 'none';
 
   registerRootComponent(() => (
     <>

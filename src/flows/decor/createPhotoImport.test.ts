@@ -37,6 +37,20 @@ test('a photo is stored with its workout time and without its position', async (
   ]);
 });
 
+test('the empty second pick of a double tap does not discard the first', async () => {
+  const { pickPhotos, photos, getProject } = await buildImport([]);
+  photos.pickPhotos.mockResolvedValueOnce([buildPicked()]);
+  await Promise.all([pickPhotos(), pickPhotos()]);
+  expect(getProject().photos).toHaveLength(1);
+});
+
+test('photos that were picked for one project do not join the next', async () => {
+  const { pickPhotos, photos, openNewProject, getProject } = await buildImport([]);
+  photos.pickPhotos.mockImplementation(() => openNewProject().then(() => [buildPicked()]));
+  await pickPhotos();
+  expect(getProject().photos).toEqual([]);
+});
+
 test('one undo removes all the photos of an import', async () => {
   const { pickPhotos, editor, getProject } = await buildImport([buildPicked(), buildPicked()]);
   await pickPhotos();

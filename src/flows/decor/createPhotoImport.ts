@@ -6,7 +6,7 @@ import { TIER_LIMITS } from '../../core/entitlement/tiers';
 import { addPhotos } from '../../core/project/photoEdits';
 import { placePhotos } from '../../core/project/placePhotos';
 import type { DiskFull } from '../../ports/FileStore';
-import type { PickedPhoto } from '../../ports/Photos';
+import type { PickedPhoto, Photos } from '../../ports/Photos';
 import { STORAGE_FULL_NOTICE } from '../createNotices';
 import type { FlowContext } from '../FlowContext';
 import type { DecorSelection } from './createDecorSelection';
@@ -16,6 +16,8 @@ export interface PhotoImportProgress {
   readonly doneCount: number;
   readonly totalCount: number;
 }
+
+type PhotoPick = Awaited<ReturnType<Photos['pickPhotos']>>;
 
 interface CopiedPhoto extends PickedPhoto {
   readonly assetId: UserAssetId;
@@ -89,7 +91,7 @@ export function createPhotoImport(
     const parkedItems = store
       .get(selection.itemsAtom)
       .filter((item) => item.kind === 'photo')
-      .filter(({ clip }) => !clip);
+      .filter(({ clip, isExcluded }) => !clip && !isExcluded);
     return {
       hasSpread: placements.some(({ method }) => method === 'spread'),
       hasOutsideTrim: parkedItems.some(({ photo, isOutsideTrim }) => isOutsideTrim && photos.includes(photo)),
@@ -97,9 +99,7 @@ export function createPhotoImport(
     };
   }
 
-  async function importPhotos(maxCount: number, signal: AbortSignal): Promise<void> {
-    const picked = await ports.photos.pickPhotos(maxCount);
-    if (picked.length === 0) return;
+  async function importPhotos(picked: PhotoPick, maxCount: number, signal: AbortSignal): Promise<void> {
     // The document picker that older Android versions fall back to ignores `maxCount`.
     const accepted = picked.slice(0, maxCount);
     const copies = await copyPhotos(
@@ -118,15 +118,19 @@ export function createPhotoImport(
   }
 
   async function pickPhotos(): Promise<void> {
-    const maxCount = MAX_PHOTO_COUNT - (store.get(editor.projectAtom)?.photos.length ?? 0);
+    const project = store.get(editor.projectAtom);
+    const maxCount = MAX_PHOTO_COUNT - (project?.photos.length ?? 0);
     if (maxCount <= 0) return notices.showNotice(PHOTO_LIMIT_NOTICE);
+    editor.preview.pause();
+    notices.dismissNotice();
+    const picked = await ports.photos.pickPhotos(maxCount);
+    // An empty pick, such as the second one of a double tap, must not cancel another.
+    if (picked.length === 0 || store.get(editor.projectAtom)?.id !== project?.id) return;
     cancelImport();
     controller = new AbortController();
     const { signal } = controller;
-    editor.preview.pause();
-    notices.dismissNotice();
     try {
-      await importPhotos(maxCount, signal);
+      await importPhotos(picked, maxCount, signal);
     } finally {
       if (!signal.aborted) store.set(progressAtom, null);
     }

@@ -30,6 +30,7 @@ export function createCrewImport({
   notices,
 }: Pick<FlowContext, 'ports' | 'store' | 'editor' | 'notices'>) {
   const stateAtom = atom(IDLE_STATE);
+  const projectIdAtom = atom((get) => get(editor.projectAtom)?.id);
   let controller = new AbortController();
 
   /** Returns why the workout was refused, or null. */
@@ -56,9 +57,12 @@ export function createCrewImport({
 
   /** A file that is refused does not stop the next. */
   async function addCrewFiles(): Promise<void> {
+    const projectId = store.get(projectIdAtom);
+    const files = await ports.filePicker.pickFiles('workout');
+    // An empty pick, such as the second one of a double tap, must not cancel another.
+    if (files.length === 0 || store.get(projectIdAtom) !== projectId) return;
     cancelCrewImport();
     const { signal } = controller;
-    const files = await ports.filePicker.pickFiles('workout');
     for (const [fileIndex, file] of files.entries()) {
       const showProgress = (fraction: number) => {
         if (signal.aborted) return;
@@ -96,10 +100,7 @@ export function createCrewImport({
   }
 
   // A friend's file must never join a project other than the one that it was picked for.
-  store.sub(
-    atom((get) => get(editor.projectAtom)?.id),
-    cancelCrewImport,
-  );
+  store.sub(projectIdAtom, cancelCrewImport);
 
   return {
     crewImportAtom: stateAtom as Atom<CrewImportState>,

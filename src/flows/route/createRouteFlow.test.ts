@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { buildBasePorts } from '../../../test/builders/buildBasePorts';
 import { buildFlowContext } from '../../../test/builders/buildFlowContext';
 import { buildGpx } from '../../../test/builders/buildGpx';
@@ -40,6 +40,13 @@ test('an unreadable file is named and does not stop the next', async () => {
   await route.addCrewFiles();
   expect(getCrew()).toHaveLength(1);
   expect(listRefusals()).toEqual([['bad.fit', 'import.failure.unreadable']]);
+});
+
+test('the empty second pick of a double tap does not discard the first', async () => {
+  const { route, ports, getCrew } = await openProject();
+  vi.spyOn(ports.filePicker, 'pickFiles').mockResolvedValueOnce([createRunFile(3.2)]);
+  await Promise.all([route.addCrewFiles(), route.addCrewFiles()]);
+  expect(getCrew()).toHaveLength(1);
 });
 
 test('the same file joins the crew once', async () => {

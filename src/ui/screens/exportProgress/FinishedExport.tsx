@@ -31,6 +31,7 @@ export function FinishedExport({ record }: { readonly record: Extract<ExportReco
   const galleryStates = { ...imageStates, video: record.galleryState };
 
   async function saveFile(kind: FileKind) {
+    if (imageStates[kind] === 'saved') return;
     setLastSavedKind(kind);
     setImageStates((states) => ({ ...states, [kind]: 'saving' }));
     const outcome = await exporting.saveFile(record.id, kind);
