@@ -3,6 +3,7 @@ import { ScrollBody } from '../../kit/ScrollBody';
 import { DestinationPicker } from './DestinationPicker';
 import { LookPicker } from './looks/LookPicker';
 import { DriveHomeOffer } from './route/DriveHomeOffer';
+import { RaceButton } from './theme/RaceButton';
 import { ToolPanel } from './ToolPanel';
 
 export function SimpleTools() {
@@ -10,6 +11,7 @@ export function SimpleTools() {
     <ToolPanel style={styles.panel}>
       <ScrollBody>
         <DriveHomeOffer />
+        <RaceButton />
         <DestinationPicker />
         <LookPicker />
       </ScrollBody>
