@@ -30,7 +30,7 @@ test('Acceptance check 2: File import', async () => {
   );
 
   const { project } = await waitForImportedProject(app);
-  expect(project).toMatchObject({ mode: 'simple', title: 'Chur run' });
+  expect(project).toMatchObject({ mode: 'simple', title: 'St. Antönien run' });
   const preview = await app.waitForPreview();
   expect(await countRoutePixels(await preview.screenshot(), project.routeColor)).toBeGreaterThan(150);
 });

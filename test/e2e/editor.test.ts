@@ -90,7 +90,7 @@ test('a file shared while Make Video is open replaces the open project', async (
     buildGpxText(),
   );
 
-  await app.getButton(/^Chur run: edit/).waitFor();
+  await app.getButton(/^St. Antönien run: edit/).waitFor();
   await app.waitForPreview();
   await app.pressButton('Back');
   await expect.poll(() => app.getButton(/^More options/).count(), POLL).toBe(2);

@@ -30,7 +30,7 @@ test('several picked files each show their outcome', async () => {
   });
   await app.page.getByText('Imported 2 of 3').waitFor();
   expect(await app.page.getByRole('dialog').innerText()).toMatch(
-    /Chur run.*Couldn't read this file.*Chur ride.*cut short/s,
+    /St. Antönien run.*Couldn't read this file.*St. Antönien ride.*cut short/s,
   );
 });
 
