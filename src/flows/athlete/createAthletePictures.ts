@@ -17,7 +17,7 @@ export interface PictureSource {
   readonly loadUri: (signal: AbortSignal) => Promise<string | null>;
 }
 
-type RenderBase64 = () => Promise<Result<string, unknown> | null>;
+type RenderBase64 = (signal: AbortSignal) => Promise<Result<string, unknown> | null>;
 
 const MAX_CACHED_PICTURES = 80;
 /** A picture 76 pt wide on a 3x screen. */
@@ -34,9 +34,9 @@ export function createAthletePictures({
   const portraitQueue = pLimit(1);
 
   function createSource(key: string, queue: LimitFunction, render: RenderBase64): PictureSource {
-    async function renderIntoCache(): Promise<void> {
+    async function renderIntoCache(signal: AbortSignal): Promise<void> {
       try {
-        const picture = await render();
+        const picture = await render(signal);
         if (picture?.ok) uris.set(key, `data:image/png;base64,${picture.value}`);
       } catch (error) {
         ports.monitor.reportError('engine', error);
@@ -45,7 +45,7 @@ export function createAthletePictures({
 
     const loadUri = (signal: AbortSignal) =>
       queue(async () => {
-        if (!signal.aborted && !uris.has(key)) await renderIntoCache();
+        if (!signal.aborted && !uris.has(key)) await renderIntoCache(signal);
         return uris.get(key) ?? null;
       });
     return { key, cachedUri: uris.get(key), loadUri };
@@ -61,8 +61,9 @@ export function createAthletePictures({
       crew: [],
       follow: { kind: 'owner' },
     };
-    return createSource(editor.thumbnails.getThumbnailKey(variant, 'flight'), markerQueue, async () => {
-      const storyboard = editor.compileVariant(variant);
+    return createSource(editor.thumbnails.getThumbnailKey(variant, 'flight'), markerQueue, async (signal) => {
+      await editor.preview.waitUntilLoaded(signal);
+      const storyboard = signal.aborted ? null : editor.compileVariant(variant);
       if (!storyboard) return null;
       const upload = await engines.background.uploadStoryboard({ ...storyboard, soundtrack: null });
       if (!upload.ok) return upload;

@@ -27,6 +27,7 @@ export function getMomentTime({ timeline }: Storyboard, moment: Moment): VideoS 
 export function createPickerThumbnails(
   context: Pick<FlowContext, 'engines' | 'ports'>,
   compileVariant: (variant: Project) => Storyboard | null,
+  waitForPreview: (signal: AbortSignal) => Promise<void>,
 ) {
   const uris = new LRUCache<string, string>({ max: MAX_CACHED_THUMBNAILS });
   const runExclusively = pLimit(1);
@@ -43,6 +44,7 @@ export function createPickerThumbnails(
   function requestThumbnail(variant: Project, moment: Moment, signal: AbortSignal): Promise<string | null> {
     const key = getThumbnailKey(variant, moment);
     return runExclusively(async () => {
+      await waitForPreview(signal);
       const storyboard = uris.has(key) || signal.aborted ? null : compileVariant(variant);
       const base64 =
         storyboard && (await renderThumbnail(context, storyboard, getMomentTime(storyboard, moment)));

@@ -1,12 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { buildBasePorts } from '../../../test/builders/buildBasePorts';
 import { buildFlowContext } from '../../../test/builders/buildFlowContext';
 import { buildWorkout } from '../../../test/builders/buildWorkout';
 
 const run = buildWorkout({ durationS: 1800 });
 
-let device, store, editor, endpoint, requests;
+let device, store, editor, engines, endpoint, requests;
 
 const emitEvent = (name, payload) =>
   endpoint.receiveMessage(JSON.stringify({ type: 'event', name, payload }));
@@ -39,12 +39,40 @@ beforeEach(async () => {
     ...base.ports,
     bundledAssets: { readAsset: async () => Uint8Array.of(0) },
   });
-  ({ store, editor } = context);
+  ({ store, editor, engines } = context);
   ({ device } = base);
   ({ endpoint } = context.engines.preview);
   await editor.openProject((await context.library.addProject(run, { title: 'Run' })).value);
   attachPage();
   await takeParameters('loadPreview');
+});
+
+test('a thumbnail waits for the first picture of the preview', async () => {
+  const uploadStoryboard = vi.spyOn(engines.background, 'uploadStoryboard');
+  void editor.thumbnails.requestThumbnail(
+    store.get(editor.projectAtom),
+    'poster',
+    new AbortController().signal,
+  );
+  await setImmediate();
+  expect(uploadStoryboard).not.toHaveBeenCalled();
+  emitEvent('previewStatus', { state: 'refining' });
+  await setImmediate();
+  expect(uploadStoryboard).toHaveBeenCalledOnce();
+});
+
+test('a thumbnail that is aborted while it waits for the preview resolves to null', async () => {
+  const controller = new AbortController();
+  const uri = editor.thumbnails.requestThumbnail(store.get(editor.projectAtom), 'poster', controller.signal);
+  await setImmediate();
+  controller.abort();
+  expect(await uri).toBeNull();
+});
+
+test('the preview is loading again after a change of map style', () => {
+  emitEvent('previewStatus', { state: 'sharp' });
+  editor.applyEdit((project) => ({ ...project, mapStyle: 'dark' }));
+  expect(store.get(editor.preview.statusAtom)).toEqual({ state: 'loading' });
 });
 
 test('a fast scrub sends only its first and last positions', async () => {

@@ -25,6 +25,7 @@ export function createPreview(
   const requestedTimeAtom = atom<VideoS>(0);
   const durationAtom = atom((get) => get(storyboardAtom)?.timeline.durationS ?? 0);
   const timeAtom = atom((get): VideoS => clamp(get(requestedTimeAtom), 0, get(durationAtom)));
+  const mapStyleAtom = atom((get) => get(storyboardAtom)?.map.style);
   const isPlayingAtom = atom(false);
   const statusAtom = atom<PreviewStatus>({ state: 'loading' });
   const pendingUpdates = new Set<Update>();
@@ -90,6 +91,16 @@ export function createPreview(
     scheduleUpdates('storyboard', 'time');
   }
 
+  /** Resolves once the preview shows a picture or has failed, or when `signal` aborts. */
+  async function waitUntilLoaded(signal: AbortSignal): Promise<void> {
+    while (store.get(statusAtom).state === 'loading' && !signal.aborted) {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = store.sub(statusAtom, () => resolve(unsubscribe()));
+        signal.addEventListener('abort', () => resolve(unsubscribe()));
+      });
+    }
+  }
+
   client.subscribe('ready', () => {
     isPageReady = true;
     scheduleUpdates('storyboard', 'time', 'playback');
@@ -108,6 +119,10 @@ export function createPreview(
     store.set(isPlayingAtom, isPlaying);
   });
   store.sub(storyboardAtom, () => scheduleUpdates('storyboard'));
+  // The engine keeps its old picture, and reports nothing, until the first tiles of a new style have arrived.
+  store.sub(mapStyleAtom, () => {
+    if (store.get(statusAtom).state === 'sharp') store.set(statusAtom, { state: 'loading' });
+  });
   store.sub(isOnlineAtom, () => {
     if (store.get(isOnlineAtom) && store.get(statusAtom).state === 'failed') reload();
   });
@@ -126,5 +141,6 @@ export function createPreview(
     pause,
     togglePlayback: () => (store.get(isPlayingAtom) ? pause() : play()),
     reload,
+    waitUntilLoaded,
   };
 }
