@@ -7,6 +7,8 @@ import { createInterface } from 'node:readline';
 import pLimit from 'p-limit';
 import type { DevConfig } from '../dev/DevConfig';
 import { startStandInServers } from '../dev/startStandInServers';
+import { warmSampleTiles } from '../dev/warmSampleTiles';
+import { createStandInProvider } from '../test/tileServer/createStandInProvider';
 import { buildEnginePage, REPOSITORY_ROOT } from './buildEnginePage';
 import { DEV_DIRECTORY, runExpo } from './runExpo';
 
@@ -59,6 +61,7 @@ async function startDev(): Promise<void> {
   const config: DevConfig = { ...servers.config, realMaps };
   await writeFile(path.join(DEV_DIRECTORY, 'public/config.json'), JSON.stringify(config));
   watchEngineSources();
+  if (!realMaps) warmSampleTiles(createStandInProvider(config.tileServer.url)).catch(console.error);
 
   const port = await findFreePort(Number(PORT ?? DEFAULT_PORT));
   const expo = runExpo(['start', '--localhost', '--port', String(port)], ['ignore', 'pipe', 'inherit']);

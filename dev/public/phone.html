@@ -10,7 +10,9 @@
   <body>
     <main id="phone">
       <iframe src="/" title="Flyover" allow="autoplay; clipboard-write"></iframe>
-      <div id="home-screen"></div>
+      <div id="home-screen">
+        <div class="home-screen" role="status">Building the app. The first time can take a minute.</div>
+      </div>
     </main>
     <aside id="panel" aria-label="The rest of the phone"></aside>
   </body>

@@ -20,7 +20,7 @@ interface TileRequest {
 
 const MAX_PARALLEL_DOWNLOADS = 16;
 
-function getTileUrl(source: TileSource, tile: TileId): string {
+export function getTileUrl(source: TileSource, tile: TileId): string {
   const { zoom, x, y } = wrapTile(tile);
   return source.urlTemplate.replace('{z}', String(zoom)).replace('{x}', String(x)).replace('{y}', String(y));
 }
