@@ -5,7 +5,7 @@ import type { WorldPoint } from '../geo/WorldSpace';
 import type { RoutePath } from '../route/RouteSet';
 
 /** The outline keeps one point per cell of a grid with this many cells along the bounding box's diagonal. */
-const GRID_CELL_COUNT = 96;
+const GRID_CELL_COUNT = 128;
 
 /** A few hundred points that stand for all the drawn routes when the camera frames them as a whole. */
 export interface Outline {

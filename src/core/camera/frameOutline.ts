@@ -22,12 +22,12 @@ const PROBE_HEIGHT_RATIO = 0.008;
 const SIGHT_SAMPLE_COUNT = 7;
 
 /** Keeps the size of a route without any movement above 0. */
-const MIN_DIAGONAL_U = 1;
+const MIN_SIZE_U = 1;
 /** A route that spans the frame's width looks larger than one that recedes as far. */
-const HEIGHT_WEIGHT = 0.6;
+const HEIGHT_WEIGHT = 0.5;
 
-/** Multiplies the logarithm of the size, so that a route drawn 10% smaller costs 0.15. */
-const SIZE_COST = 1.5;
+/** Multiplies the logarithm of the size, so that a route drawn 10% smaller costs 0.2. */
+const SIZE_COST = 2;
 const GRAZING_COST = 2;
 const COST_PER_RISE_DEG = 0.032;
 const COST_PER_DROP_DEG = 0.008;
@@ -37,8 +37,8 @@ interface HeadingCandidate {
   readonly cost: number;
 }
 
-/** The weighted diagonal of the outline's bounding box on screen. A route seen end-on is near, but small. */
-function measureDiagonalU({ lens, outline }: FlightContext, shot: Shot): number {
+/** The outline's width on screen plus its weighted height. A route seen end-on is near, but small. */
+function measureSizeU({ lens, outline }: FlightContext, shot: Shot): number {
   const axes = getCameraAxes(shot.headingDeg, shot.pitchDeg);
   const eye = getEye(shot);
   let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
@@ -49,10 +49,7 @@ function measureDiagonalU({ lens, outline }: FlightContext, shot: Shot): number 
     bottom = Math.min(bottom, y / z);
     top = Math.max(top, y / z);
   }
-  return Math.max(
-    MIN_DIAGONAL_U,
-    lens.focalLengthU * Math.hypot(right - left, HEIGHT_WEIGHT * (top - bottom)),
-  );
+  return Math.max(MIN_SIZE_U, lens.focalLengthU * (right - left + HEIGHT_WEIGHT * (top - bottom)));
 }
 
 function measureGrazingCost({ ground, outline }: FlightContext, shot: Shot): number {
@@ -84,7 +81,7 @@ function composeShot(context: FlightContext, composition: Composition, headingDe
     context,
     fitComposition(context, composition, headingDeg, Math.max(0, pitchDeg - riseDeg)),
   );
-  const sizeCost = -SIZE_COST * Math.log(measureDiagonalU(context, shot));
+  const sizeCost = -SIZE_COST * Math.log(measureSizeU(context, shot));
   const pitchCost = Math.abs(riseDeg) * (riseDeg > 0 ? COST_PER_RISE_DEG : COST_PER_DROP_DEG);
   return { shot, cost: sizeCost + pitchCost + measureGrazingCost(context, shot) };
 }

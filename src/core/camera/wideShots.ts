@@ -9,7 +9,7 @@ import { measureCompositionCost } from './frameOutline';
 import { COST_STEP_DEG, tabulateHeadingCost, type EndCosts, type HeadingCost } from './HeadingCost';
 
 /** Converts a composition's cost into that of travel. The poster weighs most, because feeds show it as the cover. */
-const POSTER_WEIGHT = 12;
+const POSTER_WEIGHT = 11;
 const SUMMARY_WEIGHT = 5;
 
 function listAthletePositions({ routes, timeline, ground }: FlightContext, videoS: VideoS): WorldPoint[] {

@@ -23,6 +23,9 @@ const ROW_GAP_U = 1.7;
 const COLUMN_GAP_U = 4.5;
 const MAX_HERO_WIDTH_U = 33;
 const MAX_ROW_LENGTH = 5;
+const FIGURE_PITCH_U = 21;
+/** In a one-line panel, the profile's least share of the width beside the strong figure. */
+const MIN_PROFILE_FRACTION = 0.21;
 
 const ROW_HEIGHTS_U: Readonly<Record<Aspect, { hero: number; small: number }>> = {
   '9:16': { hero: 9.8, small: 7.2 },
@@ -55,7 +58,7 @@ export function layOutPanel(spec: OverlaySpec, heroWidthU = MAX_HERO_WIDTH_U): P
   if (!hero && !hasProfile) return null;
 
   const heightsU = ROW_HEIGHTS_U[spec.aspect];
-  const isOneLine = spec.aspect === '16:9' || others.length <= (hasProfile ? 0 : 2);
+  const isOneLine = spec.aspect === '16:9' || others.length <= (hasProfile ? 1 : 2);
   const lowerRows = isOneLine ? [] : splitIntoRows(others, MAX_ROW_LENGTH);
   const paddingU = getPlatePadding(spec);
   const heroGapU = ROW_GAP_U + (PANEL_THEMES[spec.panelTheme].hasAccentBlock ? 1 : 0);
@@ -72,7 +75,10 @@ export function layOutPanel(spec: OverlaySpec, heroWidthU = MAX_HERO_WIDTH_U): P
     return { box, rows: [heroRow, ...rows], profileBox: hasProfile ? besideHero : null };
   }
 
-  const profileWidthU = Math.max(26, besideHero.widthU - others.length * 21);
+  const profileWidthU = Math.max(
+    MIN_PROFILE_FRACTION * besideHero.widthU,
+    besideHero.widthU - others.length * FIGURE_PITCH_U,
+  );
   const [figuresBox, profileBox] = hasProfile
     ? splitRight(besideHero, profileWidthU, COLUMN_GAP_U)
     : [besideHero, null];
