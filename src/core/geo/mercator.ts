@@ -8,7 +8,7 @@ export interface MercatorPoint {
   readonly y: number;
 }
 
-export const MAX_MERCATOR_LAT_DEG = 85.051129;
+const MAX_MERCATOR_LAT_DEG = 85.051129;
 
 export function toMercator({ latDeg, lonDeg }: LatLon): MercatorPoint {
   const latRad = clamp(latDeg, -MAX_MERCATOR_LAT_DEG, MAX_MERCATOR_LAT_DEG) * RADIANS_PER_DEGREE;

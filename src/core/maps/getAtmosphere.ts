@@ -91,6 +91,7 @@ const LIGHT_ALTITUDE_DEG = { min: 18, max: 55 };
 /** Below this altitude the natural colouring warms, by at most `MAX_WARMTH` of the way to golden hour. */
 const WARM_ALTITUDE_DEG = 16;
 const MAX_WARMTH = 0.45;
+const BLACK: Rgb = [0, 0, 0];
 /** Distant labels are too foreshortened to read, so they fade sooner. */
 const LABELLED_HAZE_DENSITY = 1.3;
 
@@ -112,13 +113,18 @@ function getSun(epochMs: number | null, position: LatLon): typeof DEFAULT_SUN {
   return sun.altitude < TWILIGHT_ALTITUDE_DEG ? DEFAULT_SUN : sun;
 }
 
+/** A colouring's light suits photos. Unscaled, it would bleach the standard map or turn the dark map black. */
+function exposeForStyle(palette: Palette, style: MapStyle): Palette {
+  const exposure = { satellite: 1, satLabels: 1, standard: 0.72, dark: 1.5 }[style];
+  return {
+    ...palette,
+    sunlight: mixRgb(BLACK, palette.sunlight, exposure),
+    shade: mixRgb(BLACK, palette.shade, exposure),
+  };
+}
+
 function getPalette({ style, coloring }: MapSpec, sunAltitudeDeg: number): Palette {
-  if (coloring !== 'natural') {
-    const palette = COLORING_PALETTES[coloring];
-    const { sunlight, shade } = STYLE_PALETTES.dark;
-    // Night's dim light would turn the dark map black.
-    return style === 'dark' && coloring === 'night' ? { ...palette, sunlight, shade } : palette;
-  }
+  if (coloring !== 'natural') return exposeForStyle(COLORING_PALETTES[coloring], style);
   if (STYLE_PALETTES[style] !== PHOTO) return STYLE_PALETTES[style];
   return mixPalettes(
     PHOTO,

@@ -21,6 +21,7 @@ export interface RouteLayer extends SceneLayer {
 interface Line {
   readonly spans: readonly LineSpan[];
   readonly radiusU: number;
+  readonly aheadWhiteness: number;
   readonly getColor: (workoutS: WorkoutS) => Rgb;
 }
 
@@ -32,7 +33,7 @@ const FILL = { extraRadiusU: 0, brightness: 1 };
 const WIDTH_FACTOR = { min: 0.55, max: 1.1 };
 const WHITE: Rgb = [1, 1, 1];
 /** A pale tint of the line, since plain white would pass for a road. */
-const AHEAD = { radiusU: 0.24, whiteness: 0.55, opacity: 0.72, casingOpacity: 0.2 };
+const AHEAD = { radiusU: 0.26, whiteness: 0.68, opacity: 0.88, casingOpacity: 0.32 };
 /** The poster shows the whole route at full strength; it fades to the way ahead over this part of the intro. */
 const POSTER_FADE = { start: 0.35, end: 0.9 };
 /** The line brightens over the ground covered in this much video time. */
@@ -68,7 +69,7 @@ function traceCoveredLine(line: Line, frame: Frame, frameSize: Size, headStartS:
 function traceWayAhead(line: Line, frame: Frame, frameSize: Size, faintness: number): StrokePoint[][] {
   const radiusU = lerp(line.radiusU, AHEAD.radiusU, faintness);
   const getColor = (workoutS: WorkoutS) =>
-    mixRgb(line.getColor(workoutS), WHITE, AHEAD.whiteness * faintness);
+    mixRgb(line.getColor(workoutS), WHITE, line.aheadWhiteness * faintness);
   return projectLine(line.spans, { startS: frame.workoutS, endS: Infinity }, frame.pose, frameSize).map(
     (polyline) => polyline.map((vertex) => toStrokePoint(vertex, radiusU, getColor(vertex.workoutS), frame)),
   );
@@ -103,6 +104,8 @@ export function createRouteLayer(): RouteLayer {
         lines: storyboard.athletes.map((athlete, index) => ({
           spans: getAt(spans, index),
           radiusU: index === 0 ? OWNER_RADIUS_U : CREW_RADIUS_U,
+          // A pale line would vanish on the light standard map.
+          aheadWhiteness: storyboard.map.style === 'standard' ? 0 : AHEAD.whiteness,
           getColor: createLineColorizer(athlete.line, storyboard.routes.series),
         })),
         timeline: storyboard.timeline,
