@@ -10,6 +10,7 @@ import { buildWorkout } from '../builders/buildWorkout';
 import { startTileServer } from '../tileServer/startTileServer';
 import { openVideo } from '../video/openVideo';
 import { getMeanDifference } from '../video/pictures';
+import { CONTEXT_LOSS_SCRIPT } from './contextLossScript';
 
 const SEED = Number(process.env.INTERRUPTION_SEED ?? 8);
 const FPS = 12;
@@ -33,12 +34,7 @@ const FAULT_SCRIPT = `
       sessionStorage.firstFrameIndex ??= sessionStorage.lastFrameIndex;
     }
   };
-  const getContext = HTMLCanvasElement.prototype.getContext;
-  HTMLCanvasElement.prototype.getContext = function (type, options) {
-    const context = getContext.call(this, type, options);
-    if (type === 'webgl2') window.loseContext = () => context.getExtension('WEBGL_lose_context').loseContext();
-    return context;
-  };`;
+  ${CONTEXT_LOSS_SCRIPT}`;
 
 let browser, tileServer, engine, postToPage, device, app, expectedVideo;
 

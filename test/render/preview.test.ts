@@ -5,15 +5,9 @@ import { buildStoryboard } from '../builders/buildStoryboard';
 import { startTileServer } from '../tileServer/startTileServer';
 import { getMeanDifference } from '../video/pictures';
 import { decodePicture, renderPicture } from '../video/renderPicture';
+import { CONTEXT_LOSS_SCRIPT } from './contextLossScript';
 
 const SHORT_SIDE_PX = 180;
-const LOSE_CONTEXT_SCRIPT = `
-  const getContext = HTMLCanvasElement.prototype.getContext;
-  HTMLCanvasElement.prototype.getContext = function (type, options) {
-    const context = getContext.call(this, type, options);
-    if (type === 'webgl2') window.loseContext = () => context.getExtension('WEBGL_lose_context').loseContext();
-    return context;
-  };`;
 
 let browser, tileServer, engine, storyboard;
 
@@ -25,7 +19,7 @@ beforeAll(async () => {
   });
 });
 beforeEach(async () => {
-  engine = await openHeadlessEngine(browser, { initScript: LOSE_CONTEXT_SCRIPT });
+  engine = await openHeadlessEngine(browser, { initScript: CONTEXT_LOSS_SCRIPT });
   await engine.page.setViewportSize({ width: SHORT_SIDE_PX, height: 320 });
 });
 afterEach(() => engine.close());
@@ -64,9 +58,12 @@ test('playback stops at the end of the video', async () => {
   expect((await stop).videoS).toBe(20);
 });
 
-test('the preview recovers from a lost GL context', async () => {
+test.each([
+  { name: 'a lost GL context', script: 'loseContext()' },
+  { name: 'a GL context that the browser lost and restored', script: 'loseAndRestoreContext()' },
+])('the preview recovers from $name', async ({ script }) => {
   await loadPreview();
-  await engine.page.evaluate('loseContext()');
+  await engine.page.evaluate(script);
   await engine.client.call('seekPreview', 8);
   await expectPreviewToShow(8);
 });

@@ -45,6 +45,7 @@ export function createPortraitRenderer() {
 
   function getRenderer({ width, height }: HTMLCanvasElement): WebGLRenderer {
     if (!renderer || renderer.getContext().isContextLost()) {
+      renderer?.dispose();
       renderer = new WebGLRenderer({ antialias: true, alpha: true });
       renderer.outputColorSpace = LinearSRGBColorSpace;
     }

@@ -21,6 +21,7 @@ export interface SceneRenderer {
   setStoryboard(storyboard: Storyboard, flyover: Flyover, avatarLayer: SceneLayer): void;
   /** Draws with whatever imagery is loaded. The canvas must be read in the same task. */
   drawScene(view: View): void;
+  /** Stays true after the browser restores the context, because the imagery's bitmaps are closed once uploaded. */
   isContextLost(): boolean;
   dispose(): void;
 }
@@ -37,6 +38,10 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
   const layers = [terrainLayer, createSkyLayer(atmosphereUniforms), routeLayer];
   const scene = new Scene().add(...layers.map((layer) => layer.object));
   let current: { avatarLayer: SceneLayer; aspectRatio: number; sunDirection: Vector } | null = null;
+  let wasContextLost = false;
+  canvas.addEventListener('webglcontextlost', () => {
+    wasContextLost = true;
+  });
 
   return {
     canvas,
@@ -65,7 +70,7 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
       for (const layer of [...layers, current.avatarLayer]) layer.update(frame, view);
       renderer.render(scene, camera);
     },
-    isContextLost: () => renderer.getContext().isContextLost(),
+    isContextLost: () => wasContextLost || renderer.getContext().isContextLost(),
     dispose() {
       for (const layer of layers) layer.dispose();
       current?.avatarLayer.dispose();
