@@ -39,8 +39,11 @@ export function createContentUploader(call: EngineClient['call'], readAsset: Rea
   }
 
   async function sendAsset(assetId: AssetId): Upload {
+    const startGeneration = pageGeneration;
     try {
       const bytes = await readAsset(assetId);
+      // The new page gets an upload of its own, and the parts of two uploads would truncate each other.
+      if (pageGeneration !== startGeneration) return fail({ kind: 'engineLost' });
       for (let offset = 0; offset < bytes.length; offset += MAX_PART_BYTES) {
         const base64 = fromByteArray(bytes.subarray(offset, offset + MAX_PART_BYTES));
         const sent = await call('putAsset', { assetId, offset, base64 });

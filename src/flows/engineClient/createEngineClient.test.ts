@@ -52,6 +52,16 @@ test('an asset is sent once to each page', async () => {
   expect([firstRequests.length, secondRequests.length]).toEqual([1, 1]);
 });
 
+test('an asset that was being read for a lost page is not sent to the next page', async () => {
+  const client = createClient();
+  attachPage(client);
+  const upload = client.uploadAsset('user:a.jpg');
+  client.endpoint.detach();
+  const requests = attachPage(client);
+  expect(await upload).toEqual({ ok: false, failure: { kind: 'engineLost' } });
+  expect(requests).toEqual([]);
+});
+
 test('a large asset is sent whole, in messages of at most a megabyte', async () => {
   const client = createClient(2_000_000);
   const requests = attachPage(client);
