@@ -8,15 +8,16 @@ import {
   WavOutputFormat,
 } from 'mediabunny';
 
-const SAMPLE_RATE_HZ = 44_100;
+const CD_SAMPLE_RATE_HZ = 44_100;
 
 registerAacEncoder();
 
-/** A mono file at the sample rate of a CD. */
+/** A mono file of `signal`. */
 export async function buildSongFile(
   format: 'wav' | 'm4a',
   signal: (timeS: number) => number,
   durationS: number,
+  sampleRateHz = CD_SAMPLE_RATE_HZ,
 ) {
   const output = new Output({
     format: format === 'wav' ? new WavOutputFormat() : new Mp4OutputFormat(),
@@ -27,14 +28,12 @@ export async function buildSongFile(
   );
   output.addAudioTrack(source);
   await output.start();
-  const data = new Float32Array(durationS * SAMPLE_RATE_HZ).map((_zero, index) =>
-    signal(index / SAMPLE_RATE_HZ),
-  );
+  const data = new Float32Array(durationS * sampleRateHz).map((_zero, index) => signal(index / sampleRateHz));
   const sample = new AudioSample({
     data,
     format: 'f32',
     numberOfChannels: 1,
-    sampleRate: SAMPLE_RATE_HZ,
+    sampleRate: sampleRateHz,
     timestamp: 0,
   });
   await source.add(sample);

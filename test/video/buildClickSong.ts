@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { AudioSample, AudioSampleSource, BufferTarget, Output, WavOutputFormat } from 'mediabunny';
+import { buildSongFile } from '../builders/buildSongFile';
 
 const SAMPLE_RATE_HZ = 48_000;
 const DURATION_S = 12;
@@ -7,27 +7,12 @@ const BEAT_S = 0.53;
 const CLICK_S = 0.04;
 const CLICK_FREQUENCY_HZ = 1000;
 
+const sampleClicks = (timeS: number) =>
+  timeS % BEAT_S < CLICK_S ? 0.5 * Math.sin(2 * Math.PI * CLICK_FREQUENCY_HZ * timeS) : 0;
+
 /** Writes a WAV file that is silent but for a click on each beat, and returns it as a project's music. */
 export async function buildClickSong(filePath: string) {
-  const data = Float32Array.from({ length: DURATION_S * SAMPLE_RATE_HZ }, (_unused, index) => {
-    const timeS = index / SAMPLE_RATE_HZ;
-    return timeS % BEAT_S < CLICK_S ? 0.5 * Math.sin(2 * Math.PI * CLICK_FREQUENCY_HZ * timeS) : 0;
-  });
-  const output = new Output({ format: new WavOutputFormat(), target: new BufferTarget() });
-  const source = new AudioSampleSource({ codec: 'pcm-s16' });
-  output.addAudioTrack(source);
-  await output.start();
-  const sample = new AudioSample({
-    data,
-    format: 'f32',
-    numberOfChannels: 1,
-    sampleRate: SAMPLE_RATE_HZ,
-    timestamp: 0,
-  });
-  await source.add(sample);
-  sample.close();
-  await output.finalize();
-  await writeFile(filePath, new Uint8Array(output.target.buffer));
+  await writeFile(filePath, await buildSongFile('wav', sampleClicks, DURATION_S, SAMPLE_RATE_HZ));
 
   const analysis = {
     durationS: DURATION_S,
