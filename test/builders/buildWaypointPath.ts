@@ -5,7 +5,7 @@ export function buildWaypointPath(waypoints: readonly (readonly [number, number]
     return { from, to, lengthM: Math.hypot(to[0] - from[0], to[1] - from[1]) };
   });
 
-  function path(distanceM: number) {
+  function getPosition(distanceM: number) {
     let remainingM = distanceM;
     for (const { from, to, lengthM } of legs) {
       const fraction = remainingM / lengthM;
@@ -22,7 +22,7 @@ export function buildWaypointPath(waypoints: readonly (readonly [number, number]
 
   const speedMps = 3;
   return {
-    path,
+    path: getPosition,
     speedMps,
     durationS: Math.ceil(legs.reduce((sumM, leg) => sumM + leg.lengthM, 0) / speedMps),
   };

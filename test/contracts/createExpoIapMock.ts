@@ -63,7 +63,7 @@ export function createExpoIapMock(platform: 'ios' | 'android') {
     };
   }
 
-  const announce = (transaction) =>
+  const emitPurchase = (transaction) =>
     purchaseListeners.forEach((listener) => listener(toPurchase(transaction)));
 
   function listOwned() {
@@ -100,12 +100,12 @@ export function createExpoIapMock(platform: 'ios' | 'android') {
       api.lastRequest = request;
       const productId = isApple ? request.apple.sku : request.google.skus[0];
       const owned = listOwned().find((transaction) => transaction.productId === productId);
-      if (owned) return isApple ? announce(owned) : failPurchase('already-owned');
+      if (owned) return isApple ? emitPurchase(owned) : failPurchase('already-owned');
       if (answer === 'cancelled') failPurchase('user-cancelled');
       const state = answer === 'pending' ? 'pending' : 'paid';
       transactions.push({ id: `order-${transactions.length + 1}`, productId, state, isFinished: false });
       if (isApple && state === 'pending') failPurchase('deferred-payment');
-      announce(transactions.at(-1));
+      emitPurchase(transactions.at(-1));
     },
     async finishTransaction({ purchase, isConsumable }) {
       if (!isApple && isConsumable !== (purchase.productId === 'hd_single'))
@@ -118,7 +118,7 @@ export function createExpoIapMock(platform: 'ios' | 'android') {
 
   function changeLastState(state: string): void {
     transactions.at(-1).state = state;
-    if (isApple || state === 'paid') announce(transactions.at(-1));
+    if (isApple || state === 'paid') emitPurchase(transactions.at(-1));
   }
 
   const controls = {

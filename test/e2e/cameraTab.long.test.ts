@@ -4,8 +4,8 @@ import { launchApp } from './support/launchApp';
 
 async function launchCameraTab() {
   const app = await launchApp();
-  const elevationM = ({ timeS }) => 1700 - Math.abs(timeS - 900) / 3;
-  await app.openProject(buildWorkout({ intervalS: 5, elevationM }));
+  const getElevationM = ({ timeS }) => 1700 - Math.abs(timeS - 900) / 3;
+  await app.openProject(buildWorkout({ intervalS: 5, elevationM: getElevationM }));
   await app.openTab('Camera');
   return app;
 }

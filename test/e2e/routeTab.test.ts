@@ -43,12 +43,12 @@ test('dragging a trim handle changes the totals', async () => {
 });
 
 test('a drive home is trimmed with one tap', async () => {
-  const path = (timeS: number) => ({
+  const getPosition = (timeS: number) => ({
     eastM: 0,
     northM: 3 * Math.min(timeS, 900) + 15 * Math.max(0, timeS - 1100),
   });
   const app = await launchApp();
-  await app.openProject(buildWorkout({ durationS: 1400, speedMps: 1, intervalS: 4, path }));
+  await app.openProject(buildWorkout({ durationS: 1400, speedMps: 1, intervalS: 4, path: getPosition }));
   await app.pressButton('Trim the drive');
   expect((await app.getStoryboard()).overlay.summary.totals.distanceM).toBeCloseTo(2700, -2);
 });

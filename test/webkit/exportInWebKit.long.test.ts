@@ -13,9 +13,12 @@ const FORMAT = { shortSidePx: 360, fps: 4 };
 
 /** 1 for signals of the same shape and timing. */
 function getCorrelation(first, second) {
-  const multiply = (left, right) =>
+  const computeDotProduct = (left, right) =>
     left.reduce((sum, sample, index) => sum + sample * (right[index] ?? 0), 0);
-  return multiply(first, second) / Math.sqrt(multiply(first, first) * multiply(second, second));
+  return (
+    computeDotProduct(first, second) /
+    Math.sqrt(computeDotProduct(first, first) * computeDotProduct(second, second))
+  );
 }
 
 describe.skipIf(!process.env.WEBKIT_DRIVER)('a video exported in WebKit', () => {

@@ -64,7 +64,7 @@ function measureGrazingCost({ ground, outline }: FlightContext, shot: Shot): num
 }
 
 /** Pulling back raises the eye and keeps the route inside its box. */
-function pullClearOfGround({ ground }: FlightContext, shot: Shot): Shot {
+function ensureGroundClearance({ ground }: FlightContext, shot: Shot): Shot {
   let clearShot = shot;
   for (let step = 0; step < MAX_PULL_BACK_COUNT; step++) {
     if (measureClearanceLiftDeg(ground, shot.target, getEye(clearShot)) < -CLEARANCE_MARGIN_DEG) break;
@@ -77,7 +77,7 @@ function composeShot(context: FlightContext, composition: Composition, headingDe
   const bounds = getViewBounds(context.lens, composition.box, 0);
   const anchorAngleDeg = Math.atan(getViewCenter(bounds).y) / RADIANS_PER_DEGREE;
   const pitchDeg = Math.min(MAX_PITCH_DEG, composition.sightAngleDeg - anchorAngleDeg);
-  const shot = pullClearOfGround(
+  const shot = ensureGroundClearance(
     context,
     fitComposition(context, composition, headingDeg, Math.max(0, pitchDeg - riseDeg)),
   );

@@ -18,7 +18,7 @@ const ANCHOR_INSET = 0.24;
 
 const CREW_DISTANCE_RATIO = 1.2;
 
-const CALM_RADIUS_S = 3.6;
+const STABLE_RADIUS_S = 3.6;
 const TIGHT_RADIUS_S = 0.9;
 const TIGHTEN_RADIUS_S = 1.8;
 /** The camera follows more tightly before the athlete comes this near the edge of `framing.athlete`. */
@@ -37,17 +37,17 @@ function chooseAnchor({ lens, camera, routes, isCompact }: FlightContext): ViewP
  * Aims at a long average of the athlete's position, which hairpins and laps do not move, and returns towards each
  * shot's own target only as far as the frame requires.
  */
-function steadyTargets({ subject, lens, camera }: FlightContext, shots: readonly Shot[]): Shot[] {
+function stabilizeTargets({ subject, lens, camera }: FlightContext, shots: readonly Shot[]): Shot[] {
   const bounds = getViewBounds(lens, camera.framing.athlete, TIGHTEN_MARGIN_U);
-  const calmTargets = smoothPoints(subject, CALM_RADIUS_S);
+  const stableTargets = smoothPoints(subject, STABLE_RADIUS_S);
   const requiredBlends = shots.map((shot, index) => {
-    const calmShot = { ...shot, target: getAt(calmTargets, index) };
-    return 1 - shot.distanceM / getContainingDistanceM(calmShot, [shot.target], bounds);
+    const stableShot = { ...shot, target: getAt(stableTargets, index) };
+    return 1 - shot.distanceM / getContainingDistanceM(stableShot, [shot.target], bounds);
   });
   const blends = computeEnvelope(requiredBlends, TIGHTEN_RADIUS_S);
   return shots.map((shot, index) => ({
     ...shot,
-    target: lerpPoint(getAt(calmTargets, index), shot.target, getAt(blends, index)),
+    target: lerpPoint(getAt(stableTargets, index), shot.target, getAt(blends, index)),
   }));
 }
 
@@ -73,7 +73,7 @@ export function planTrackingShots(
     return { target, anchor, distanceM, headingDeg: 0, pitchDeg };
   });
   const headingsDeg = planHeadingsDeg(context, shots);
-  return steadyTargets(
+  return stabilizeTargets(
     context,
     shots.map((shot, index) => ({ ...shot, headingDeg: getAt(headingsDeg, index) })),
   );

@@ -39,7 +39,7 @@ export function getRaceTitle(spec: OverlaySpec): string {
 }
 
 /** Joins a date inside `title` with no-break spaces, so that a default title wraps between the sport and the date. */
-export function keepDateWhole({ summary, language }: OverlaySpec, title: string): string {
+export function preventDateWrap({ summary, language }: OverlaySpec, title: string): string {
   const date = summary.startAt ? formatDate(summary.startAt, language) : '';
   return title.replace(date, date.replace(/ /g, '\u00A0'));
 }

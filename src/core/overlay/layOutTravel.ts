@@ -20,9 +20,9 @@ export interface TravelLayout {
 const MAX_HEADER_WIDTH_U = 80;
 const GAP_U = 2;
 /** Between the athlete's ground point and the panel. */
-const FOOT_ROOM_U = 6;
+const BOTTOM_CLEARANCE_U = 6;
 /** Above the athlete's ground point, for the tallest marker. */
-const HEAD_ROOM_U = 17;
+const TOP_CLEARANCE_U = 17;
 
 const ATHLETE_LIMITS: Readonly<Record<Aspect, Box>> = {
   '9:16': createBox(13, 60, 87, 122),
@@ -44,8 +44,8 @@ export function layOutTravel(spec: OverlaySpec): TravelLayout {
   // A square frame has no room under the standings, so there the athlete keeps to their left.
   const limits = standings && spec.aspect === '1:1' ? SQUARE_CREW_LIMITS : ATHLETE_LIMITS[spec.aspect];
   const isUnderStandings = standings !== null && standings.xU < getRight(limits);
-  const athleteTopU = Math.max(limits.yU, isUnderStandings ? getBottom(standings) + HEAD_ROOM_U : 0);
-  const athleteBottomU = Math.min(getBottom(limits), openBottomU - FOOT_ROOM_U);
+  const athleteTopU = Math.max(limits.yU, isUnderStandings ? getBottom(standings) + TOP_CLEARANCE_U : 0);
+  const athleteBottomU = Math.min(getBottom(limits), openBottomU - BOTTOM_CLEARANCE_U);
 
   return {
     header: { ...area, widthU: headerWidthU, heightU: HEADER_HEIGHT_U },

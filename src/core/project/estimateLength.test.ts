@@ -9,33 +9,33 @@ const FREE_CAP_S = 180;
 const hourRide = buildWorkout({ sport: 'ride', durationS: 3600, intervalS: 5 });
 const longRide = buildWorkout({ sport: 'ride', durationS: 5 * 3600, intervalS: 10 });
 
-function estimate(workout, edit = (project) => project) {
+function estimateEditedLength(workout, edit = (project) => project) {
   return estimateLength(edit(buildProject(workout)), workout, FREE_CAP_S);
 }
 
 test('an hour at the default speed-up is a minute plus intro and outro', () => {
-  expect(estimate(hourRide)).toEqual({ durationS: 68, speedup: 60, adjustment: null });
+  expect(estimateEditedLength(hourRide)).toEqual({ durationS: 68, speedup: 60, adjustment: null });
 });
 
 test.each([true, false])('a stop adds no length with skipStops %s', (skipStops) => {
   const workout = buildWorkout({ durationS: 2400, stops: [{ startS: 900, durationS: 600 }] });
-  expect(estimate(workout, setSkipStops(skipStops)).durationS).toBeCloseTo(38, 1);
+  expect(estimateEditedLength(workout, setSkipStops(skipStops)).durationS).toBeCloseTo(38, 1);
 });
 
 test('the length follows the trim', () => {
-  expect(estimate(hourRide, setTrim(hourRide, { startS: 600, endS: 2400 })).durationS).toBe(38);
+  expect(estimateEditedLength(hourRide, setTrim(hourRide, { startS: 600, endS: 2400 })).durationS).toBe(38);
 });
 
 test('a long workout is sped up to the cap until the user sets a length', () => {
-  expect(estimate(longRide)).toMatchObject({ durationS: FREE_CAP_S, adjustment: 'spedUp' });
+  expect(estimateEditedLength(longRide)).toMatchObject({ durationS: FREE_CAP_S, adjustment: 'spedUp' });
 });
 
 test("the user's own speed-up may exceed the cap", () => {
-  expect(estimate(longRide, setSpeedup(60))).toMatchObject({ durationS: 308, adjustment: null });
+  expect(estimateEditedLength(longRide, setSpeedup(60))).toMatchObject({ durationS: 308, adjustment: null });
 });
 
 test('a very short workout is slowed to fly for 8 s', () => {
-  expect(estimate(buildWorkout({ durationS: 240 }))).toEqual({
+  expect(estimateEditedLength(buildWorkout({ durationS: 240 }))).toEqual({
     durationS: 16,
     speedup: 30,
     adjustment: 'slowed',
@@ -48,11 +48,11 @@ test.each([
   ['shorts', 60],
   ['youtube', FREE_CAP_S],
 ])('a long ride for %s lasts %i s', (destination, durationS) => {
-  expect(estimate(longRide, setDestination(destination)).durationS).toBe(durationS);
+  expect(estimateEditedLength(longRide, setDestination(destination)).durationS).toBe(durationS);
 });
 
 test.each([setFixedLength(3), setSpeedup(9000)])('no video is shorter than 10 s (%#)', (edit) => {
-  expect(estimate(hourRide, edit).durationS).toBe(10);
+  expect(estimateEditedLength(hourRide, edit).durationS).toBe(10);
 });
 
 test.each([setAspect('1:1'), setFixedLength(20)])('leaving a preset clears the destination (%#)', (edit) => {

@@ -4,7 +4,7 @@ import type { Interval, WorkoutS } from '../basics/units';
 import { findPaceChange } from '../route/findPaceChange';
 import { getWorkoutRange } from '../workout/analyzeRange';
 import { getOverallSport } from '../workout/createWorkout';
-import { guessSportFromSpeed } from '../workout/sports';
+import { inferSportFromSpeed } from '../workout/sports';
 import type { Workout } from '../workout/Workout';
 import type { NamedSegment, Project, ProjectEdit } from './Project';
 
@@ -69,7 +69,7 @@ export function addSegment(workout: Workout): ProjectEdit {
     const added = {
       ...longest,
       startS: clamp(Math.round(workoutS), longest.startS + MIN_SEGMENT_S, longest.endS - MIN_SEGMENT_S),
-      sport: guessSportFromSpeed({ cruiseSpeedMps: laterSpeedMps, fastSpeedMps: laterSpeedMps }),
+      sport: inferSportFromSpeed({ cruiseSpeedMps: laterSpeedMps, fastSpeedMps: laterSpeedMps }),
       name: null,
     };
     return segments.flatMap((segment) => (segment === longest ? [segment, added] : segment));

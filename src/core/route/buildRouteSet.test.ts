@@ -16,8 +16,13 @@ test('the line stays within 2 m of every point of a road with hairpins', () => {
 });
 
 test('a long winding track keeps at most 4,000 points', () => {
-  const path = (distanceM: number) => ({ eastM: 30 * Math.sin(distanceM / 45), northM: 0.8 * distanceM });
-  const { routes } = buildStoryboard({ workout: buildWorkout({ sport: 'ride', durationS: 16_000, path }) });
+  const getPosition = (distanceM: number) => ({
+    eastM: 30 * Math.sin(distanceM / 45),
+    northM: 0.8 * distanceM,
+  });
+  const { routes } = buildStoryboard({
+    workout: buildWorkout({ sport: 'ride', durationS: 16_000, path: getPosition }),
+  });
   expect(routes.paths[0].timeS.length).toBeLessThanOrEqual(4000);
   expect(routes.paths[0].timeS.length).toBeGreaterThan(1000);
 });

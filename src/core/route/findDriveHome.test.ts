@@ -13,8 +13,8 @@ function buildParts(sport, parts: [number, number][], options = {}) {
     }, 0);
   }
   const durationS = parts.reduce((sumS, [partS]) => sumS + partS, 0);
-  const path = (timeS: number) => ({ eastM: 0, northM: getDistanceM(timeS) });
-  return buildWorkout({ sport, durationS, speedMps: 1, intervalS: 2, path, ...options });
+  const getPosition = (timeS: number) => ({ eastM: 0, northM: getDistanceM(timeS) });
+  return buildWorkout({ sport, durationS, speedMps: 1, intervalS: 2, path: getPosition, ...options });
 }
 
 test.each([
@@ -46,7 +46,7 @@ test('a sprint finish is not a drive', () => {
 });
 
 test('a fast descent is not a drive', () => {
-  const elevationM = ({ timeS }) => 2000 - 1.2 * Math.max(0, timeS - 2400);
+  const getElevationM = ({ timeS }) => 2000 - 1.2 * Math.max(0, timeS - 2400);
   expect(
     findDriveHome(
       buildParts(
@@ -55,7 +55,7 @@ test('a fast descent is not a drive', () => {
           [2400, 6],
           [600, 19],
         ],
-        { elevationM },
+        { elevationM: getElevationM },
       ),
     ),
   ).toBeNull();

@@ -15,7 +15,7 @@ import { computeLiveValues } from './computeLiveValues';
 import type { Frame } from './Frame';
 import type { Storyboard } from './Storyboard';
 
-const keepInFront = (point: ProjectedPoint): Point | null => (point.depthM > 0 ? point : null);
+const cullBehindCamera = (point: ProjectedPoint): Point | null => (point.depthM > 0 ? point : null);
 
 function computeCardAthletePoints(
   storyboard: Storyboard,
@@ -30,7 +30,7 @@ function computeCardAthletePoints(
     const path = getAt(routes.paths, getFollowedIndex(timeline, timeS));
     const project = createProjector(flight.getPose(timeS), getFrameSize(overlay.aspect));
     return (
-      keepInFront(project(placeOnGround(samplePath(path, toWorkoutTime(timeline, timeS)), ground))) ?? []
+      cullBehindCamera(project(placeOnGround(samplePath(path, toWorkoutTime(timeline, timeS)), ground))) ?? []
     );
   });
 }
@@ -53,7 +53,7 @@ export function computeFrame(storyboard: Storyboard, flight: Flight, ground: Gro
       live: computeLiveValues(storyboard, videoS),
       cards: timeline.cards.map((card) => ({
         card,
-        point: card.anchor && keepInFront(project(placeOnGround(card.anchor, ground))),
+        point: card.anchor && cullBehindCamera(project(placeOnGround(card.anchor, ground))),
       })),
       athletePoints: listAthletePoints(storyboard, athletes),
       markerHeightsU: storyboard.athletes.map(({ marker }) => getMarkerHeightU(marker, markerScale)),

@@ -84,9 +84,9 @@ test('the camera follows a pinned member who is behind', () => {
 });
 
 test('a friend in another town is not drawn', () => {
-  const elsewhere = buildRun(3, { start: { latDeg: 48.1, lonDeg: 11.6 } });
+  const distantRun = buildRun(3, { start: { latDeg: 48.1, lonDeg: 11.6 } });
   const workout = buildRun(3);
-  const { routes } = buildStoryboard({ workout, crewWorkouts: [elsewhere] });
+  const { routes } = buildStoryboard({ workout, crewWorkouts: [distantRun] });
   expect(routes.paths[1].timeS).toEqual([]);
   expect(routes.origin).toEqual(buildStoryboard({ workout }).routes.origin);
 });

@@ -177,7 +177,7 @@ test('files that differ only in where their hidden points lie give the same stor
   const run = { intervalS: 2, stops: [{ startS: 20, durationS: 200 }], heartRateBpm: 150 };
   /** The first 150 m, with a stop among them, approach the same corner from `bearingRad`. */
   async function compileFile(bearingRad: number) {
-    const path = (distanceM: number) => {
+    const getPosition = (distanceM: number) => {
       const beforeCornerM = Math.max(0, 150 - distanceM);
       return {
         eastM: beforeCornerM * Math.sin(bearingRad),
@@ -185,7 +185,7 @@ test('files that differ only in where their hidden points lie give the same stor
       };
     };
     const recording = editSamples(
-      { ...run, path, elevationM: ({ distanceM }) => 500 + distanceM / 50 },
+      { ...run, path: getPosition, elevationM: ({ distanceM }) => 500 + distanceM / 50 },
       (_sample, index) => ({
         distanceM: 6 * (index - clamp(index - 10, 0, 100)),
       }),

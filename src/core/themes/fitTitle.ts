@@ -1,5 +1,5 @@
 import type { Box } from '../basics/frameGeometry';
-import { getShownTitle, keepDateWhole } from '../overlay/headings';
+import { getShownTitle, preventDateWrap } from '../overlay/headings';
 import { applyTitleCase, getTitleStyle, type Stage } from '../overlay/Stage';
 import { fitText, type FitOptions, type TextBlock } from '../overlay/text/fitText';
 
@@ -13,7 +13,7 @@ export function fitTitle(
   maxCapHeightU: number,
   options: FitOptions = {},
 ): TextBlock {
-  const text = applyTitleCase(stage, keepDateWhole(stage.spec, getShownTitle(stage.spec)));
+  const text = applyTitleCase(stage, preventDateWrap(stage.spec, getShownTitle(stage.spec)));
   const style = getTitleStyle(stage, maxCapHeightU);
   return fitText(stage, text, area, style, {
     maxLineCount: MAX_LINE_COUNT,

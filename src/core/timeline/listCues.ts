@@ -114,8 +114,8 @@ function listHighlightCues(
 ): Cue[] {
   const groups: { workoutS: WorkoutS; content: HighlightContent; merged: HighlightContent[] }[] = [];
   const climbs = highlights.filter(({ content }) => content.kind === 'climb');
-  const lesserClimbs = climbs.slice(Math.ceil(durationS / VIDEO_S_PER_CLIMB));
-  for (const { workoutS, content } of highlights.filter((highlight) => !lesserClimbs.includes(highlight))) {
+  const omittedClimbs = climbs.slice(Math.ceil(durationS / VIDEO_S_PER_CLIMB));
+  for (const { workoutS, content } of highlights.filter((highlight) => !omittedClimbs.includes(highlight))) {
     const nearGroup = groups.find(
       (group) => Math.abs(toBaseTime(base, group.workoutS) - toBaseTime(base, workoutS)) < HIGHLIGHT_MERGE_S,
     );

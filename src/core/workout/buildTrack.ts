@@ -17,7 +17,7 @@ export function buildTrack(series: Series, path: Path): Track {
 }
 
 /** Keeps at most `MAX_TRACK_POINTS`: the maxima, the ends of gaps and stops, and the rest evenly by distance. */
-export function thinTrack(track: Track, stops: readonly Interval<WorkoutS>[]): Track {
+export function downsampleTrack(track: Track, stops: readonly Interval<WorkoutS>[]): Track {
   const pointCount = track.timeS.length;
   if (pointCount <= MAX_TRACK_POINTS) return track;
   const requiredIndexes = new Set(listRequiredIndexes(track, stops).slice(0, MAX_REQUIRED_POINTS));

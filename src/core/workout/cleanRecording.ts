@@ -13,7 +13,7 @@ import { removeSpikes } from './removeSpikes';
 import { removeWander } from './removeWander';
 import type { Path } from './Series';
 import { isNoisy, smoothNoisyFixes } from './smoothNoisyFixes';
-import { guessSportFromDistance, SPORT_PROFILES } from './sports';
+import { inferSportFromDistance, SPORT_PROFILES } from './sports';
 import { LINK } from './Track';
 
 export interface CleanRecording extends TimedSamples {
@@ -70,7 +70,7 @@ function cleanUntimedRoute(recording: Recording): CleanRecording {
   const statedSport = recording.sessions
     .map((session) => session.sport)
     .find((sport) => sport !== null && sport !== 'transition');
-  const sport = statedSport ?? guessSportFromDistance(getAt(distanceM, samples.length - 1));
+  const sport = statedSport ?? inferSportFromDistance(getAt(distanceM, samples.length - 1));
   const timeS = distanceM.map((value) => value / SPORT_PROFILES[sport].steadySpeedMps);
   const timed = { samples, timeS, startEpochMs: null };
   const fixes = listFixes(timed);

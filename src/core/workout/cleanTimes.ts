@@ -14,8 +14,8 @@ export interface TimedSamples {
 
 /** Up to this many consecutive samples with wrong times are a glitch; more mean that the clock was changed. */
 const MAX_GLITCH_COUNT = 30;
-const MAX_STRAY_END_COUNT = 3;
-const STRAY_END_GAP_MS = 12 * 3_600_000;
+const MAX_END_OUTLIER_COUNT = 3;
+const END_OUTLIER_GAP_MS = 12 * 3_600_000;
 /** The coarsest clock that sources use has whole minutes. */
 const MAX_SPREAD_MS = 60_000;
 
@@ -113,9 +113,10 @@ function countSamplesBefore(samples: Samples, startIndex: number, epochMs: numbe
 /** A receiver starts with the time of its last use, and a dying one writes garbage. */
 function findRowsWithoutStrayEnds(timesMs: readonly number[]): { startIndex: number; endIndex: number } {
   const rows = { startIndex: 0, endIndex: timesMs.length };
-  if (timesMs.length <= 4 * MAX_STRAY_END_COUNT) return rows;
-  const followsGap = (index: number) => getAt(timesMs, index) - getAt(timesMs, index - 1) > STRAY_END_GAP_MS;
-  for (let count = 1; count <= MAX_STRAY_END_COUNT; count++) {
+  if (timesMs.length <= 4 * MAX_END_OUTLIER_COUNT) return rows;
+  const followsGap = (index: number) =>
+    getAt(timesMs, index) - getAt(timesMs, index - 1) > END_OUTLIER_GAP_MS;
+  for (let count = 1; count <= MAX_END_OUTLIER_COUNT; count++) {
     if (followsGap(count)) rows.startIndex = count;
     if (followsGap(timesMs.length - count)) rows.endIndex = timesMs.length - count;
   }

@@ -175,14 +175,14 @@ test("the top speed does not exceed the device's maximum", () => {
 const getGpsAltitudeErrorM = (timeS) => 4 * Math.sin(timeS * timeS) + 5 * Math.sin(timeS / 30);
 
 test.each([1, 12])('GPS altitude sampled every %i s climbs nothing on a flat road', (intervalS) => {
-  const elevationM = ({ timeS }) => 100 + getGpsAltitudeErrorM(timeS);
-  expect(getTotals({ intervalS, elevationM }).ascentM).toBe(0);
+  const getElevationM = ({ timeS }) => 100 + getGpsAltitudeErrorM(timeS);
+  expect(getTotals({ intervalS, elevationM: getElevationM }).ascentM).toBe(0);
 });
 
 test('a hill counts in full despite the errors of GPS altitude', () => {
-  const elevationM = ({ timeS }) =>
+  const getElevationM = ({ timeS }) =>
     300 - 100 * Math.cos((timeS * Math.PI) / 900) + getGpsAltitudeErrorM(timeS);
-  expect(Math.abs(getTotals({ elevationM }).ascentM - 200)).toBeLessThan(10);
+  expect(Math.abs(getTotals({ elevationM: getElevationM }).ascentM - 200)).toBeLessThan(10);
 });
 
 test('a cable car that is ridden with the watch paused is no ascent', () => {

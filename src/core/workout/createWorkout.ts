@@ -7,7 +7,7 @@ import { getDistanceM } from '../geo/LatLon';
 import type { Totals } from './Analysis';
 import { getPosition } from './buildPath';
 import { buildSeries } from './buildSeries';
-import { buildTrack, thinTrack } from './buildTrack';
+import { buildTrack, downsampleTrack } from './buildTrack';
 import { cleanRecording } from './cleanRecording';
 import { computeSplits } from './computeSplits';
 import { computeTotals } from './computeTotals';
@@ -62,7 +62,7 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
   const segmentTotals = recordedSegments.map((segment) => computeTotals(input, segment, segment.device));
   const totals = computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
   yield 0.95;
-  const track = thinTrack(fullTrack, stops);
+  const track = downsampleTrack(fullTrack, stops);
   return succeed({
     id: computeWorkoutId(startEpochMs, track, totals),
     source,

@@ -32,24 +32,28 @@ export function validateDeviceTotals(
 ): DeviceTotals {
   const toleranceS = Math.max(TIME_TOLERANCE_S, TIME_TOLERANCE_FRACTION * durationS);
   const maxDurationS = durationS + toleranceS;
-  const distanceM = keepWithin(device.distanceM || null, distanceBounds.minM, distanceBounds.maxM);
+  const distanceM = discardOutOfRange(device.distanceM || null, distanceBounds.minM, distanceBounds.maxM);
   const isTooLong = (device.timerS ?? device.elapsedS ?? 0) > maxDurationS;
   if (isTooLong || (device.distanceM && distanceM === null)) return {};
   return {
     distanceM,
-    elapsedS: keepWithin(device.elapsedS, Math.max(1, durationS - toleranceS), maxDurationS),
-    timerS: keepWithin(
+    elapsedS: discardOutOfRange(device.elapsedS, Math.max(1, durationS - toleranceS), maxDurationS),
+    timerS: discardOutOfRange(
       device.timerS,
       Math.max(1, distanceBounds.minM / SPORT_PROFILES.ride.maxSpeedMps),
       maxDurationS,
     ),
-    ascentM: keepWithin(device.ascentM, 0, MAX_ASCENT_RATE_MPS * durationS),
-    maxSpeedMps: keepWithin(device.maxSpeedMps, (distanceM ?? distanceBounds.maxM) / durationS, Infinity),
-    averageHeartRateBpm: keepWithin(device.averageHeartRateBpm, 30, 230),
-    averagePowerW: keepWithin(device.averagePowerW, 1, 2000),
+    ascentM: discardOutOfRange(device.ascentM, 0, MAX_ASCENT_RATE_MPS * durationS),
+    maxSpeedMps: discardOutOfRange(
+      device.maxSpeedMps,
+      (distanceM ?? distanceBounds.maxM) / durationS,
+      Infinity,
+    ),
+    averageHeartRateBpm: discardOutOfRange(device.averageHeartRateBpm, 30, 230),
+    averagePowerW: discardOutOfRange(device.averagePowerW, 1, 2000),
   };
 }
 
-function keepWithin(value: number | null | undefined, min: number, max: number): number | null {
+function discardOutOfRange(value: number | null | undefined, min: number, max: number): number | null {
   return typeof value === 'number' && value >= min && value <= max ? value : null;
 }

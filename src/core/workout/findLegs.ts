@@ -6,7 +6,7 @@ import { sumDeviceTotals } from './deviceTotals';
 import { measureTypicalSpeeds } from './Fix';
 import type { DeviceTotals, Session } from './Recording';
 import { findRows, type Path } from './Series';
-import { guessSportFromSpeed } from './sports';
+import { inferSportFromSpeed } from './sports';
 import type { LegSport, Segment } from './Workout';
 
 export interface RecordedSegment extends Segment {
@@ -37,17 +37,17 @@ export function findLegs(recording: CleanRecording): RecordedSegment[] {
     if (group.sport !== null && group.sport !== 'transition') {
       return { kind: 'leg', sport: group.sport, startS, endS, device };
     }
-    return { kind: 'leg', sport: guessSport(recording.path, { startS, endS }), startS, endS, device };
+    return { kind: 'leg', sport: inferSport(recording.path, { startS, endS }), startS, endS, device };
   });
 }
 
-function guessSport(path: Path, range: Interval<WorkoutS>): LegSport {
+function inferSport(path: Path, range: Interval<WorkoutS>): LegSport {
   const { startIndex, endIndex } = findRows(path.timeS, range);
   const fixes = Array.from(path.timeS.subarray(startIndex, endIndex), (timeS, offset) => ({
     timeS,
     ...getPosition(path, startIndex + offset),
   }));
-  return guessSportFromSpeed(measureTypicalSpeeds(fixes));
+  return inferSportFromSpeed(measureTypicalSpeeds(fixes));
 }
 
 function groupSessions({ sessions, startEpochMs }: CleanRecording, lastS: number): SessionGroup[] {

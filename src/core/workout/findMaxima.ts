@@ -39,12 +39,12 @@ export function findTopSpeed(
 ): Maximum | null {
   const sumDistancesM = (parts: readonly Interval<WorkoutS>[]) =>
     parts.reduce((sumM, part) => sumM + getChange(series.timeS, series.distanceM, part), 0);
-  const believableRanges = segments.flatMap((segment) => {
+  const plausibleRanges = segments.flatMap((segment) => {
     const parts = ranges.flatMap((range) => clipIntervals([segment], range));
-    const believableParts = parts.flatMap((part) => subtractIntervals(part, findSpeedFaults(series, part)));
-    return sumDistancesM(believableParts) < sumDistancesM(parts) / 2 ? [] : believableParts;
+    const plausibleParts = parts.flatMap((part) => subtractIntervals(part, findSpeedFaults(series, part)));
+    return sumDistancesM(plausibleParts) < sumDistancesM(parts) / 2 ? [] : plausibleParts;
   });
-  return findMaximum(series.timeS, series.speedMps, believableRanges);
+  return findMaximum(series.timeS, series.speedMps, plausibleRanges);
 }
 
 function findSpeedFaults({ timeS, speedMps }: Series, segment: Segment): Interval<WorkoutS>[] {

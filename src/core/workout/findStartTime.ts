@@ -10,9 +10,9 @@ const MINUTES_PER_DAY = 1440;
 const DEGREES_PER_HOUR = 15;
 const OFFSET_STEP_MIN = 15;
 /** The zone table is approximate near borders, where the neighbouring zone differs by up to this much. */
-const MAX_OFFSET_DISAGREEMENT_MIN = 60;
+const MAX_OFFSET_DIFFERENCE_MIN = 60;
 
-/** Uses the stated offset if it is believable at `position`. Devices that know no zone state 0. */
+/** Uses the stated offset if it is plausible at `position`. Devices that know no zone state 0. */
 export function findStartTime(
   epochMs: number,
   statedOffsetMin: number | null,
@@ -21,8 +21,8 @@ export function findStartTime(
   if (epochMs < MIN_EPOCH_MS || epochMs > MAX_EPOCH_MS) return null;
   const zoneOffsetMin = findLocalOffsetMin(epochMs, position.latDeg, wrapLongitudeDeg(position.lonDeg));
   const offsetMin = OFFSET_STEP_MIN * Math.round((statedOffsetMin ?? 0) / OFFSET_STEP_MIN);
-  const isBelievable = offsetMin !== 0 && Math.abs(offsetMin - zoneOffsetMin) <= MAX_OFFSET_DISAGREEMENT_MIN;
-  return { epochMs, utcOffsetMin: isBelievable ? offsetMin : zoneOffsetMin };
+  const isPlausible = offsetMin !== 0 && Math.abs(offsetMin - zoneOffsetMin) <= MAX_OFFSET_DIFFERENCE_MIN;
+  return { epochMs, utcOffsetMin: isPlausible ? offsetMin : zoneOffsetMin };
 }
 
 function findLocalOffsetMin(epochMs: number, latDeg: number, lonDeg: number): number {

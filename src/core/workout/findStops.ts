@@ -19,18 +19,20 @@ const MIN_CLIMB_PROGRESS_MPS = 0.12;
 export function findStops(track: Track, segments: readonly Segment[]): Interval<WorkoutS>[] {
   const gaps = listGaps(track.timeS, MIN_GAP_S);
   const idleGaps = gaps.filter((gap) => isIdle(track, gap));
-  const isLongEnough = (range: Interval<WorkoutS>) => getDurationS(range) > MIN_STOP_S;
-  const candidates = mergeIntervals([...findStillRanges(track), ...idleGaps]).filter(isLongEnough);
+  const exceedsMinDuration = (range: Interval<WorkoutS>) => getDurationS(range) > MIN_STOP_S;
+  const candidates = mergeIntervals([...findStillRanges(track), ...idleGaps]).filter(exceedsMinDuration);
   // A satellite tracker samples minutes apart, so its ordinary steps can be a climb.
   const pausedGaps = listGaps(track.timeS, Math.max(MIN_STOP_S, getMinPauseS(track.timeS)));
   const exemptRanges = mergeIntervals([
     ...segments.filter((segment) => segment.sport === null || segment.sport === 'swim'),
-    ...gaps.filter((gap) => isLongEnough(gap) && !isIdle(track, gap)),
+    ...gaps.filter((gap) => exceedsMinDuration(gap) && !isIdle(track, gap)),
     ...candidates
       .flatMap((candidate) => subtractIntervals(candidate, pausedGaps))
       .flatMap((range) => findClimbingWindows(track, range)),
   ]);
-  return candidates.flatMap((candidate) => subtractIntervals(candidate, exemptRanges)).filter(isLongEnough);
+  return candidates
+    .flatMap((candidate) => subtractIntervals(candidate, exemptRanges))
+    .filter(exceedsMinDuration);
 }
 
 function findClimbingWindows(track: Track, range: Interval<WorkoutS>): Interval<WorkoutS>[] {

@@ -5,8 +5,8 @@ import { isPlausibleStep, isWithinReach, MIN_JUMP_M, type Steps } from './measur
 
 const MAX_SPIKE_COUNT = 120;
 const MAX_SPIKE_S = 180;
-const MAX_STRAY_END_S = 30;
-const MAX_STRAY_END_FRACTION = 0.25;
+const MAX_END_OUTLIER_S = 30;
+const MAX_END_OUTLIER_FRACTION = 0.25;
 const RETURN_SPEED_FACTOR = 1.5;
 
 /**
@@ -14,17 +14,17 @@ const RETURN_SPEED_FACTOR = 1.5;
  * end. A leap that never comes back is a jump, and stays.
  */
 export function removeSpikes(fixes: readonly Fix[], steps: Steps): Fix[] {
-  const isStray = (startIndex: number, endIndex: number) =>
-    endIndex - startIndex <= MAX_STRAY_END_FRACTION * fixes.length &&
-    getAt(fixes, endIndex - 1).timeS - getAt(fixes, startIndex).timeS <= MAX_STRAY_END_S;
+  const isOutlierRange = (startIndex: number, endIndex: number) =>
+    endIndex - startIndex <= MAX_END_OUTLIER_FRACTION * fixes.length &&
+    getAt(fixes, endIndex - 1).timeS - getAt(fixes, startIndex).timeS <= MAX_END_OUTLIER_S;
   let kept: Fix[] = [];
   for (let index = 0; index < fixes.length; index++) {
     if (!isPlausibleStep(steps, index)) {
       const returnIndex = findReturnIndex(fixes, steps, index);
       const spikeCount = (returnIndex ?? fixes.length) - index;
-      if (index < spikeCount && isStray(0, index)) kept = [];
+      if (index < spikeCount && isOutlierRange(0, index)) kept = [];
       else if (returnIndex !== null) index = returnIndex;
-      else if (isStray(index, fixes.length)) break;
+      else if (isOutlierRange(index, fixes.length)) break;
     }
     kept.push(getAt(fixes, index));
   }

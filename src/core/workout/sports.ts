@@ -42,7 +42,7 @@ const MAX_RUN_CRUISE_MPS = 4.8;
 /** A leisurely ride cruises at a runner's speed, but rolls downhill faster than one sprints. */
 const MAX_RUN_FAST_MPS = 6.5;
 
-export function guessSportFromSpeed({ cruiseSpeedMps, fastSpeedMps }: TypicalSpeeds): LegSport {
+export function inferSportFromSpeed({ cruiseSpeedMps, fastSpeedMps }: TypicalSpeeds): LegSport {
   if (cruiseSpeedMps <= MAX_WALK_CRUISE_MPS) return 'walk';
   return cruiseSpeedMps <= MAX_RUN_CRUISE_MPS && fastSpeedMps <= MAX_RUN_FAST_MPS ? 'run' : 'ride';
 }
@@ -50,6 +50,6 @@ export function guessSportFromSpeed({ cruiseSpeedMps, fastSpeedMps }: TypicalSpe
 const MAX_PLANNED_WALK_M = 25_000;
 
 /** For a route without times, whose length is the only evidence. */
-export function guessSportFromDistance(distanceM: number): LegSport {
+export function inferSportFromDistance(distanceM: number): LegSport {
   return distanceM <= MAX_PLANNED_WALK_M ? 'walk' : 'ride';
 }

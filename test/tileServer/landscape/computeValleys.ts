@@ -34,7 +34,7 @@ function getCellIndex(column: number, row: number): number {
 }
 
 /** Gives each cell the lowest height that climbing from a river at `slopes` reaches, and the cell that it drains to. */
-function climbFromRivers(riverHeights: Field, slopes: Field) {
+function propagateRiverHeights(riverHeights: Field, slopes: Field) {
   const heights = riverHeights.slice();
   const receivers = new Int32Array(heights.length).fill(-1);
   for (let sweep = 0; sweep < SWEEPS_PER_ROUND; sweep++) {
@@ -69,7 +69,7 @@ function simulateErosion(): Field {
   });
   const hardness = createNoise(PATTERN_GRID, HARDNESS_NOISE).map((value) => Math.exp(0.7 * value));
 
-  let ground = climbFromRivers(
+  let ground = propagateRiverHeights(
     riverHeights,
     hardness.map((value) => value ** 4),
   );
@@ -82,7 +82,7 @@ function simulateErosion(): Field {
     const slopes = areas.map(
       (area, index) => Math.sqrt(hardness[index] ?? 0) * (1 + area / HILLSLOPE_AREA_CELLS) ** -CONCAVITY,
     );
-    ground = climbFromRivers(riverHeights, slopes);
+    ground = propagateRiverHeights(riverHeights, slopes);
   }
   return ground.heights.map((height) => (height * height) / (height + VALLEY_FLOOR_HEIGHT) / RIDGE_HEIGHT);
 }

@@ -58,7 +58,7 @@ export function createLandscapeWorld(samplePath: string): World {
     return reuseBuffer(name, length);
   }
 
-  function surveyGround(pixelGrid: Grid) {
+  function computeGround(pixelGrid: Grid) {
     const cells = getCoveringGrid(pixelGrid, getCellSize(pixelGrid.step), MARGIN_CELLS);
     const relief = computeRelief(cells);
     bendToSample(relief.heightsM, cells);
@@ -68,7 +68,7 @@ export function createLandscapeWorld(samplePath: string): World {
   function createSurface(tile: TileId, style: MapStyle): Surface {
     const tileGrid = getPixelGrid(tile);
     const grid = padGrid(tileGrid, Math.ceil(TREE_REACH / tileGrid.step));
-    const { cells, relief } = surveyGround(grid);
+    const { cells, relief } = computeGround(grid);
     const cover: Record<keyof LandCover, Field> = computeLandCover(cells, relief);
     for (const name of Object.keys(cover) as (keyof LandCover)[])
       cover[name] = resampleField(cover[name], cells, grid, reuseBuffer(name, grid.size ** 2));
@@ -80,7 +80,7 @@ export function createLandscapeWorld(samplePath: string): World {
   return {
     getHeightsM(tile) {
       const grid = getPixelGrid(tile);
-      const { cells, relief } = surveyGround(grid);
+      const { cells, relief } = computeGround(grid);
       const hasLand = relief.shoreDistances.some((distance) => distance > 0);
       return Promise.resolve(hasLand ? resampleSmoothly(relief.heightsM, cells, grid) : null);
     },

@@ -7,7 +7,7 @@ export const BLEND_S = 0.7;
 const MIN_TURNED_REST_S = 2;
 
 /** Each blend is centred on a clip's start. The weights sum to 1, however short the clips are. */
-export function weighClips(clips: readonly ActivityClip[], videoS: VideoS) {
+export function listWeightedClips(clips: readonly ActivityClip[], videoS: VideoS) {
   const getProgress = (clip: ActivityClip | undefined) =>
     clip ? smoothstep(clip.startS - BLEND_S / 2, clip.startS + BLEND_S / 2, videoS) : 0;
   return clips
@@ -26,7 +26,7 @@ function facesViewer(clip: ActivityClip, clips: readonly ActivityClip[]): boolea
 
 /** How far the figure has turned to the viewer, as it does to celebrate or to rest on foot. */
 export function getViewerWeight(clips: readonly ActivityClip[], videoS: VideoS): number {
-  return weighClips(clips, videoS).reduce(
+  return listWeightedClips(clips, videoS).reduce(
     (sum, { clip, weight }) => (facesViewer(clip, clips) ? sum + weight : sum),
     0,
   );

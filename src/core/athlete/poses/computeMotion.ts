@@ -7,7 +7,7 @@ import { solveBike, type BikeSkeleton } from '../rig/bikeRig';
 import { blendSkeletons, type Skeleton } from '../rig/Skeleton';
 import { solvePose, type Pose } from '../rig/solvePose';
 import { computeAstrideCelebratePose, computeAstrideStandPose, computeRidePose } from './bikePoses';
-import { getViewerWeight, weighClips } from './clipWeights';
+import { getViewerWeight, listWeightedClips } from './clipWeights';
 import { computeSwimPose } from './computeSwimPose';
 import { computeCelebratePose, computeRunPose, computeStandPose, computeWalkPose } from './footPoses';
 
@@ -58,7 +58,7 @@ function computeClipPose({ action, sport }: ActivityClip, videoS: VideoS, crankT
 /** `athleteIndex` offsets the cycles, so that a crew does not move in lockstep. */
 export function computeMotion(clips: readonly ActivityClip[], videoS: VideoS, athleteIndex = 0): Motion {
   const offsetS = athleteIndex * CREW_OFFSET_S;
-  const weightedClips = weighClips(clips, videoS);
+  const weightedClips = listWeightedClips(clips, videoS);
   const crankTurns = (sumMovingTimeS(clips, videoS) + offsetS) / CYCLE_S.ride;
   const sumWeights = (isIncluded: (clip: ActivityClip) => boolean) =>
     weightedClips.reduce((sum, { clip, weight }) => (isIncluded(clip) ? sum + weight : sum), 0);

@@ -13,13 +13,13 @@ test('a card stands above the athlete, at its own size, where there is room', ()
 });
 
 test('a card of any size stays inside the area and clear of the athlete', () => {
-  const length = (min, max) => fc.integer({ min, max });
-  const size = fc.record({ widthU: length(5, 90), heightU: length(5, 90) });
+  const generateLength = (min, max) => fc.integer({ min, max });
+  const size = fc.record({ widthU: generateLength(5, 90), heightU: generateLength(5, 90) });
   const athlete = fc.record({
-    xU: length(-20, 120),
-    yU: length(-20, 120),
-    widthU: length(4, 40),
-    heightU: length(4, 40),
+    xU: generateLength(-20, 120),
+    yU: generateLength(-20, 120),
+    widthU: generateLength(4, 40),
+    heightU: generateLength(4, 40),
   });
   const property = fc.property(size, athlete, (cardSize, athleteBox) => {
     const box = placeCard(cardSize, athleteBox, AREA);

@@ -25,8 +25,8 @@ const MIN_NAME_WIDTH_EM = 3.6;
 function createRow(stage: Stage, { name, color, values }: TableRow, box: Box): Drawing {
   const style = getBodyStyle(stage, Math.min(MAX_TABLE_TEXT_SIZE_U, 0.74 * box.heightU));
   const [colorBox, textBox] = splitLeft(box, 0.7, 0.9);
-  const roomEm = textBox.widthU / style.sizeU - MIN_NAME_WIDTH_EM;
-  const valueCount = Math.min(values.length, Math.max(0, Math.floor(roomEm / MIN_VALUE_WIDTH_EM)));
+  const availableWidthEm = textBox.widthU / style.sizeU - MIN_NAME_WIDTH_EM;
+  const valueCount = Math.min(values.length, Math.max(0, Math.floor(availableWidthEm / MIN_VALUE_WIDTH_EM)));
   const valueWidthU = Math.max(MIN_VALUE_WIDTH_EM * style.sizeU, textBox.widthU / 4);
   const [nameBox, valuesBox] = splitRight(textBox, valueCount * valueWidthU);
   return groupDrawings([

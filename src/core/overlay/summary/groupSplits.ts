@@ -12,10 +12,11 @@ const MIN_LAST_SPLIT_FRACTION = 0.25;
 
 /** Joins splits into at most `maxGroupCount` groups of a round size: a marathon gives 5 km groups. */
 export function groupSplits(splits: readonly Split[], maxGroupCount: number): SplitGroup[] {
-  const sum = (group: readonly Split[], key: keyof Split) =>
+  const sumSplits = (group: readonly Split[], key: keyof Split) =>
     group.reduce((total, split) => total + split[key], 0);
   const hasShortEnd =
-    sum(splits.slice(-1), 'distanceM') < MIN_LAST_SPLIT_FRACTION * sum(splits.slice(0, 1), 'distanceM');
+    sumSplits(splits.slice(-1), 'distanceM') <
+    MIN_LAST_SPLIT_FRACTION * sumSplits(splits.slice(0, 1), 'distanceM');
   const splitCount = hasShortEnd ? splits.length - 1 : splits.length;
   const minGroupSize = Math.ceil(splitCount / maxGroupCount);
   const groupSize = GROUP_SIZES.find((size) => size >= minGroupSize) ?? 100 * Math.ceil(minGroupSize / 100);
@@ -24,10 +25,10 @@ export function groupSplits(splits: readonly Split[], maxGroupCount: number): Sp
   return Array.from({ length: groupCount }, (_, index) => {
     const endIndex = index === groupCount - 1 ? splits.length : (index + 1) * groupSize;
     const group = splits.slice(index * groupSize, endIndex);
-    const durationS = sum(group, 'durationS');
+    const durationS = sumSplits(group, 'durationS');
     return {
-      endM: sum(splits.slice(0, endIndex), 'distanceM'),
-      speedMps: durationS > 0 ? sum(group, 'distanceM') / durationS : 0,
+      endM: sumSplits(splits.slice(0, endIndex), 'distanceM'),
+      speedMps: durationS > 0 ? sumSplits(group, 'distanceM') / durationS : 0,
     };
   });
 }
