@@ -56,7 +56,7 @@ describe.skipIf(!CORPUS_DIRECTORY)('real recordings', () => {
     },
   );
 
-  test.each(ROUTES)('$file has a believable top speed', ({ file }) => {
+  test.each(ROUTES)('$file has a plausible top speed', ({ file }) => {
     const { sport, maxSpeedMps } = reports.get(file);
     expect(maxSpeedMps ?? 0).toBeLessThan(ABSURD_SPEEDS_MPS[sport]);
   });

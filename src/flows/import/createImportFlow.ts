@@ -51,8 +51,8 @@ export function createImportFlow(context: FlowContext) {
     ports.system.subscribeToAppState((appState) => {
       if (appState === 'active') reloadEmptyList();
     });
-    library.addDeletionListener(async ({ isEverything }) => {
-      if (isEverything) await account.disconnect();
+    library.addDeletionListener(async ({ isAllData }) => {
+      if (isAllData) await account.disconnect();
     });
     ports.sharedFiles.subscribe((files) => void importFiles(files));
   }

@@ -16,10 +16,10 @@ import { summarizeProject } from './summarizeProject';
 
 export type { ProjectSummary };
 
-/** `isEverything` marks "Delete all data", which also ends whatever else a flow keeps about the user. */
+/** `isAllData` marks "Delete all data", which also ends whatever else a flow keeps about the user. */
 export type DeletionListener = (deletion: {
   readonly projectIds: readonly string[];
-  readonly isEverything: boolean;
+  readonly isAllData: boolean;
 }) => Promise<void>;
 
 export type LibraryContext = Omit<FlowContext, 'library' | 'editor'>;
@@ -91,8 +91,8 @@ export function createLibraryFlow(context: LibraryContext) {
   }
 
   /** Resolves to false, after telling the user, when the database could not be written. */
-  async function deleteProjects(projectIds: readonly string[], isEverything: boolean): Promise<boolean> {
-    await Promise.all(deletionListeners.map((listener) => listener({ projectIds, isEverything })));
+  async function deleteProjects(projectIds: readonly string[], isAllData: boolean): Promise<boolean> {
+    await Promise.all(deletionListeners.map((listener) => listener({ projectIds, isAllData })));
     return runExclusively(async () => {
       const exportIds = (await storage.listExports())
         .filter(({ projectId }) => projectIds.includes(projectId))
