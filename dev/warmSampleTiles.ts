@@ -21,6 +21,7 @@ const uncachedTiles: TileStore = {
     const response = await fetch(getTileUrl(source, tile));
     return succeed(response.ok ? await response.blob() : null);
   },
+  prefetchTile() {},
   listMissingTiles: (_source, tiles) => Promise.resolve([...tiles]),
   getCacheBytes: () => Promise.resolve(0),
   clearCache: () => Promise.resolve(),

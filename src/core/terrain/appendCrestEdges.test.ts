@@ -27,7 +27,7 @@ test('a ridge seen from low down is a crest along its whole length, at its morph
   const ridgeEdgeCount = edges.filter(
     (yM, index) => index % CREST_EDGE_STRIDE === 1 && yM === 1000 && edges[index + 1] === 80 - 200,
   ).length;
-  expect(ridgeEdgeCount).toBe(CELL_COUNT);
+  expect([ridgeEdgeCount, edges.length / CREST_EDGE_STRIDE]).toEqual([CELL_COUNT, CELL_COUNT]);
 });
 
 test('a ridge seen from above has no crest', () => {

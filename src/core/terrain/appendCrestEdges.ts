@@ -11,8 +11,9 @@ export interface PatchSurface extends TileSquare {
 /** Two endpoints of x, y and z. */
 export const CREST_EDGE_STRIDE = 6;
 
-const NORTH_EAST_FACES_AWAY = 1;
-const SOUTH_WEST_FACES_AWAY = 2;
+// A cell's two triangles, as the bits that `facings` sets for those that face away from the eye.
+const NORTH_EAST = 1;
+const SOUTH_WEST = 2;
 
 // Scratch space, because this runs on every patch of every frame.
 const heightsM = new Float64Array((MAX_CELL_COUNT + 1) ** 2);
@@ -42,9 +43,9 @@ function classifyTriangles(cellCount: number, eyeColumn: number, eyeRow: number)
       const south = eyeRow - row;
       let facing = 0;
       if (northWest + (northEast - northWest) * east + (southEast - northEast) * south > 0)
-        facing |= NORTH_EAST_FACES_AWAY;
+        facing |= NORTH_EAST;
       if (northWest + (southEast - southWest) * east + (southWest - northWest) * south > 0)
-        facing |= SOUTH_WEST_FACES_AWAY;
+        facing |= SOUTH_WEST;
       facings[row * cellCount + column] = facing;
       combinedFacings |= facing;
     }
@@ -52,7 +53,7 @@ function classifyTriangles(cellCount: number, eyeColumn: number, eyeRow: number)
   return combinedFacings !== 0;
 }
 
-/** Appends the patch's silhouette, relative to `eye`: the edges between a triangle that faces it and one that does not. */
+/** Appends the patch's silhouette, relative to `eye`: the edges where ground that faces it turns away. */
 export function appendCrestEdges(
   edges: number[],
   patch: PatchSurface,
@@ -79,18 +80,25 @@ export function appendCrestEdges(
     appendVertex(column + east, row + south);
   }
 
-  const facesAway = (cell: number, triangle: number) => ((facings[cell] ?? 0) & triangle) !== 0;
+  const facesEye = (cell: number, triangle: number) => ((facings[cell] ?? 0) & triangle) === 0;
 
   for (let row = 0; row < cellCount; row++) {
     for (let column = 0; column < cellCount; column++) {
       const cell = row * cellCount + column;
-      const northEast = facesAway(cell, NORTH_EAST_FACES_AWAY);
-      const southWest = facesAway(cell, SOUTH_WEST_FACES_AWAY);
-      if (northEast !== southWest) appendEdge(column, row, 1, 1);
-      if (row > 0 && northEast !== facesAway(cell - cellCount, SOUTH_WEST_FACES_AWAY))
-        appendEdge(column, row, 1, 0);
-      if (column > 0 && southWest !== facesAway(cell - 1, NORTH_EAST_FACES_AWAY))
-        appendEdge(column, row, 0, 1);
+      const facing = facings[cell] ?? 0;
+      if (facing === 0) continue;
+      const farTriangle = eyeRow - row > eyeColumn - column ? NORTH_EAST : SOUTH_WEST;
+      if (facing === farTriangle) appendEdge(column, row, 1, 1);
+      if (facing & NORTH_EAST) {
+        if (row > 0 && eyeRow < row && facesEye(cell - cellCount, SOUTH_WEST)) appendEdge(column, row, 1, 0);
+        if (column + 1 < Math.min(cellCount, eyeColumn) && facesEye(cell + 1, SOUTH_WEST))
+          appendEdge(column + 1, row, 0, 1);
+      }
+      if (facing & SOUTH_WEST) {
+        if (column > 0 && eyeColumn < column && facesEye(cell - 1, NORTH_EAST)) appendEdge(column, row, 0, 1);
+        if (row + 1 < Math.min(cellCount, eyeRow) && facesEye(cell + cellCount, NORTH_EAST))
+          appendEdge(column, row + 1, 1, 0);
+      }
     }
   }
 }

@@ -2,7 +2,7 @@ import { PORTRAIT_YAW_DEG } from '../../core/athlete/poses/computeYawDeg';
 import type { AvatarApi } from '../../protocol/AvatarApi';
 import { createContext, releaseCanvas } from '../canvas/createContext';
 import type { EngineContext } from '../EngineContext';
-import { encodeCanvas } from '../render/createStillRenderer';
+import { encodeCanvas } from '../canvas/encodeCanvas';
 import { createLiveFigure } from './createLiveFigure';
 import { createPortraitRenderer } from './createPortraitRenderer';
 

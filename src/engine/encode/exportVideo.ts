@@ -6,6 +6,7 @@ import type { RenderFailure } from '../../protocol/StoryboardApi';
 import { getFrameCount } from '../../protocol/videoFormat';
 import { openSoundtrack } from '../audio/openSoundtrack';
 import { drawSticker } from '../canvas/drawSticker';
+import { encodeCanvas } from '../canvas/encodeCanvas';
 import type { Content, EngineContext } from '../EngineContext';
 import type { FrameSequence } from '../render/FrameSequence';
 import { openFrameSequence } from '../render/openFrameSequence';
@@ -21,19 +22,18 @@ export interface ExportJob extends Omit<ExportRequest, 'storyboard'> {
 }
 
 const PROGRESS_INTERVAL_FRAMES = 6;
-const COVER_JPEG_QUALITY = 0.92;
 
 async function emitImages(
   context: EngineContext,
   { attemptId, content }: ExportJob,
   sequence: FrameSequence,
 ): Promise<Result<void, RenderFailure>> {
-  const emitImage = (kind: ExportImageKind, dataUrl: string) =>
-    context.emitEvent('exportImage', { attemptId, kind, base64: dataUrl.slice(dataUrl.indexOf(',') + 1) });
+  const emitImage = (kind: ExportImageKind, base64: string) =>
+    context.emitEvent('exportImage', { attemptId, kind, base64 });
   const cover = await sequence.renderFrame(0);
   if (!cover.ok) return cover;
-  emitImage('cover', cover.value.toDataURL('image/jpeg', COVER_JPEG_QUALITY));
-  emitImage('sticker', (await drawSticker(content)).toDataURL('image/png'));
+  emitImage('cover', encodeCanvas(cover.value, 'image/jpeg'));
+  emitImage('sticker', encodeCanvas(await drawSticker(content), 'image/png'));
   return succeed();
 }
 

@@ -16,6 +16,8 @@ export interface FrameRenderer {
   loadImagery(tiles: readonly TileId[], signal?: AbortSignal): Promise<Result<void, MapFailure>>;
   /** Loads the imagery and the photos of `view`. */
   prepareView(view: View, signal?: AbortSignal): Promise<Result<void, MapFailure>>;
+  /** Starts the 3D picture of `view`, so that the GPU works on it until `drawView(view)` is called. */
+  startView(view: View): void;
   /** Draws the finished frame. Imagery that is not loaded is replaced by a coarser tile. */
   drawView(view: View): Result<void, RenderFailure>;
   evictImagery(retainedTiles: readonly TileId[], spareBytes: number): void;
@@ -28,6 +30,12 @@ export function createFrameRenderer(tiles: TileStore, canvas: HTMLCanvasElement)
   if (!target) throw new Error('canvas.getContext("2d") returned null');
   const scene = createSceneRenderer(tiles);
   let compositor: Compositor | null = null;
+  let startedView: View | null = null;
+
+  function startView(view: View) {
+    if (!scene.isContextLost()) scene.drawScene(view);
+    startedView = view;
+  }
 
   async function loadImagery(imageryTiles: readonly TileId[], signal?: AbortSignal) {
     const results = await Promise.all(imageryTiles.map((tile) => scene.imagery.loadTexture(tile, signal)));
@@ -59,14 +67,14 @@ export function createFrameRenderer(tiles: TileStore, canvas: HTMLCanvasElement)
       ]);
       return imagery;
     },
+    startView,
     drawView(view) {
       const { widthPx, heightPx } = view.size;
       if (canvas.width !== widthPx || canvas.height !== heightPx)
         Object.assign(canvas, { width: widthPx, height: heightPx });
-      if (!scene.isContextLost()) {
-        scene.drawScene(view);
-        compositor?.paintFrame(target, scene.canvas, view.frame);
-      }
+      if (startedView !== view) startView(view);
+      startedView = null;
+      if (!scene.isContextLost()) compositor?.paintFrame(target, scene.canvas, view.frame);
       return scene.isContextLost() ? fail({ kind: 'contextLost' }) : succeed();
     },
     evictImagery: (retainedTiles, spareBytes) => scene.imagery.evictTextures(retainedTiles, spareBytes),

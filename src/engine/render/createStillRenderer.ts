@@ -3,20 +3,15 @@ import { getPixelSize } from '../../core/basics/frameGeometry';
 import { succeed, type Result } from '../../core/basics/Result';
 import type { RenderFailure, StillRequest } from '../../protocol/StoryboardApi';
 import { cropToMarker } from '../avatar/cropToMarker';
+import { encodeCanvas } from '../canvas/encodeCanvas';
 import type { Content } from '../EngineContext';
 import type { TileStore } from '../tiles/TileStore';
 import { createFrameRenderer, type FrameRenderer } from './createFrameRenderer';
 
 type StillOptions = Omit<StillRequest, 'storyboard'>;
 
-const JPEG_QUALITY = 0.9;
 /** Enough for a row of thumbnails to share their textures. */
 const SPARE_TEXTURE_BYTES = 24e6;
-
-export function encodeCanvas(canvas: HTMLCanvasElement, mimeType: StillRequest['mimeType']): string {
-  const dataUrl = canvas.toDataURL(mimeType, JPEG_QUALITY);
-  return dataUrl.slice(dataUrl.indexOf(',') + 1);
-}
 
 /** Returns a function that draws stills one at a time, in one GL context that is created on first use. */
 export function createStillRenderer(tiles: TileStore) {

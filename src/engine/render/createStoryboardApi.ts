@@ -3,8 +3,9 @@ import { succeed } from '../../core/basics/Result';
 import type { StoryboardApi } from '../../protocol/StoryboardApi';
 import { getFrameCount } from '../../protocol/videoFormat';
 import { drawSticker } from '../canvas/drawSticker';
+import { encodeCanvas } from '../canvas/encodeCanvas';
 import type { EngineContext } from '../EngineContext';
-import { createStillRenderer, encodeCanvas } from './createStillRenderer';
+import { createStillRenderer } from './createStillRenderer';
 import { loadFlyover } from './loadFlyover';
 import { measureDownload } from './measureDownload';
 

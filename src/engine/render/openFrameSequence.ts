@@ -18,7 +18,7 @@ interface PlannedFrame {
 /** Tiles are downloaded into the persistent cache this far ahead, which hides the network's latency. */
 const FETCH_AHEAD_FRAMES = 90;
 /** Textures are decoded this far ahead; each further frame costs texture memory. */
-const DECODE_AHEAD_FRAMES = 3;
+const DECODE_AHEAD_FRAMES = 6;
 /** Keeps a tile that leaves the frame briefly from being decoded again. */
 const SPARE_TEXTURE_BYTES = 12e6;
 
@@ -29,7 +29,10 @@ export async function openFrameSequence(
 ): Promise<Result<FrameSequence, RenderFailure>> {
   const canvas = document.createElement('canvas');
   const renderer = createFrameRenderer(tiles, canvas);
-  const loaded = await renderer.loadContent(content);
+  const loaded = await renderer.loadContent(content).catch((error: unknown) => {
+    renderer.dispose();
+    throw error;
+  });
   if (!loaded.ok) {
     renderer.dispose();
     return loaded;
@@ -51,7 +54,7 @@ export async function openFrameSequence(
     previousTileKeys = new Set(view.imageryTiles.map(getTileKey));
     plannedFrames.push({ view, addedTiles });
     // A failure is reported when the frame that needs the tile requests it again.
-    for (const tile of addedTiles) void tiles.getTile(map.imagery, tile, signal);
+    for (const tile of addedTiles) tiles.prefetchTile(map.imagery, tile, signal);
   }
 
   function moveWindow(frameIndex: number) {
@@ -59,6 +62,18 @@ export async function openFrameSequence(
     windowStartIndex = frameIndex;
     const frameCount = Math.max(1, Math.min(FETCH_AHEAD_FRAMES, lastFrameIndex - frameIndex + 1));
     while (plannedFrames.length < frameCount) planNextFrame();
+  }
+
+  /** Keeps the GPU and the image decoder busy while the caller encodes the current frame. */
+  async function startNextFrame() {
+    const [nextFrame, ...laterFrames] = plannedFrames.slice(1, DECODE_AHEAD_FRAMES + 1);
+    if (!nextFrame) return;
+    const imagery = await renderer.loadImagery(nextFrame.view.imageryTiles, signal);
+    if (!imagery.ok) return;
+    renderer.startView(nextFrame.view);
+    const upcomingTiles = laterFrames.flatMap((frame) => frame.addedTiles);
+    renderer.evictImagery([...nextFrame.view.imageryTiles, ...upcomingTiles], SPARE_TEXTURE_BYTES);
+    void renderer.loadImagery(laterFrames.at(-1)?.addedTiles ?? [], signal);
   }
 
   moveWindow(firstFrameIndex);
@@ -69,13 +84,10 @@ export async function openFrameSequence(
       const prepared = await renderer.prepareView(view, signal);
       if (!prepared.ok) return prepared;
 
-      void renderer.loadImagery(plannedFrames[DECODE_AHEAD_FRAMES]?.addedTiles ?? [], signal);
       const drawn = renderer.drawView(view);
-      const upcomingTiles = plannedFrames
-        .slice(1, DECODE_AHEAD_FRAMES + 1)
-        .flatMap((frame) => frame.addedTiles);
-      renderer.evictImagery([...view.imageryTiles, ...upcomingTiles], SPARE_TEXTURE_BYTES);
-      return drawn.ok ? succeed(canvas) : drawn;
+      if (!drawn.ok) return drawn;
+      await startNextFrame();
+      return succeed(canvas);
     },
     dispose() {
       abortController.abort();

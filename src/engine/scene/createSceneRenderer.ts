@@ -19,7 +19,7 @@ export interface SceneRenderer {
   readonly imagery: ImageryCache;
   /** Takes ownership of `avatarLayer`. */
   setStoryboard(storyboard: Storyboard, flyover: Flyover, avatarLayer: SceneLayer): void;
-  /** Draws with whatever imagery is loaded. The canvas must be read in the same task. */
+  /** Starts the GPU drawing, with whatever imagery is loaded. Reading the canvas waits for it. */
   drawScene(view: View): void;
   /** Stays true after the browser restores the context, because the imagery's bitmaps are closed once uploaded. */
   isContextLost(): boolean;
@@ -27,7 +27,7 @@ export interface SceneRenderer {
 }
 
 export function createSceneRenderer(tiles: TileStore): SceneRenderer {
-  const renderer = new WebGLRenderer({ powerPreference: 'high-performance' });
+  const renderer = new WebGLRenderer({ powerPreference: 'high-performance', preserveDrawingBuffer: true });
   renderer.outputColorSpace = LinearSRGBColorSpace;
   const canvas = renderer.domElement;
   const camera = new PerspectiveCamera();
@@ -69,6 +69,7 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
       const view = { renderer, camera, size, patches, sunDirection: current.sunDirection };
       for (const layer of [...layers, current.avatarLayer]) layer.update(frame, view);
       renderer.render(scene, camera);
+      renderer.getContext().flush();
     },
     isContextLost: () => wasContextLost || renderer.getContext().isContextLost(),
     dispose() {

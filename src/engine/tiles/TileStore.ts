@@ -10,6 +10,8 @@ export interface TileStore {
    * all of its callers.
    */
   getTile(source: TileSource, tile: TileId, signal?: AbortSignal): Promise<Result<Blob | null, MapFailure>>;
+  /** Starts `getTile`'s download, for a tile that will be needed soon. */
+  prefetchTile(source: TileSource, tile: TileId, signal: AbortSignal): void;
   listMissingTiles(source: TileSource, tiles: readonly TileId[]): Promise<TileId[]>;
   getCacheBytes(): Promise<number>;
   clearCache(): Promise<void>;

@@ -85,12 +85,17 @@ export function createTileStore(): TileStore {
     return load;
   }
 
+  function requestTile(source: TileSource, tile: TileId, signal?: AbortSignal): Promise<TileResult> {
+    const url = getTileUrl(source, tile);
+    const load = pendingLoads.get(url) ?? startLoad(source, url);
+    load.request.signals.push(signal);
+    return load.result;
+  }
+
   return {
+    prefetchTile: (source, tile, signal) => void requestTile(source, tile, signal),
     async getTile(source, tile, signal) {
-      const url = getTileUrl(source, tile);
-      const load = pendingLoads.get(url) ?? startLoad(source, url);
-      load.request.signals.push(signal);
-      const result = await load.result;
+      const result = await requestTile(source, tile, signal);
       if (!result.ok) return result;
       return succeed(result.value.byteLength > 0 ? new Blob([result.value]) : null);
     },
