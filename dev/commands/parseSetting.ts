@@ -17,9 +17,10 @@ import {
   type Project,
   type ProjectEdit,
 } from '../../src/core/project/Project';
-import { setPrivacyRadius } from '../../src/core/project/routeEdits';
+import { setPrivacyRadius, setTrim } from '../../src/core/project/routeEdits';
 import { LINE_METRICS } from '../../src/core/route/LineStyle';
 import { STAT_IDS } from '../../src/core/stats/StatId';
+import { getSpan } from '../../src/core/workout/Series';
 import { LEG_SPORTS, type Workout } from '../../src/core/workout/Workout';
 
 type SettingSchema = z.ZodType<ProjectEdit>;
@@ -37,20 +38,23 @@ const createFieldSchema = <Field extends keyof Project>(
 const createToggleSchemas = (field: 'statToggles' | 'highlightToggles', ids: readonly string[]) =>
   ids.map((id): [string, SettingSchema] => [
     `${field}.${id}`,
-    z
-      .stringbool()
-      .transform((isOn): ProjectEdit => (project) => ({
-        ...project,
-        [field]: { ...project[field], [id]: isOn },
-      })),
+    z.stringbool().transform((isOn): ProjectEdit => (project) => ({
+      ...project,
+      [field]: { ...project[field], [id]: isOn },
+    })),
   ]);
 
 function createTrimSchema(workout: Workout, edge: 'startS' | 'endS'): SettingSchema {
-  const wholeWorkout = { startS: 0, endS: workout.track.timeS.at(-1) ?? 0 };
-  return numberSchema.transform((timeMs): ProjectEdit => (project) => ({
-    ...project,
-    trim: { ...(project.trim ?? wholeWorkout), [edge]: timeMs / MILLISECONDS_PER_SECOND },
-  }));
+  return numberSchema.transform((timeMs): ProjectEdit => (project) => {
+    const trim = {
+      ...(project.trim ?? getSpan(workout.track.timeS)),
+      [edge]: timeMs / MILLISECONDS_PER_SECOND,
+    };
+    const trimmed = setTrim(workout, trim)(project);
+    if (trimmed === project)
+      throw new Error(`a trim from ${trim.startS} s to ${trim.endS} s leaves no route`);
+    return trimmed;
+  });
 }
 
 function createSchemas(workout: Workout): Map<string, SettingSchema> {

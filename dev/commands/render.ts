@@ -90,6 +90,6 @@ async function runCommand(): Promise<void> {
 }
 
 runCommand().catch((error: Error) => {
-  console.error(error.name === 'Error' ? error.message : error);
+  console.error(error.message);
   process.exitCode = 1;
 });

@@ -22,8 +22,7 @@ const decodedTiles = new LRUCache<string, HeightTile>({
 function decodePng(bytes: ArrayBuffer, source: TerrainSource): HeightTile | null {
   try {
     const { data, channels, depth, width, height } = decode(bytes);
-    const isExpectedFormat =
-      channels >= RGB_CHANNEL_COUNT && depth === 8 && width === source.tileSizePx && height === width;
+    const isExpectedFormat = channels >= RGB_CHANNEL_COUNT && depth === 8 && height === width;
     return isExpectedFormat ? decodeHeightTile(data, channels, source.encoding) : null;
   } catch {
     return null;
@@ -63,7 +62,12 @@ export async function loadTerrain(
     if (!result.ok) return result;
     heightTiles.set(tile, result.value);
   }
-  const seaLevelTile = createSeaLevelTile(source.tileSizePx);
+  // A self-hosted server may answer with another size than the provider's, but all of its tiles must agree.
+  const [sizePx = source.tileSizePx, ...otherSizesPx] = new Set(
+    [...heightTiles.values()].flatMap((tile) => (tile ? Math.sqrt(tile.samples.length) : [])),
+  );
+  if (otherSizesPx.length > 0) return fail({ kind: 'unavailable' });
+  const seaLevelTile = createSeaLevelTile(sizePx);
   return succeed(
     createTerrain(layers, createWorldSpace(routes.origin), (tile) => heightTiles.get(tile) ?? seaLevelTile),
   );
