@@ -90,20 +90,35 @@ async function findFaults(specs: OverlaySpec[]) {
   });
 }
 
+/** These scripts come from the system's fonts. Without one, every character is the same missing-glyph box. */
+async function skipWithoutCjkFonts(skip) {
+  const drawings = await page.evaluate(() =>
+    [...'富年년월'].map((character) => {
+      const canvas = document.createElement('canvas');
+      canvas.getContext('2d').fillText(character, 0, 20);
+      return canvas.toDataURL();
+    }),
+  );
+  skip(new Set(drawings).size < drawings.length, 'no CJK font is installed');
+}
+
 const varyThemeAndAspect = (spec) =>
   THEME_IDS.flatMap((themeId) => ASPECTS.map((aspect) => ({ ...spec, themeId, aspect })));
 
-test.each(Object.keys(SCENARIOS))('no text leaves the safe area or overlaps with %s', async (name) => {
-  const specs = PANEL_THEME_IDS.flatMap((panelTheme) =>
-    varyThemeAndAspect({ ...SCENARIOS[name], panelTheme }),
-  );
-  expect(await findFaults(specs)).toEqual([]);
-});
+test.for(Object.keys(SCENARIOS))(
+  'no text leaves the safe area or overlaps with %s',
+  async (name, { skip }) => {
+    if (/\p{Script=Han}/u.test(SCENARIOS[name].summary.title)) await skipWithoutCjkFonts(skip);
+    const specs = PANEL_THEME_IDS.flatMap((panelTheme) =>
+      varyThemeAndAspect({ ...SCENARIOS[name], panelTheme }),
+    );
+    expect(await findFaults(specs)).toEqual([]);
+  },
+);
 
-test('no text leaves the safe area or overlaps in any video language', async () => {
-  expect(
-    await findFaults(LANGUAGES.flatMap((language) => varyThemeAndAspect({ ...marathon, language }))),
-  ).toEqual([]);
+test.for(LANGUAGES)('no text leaves the safe area or overlaps in %s', async (language, { skip }) => {
+  if (['ko', 'ja', 'zh-Hans'].includes(language)) await skipWithoutCjkFonts(skip);
+  expect(await findFaults(varyThemeAndAspect({ ...marathon, language }))).toEqual([]);
 });
 
 test('the legend is shown in full in every video language', async () => {
