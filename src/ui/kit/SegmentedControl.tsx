@@ -1,22 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from './Chip';
 import type { ChoiceProps } from './Option';
+import { renderRadioChips } from './renderRadioChips';
 import { COLORS, RADIUS, SPACE } from './tokens';
 
 /** Two to five short choices that fill the width. Use `ChipRow` for more. */
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function SegmentedControl<Value>(props: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
-      {options.map(({ value: optionValue, ...option }) => (
-        <Chip
-          key={String(optionValue)}
-          {...option}
-          role="radio"
-          isSelected={optionValue === value}
-          onPress={() => onChange(optionValue)}
-          style={styles.segment}
-        />
-      ))}
+    <View role="radiogroup" aria-label={props.label} style={styles.control}>
+      {renderRadioChips(props, styles.segment)}
     </View>
   );
 }

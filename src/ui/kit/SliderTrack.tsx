@@ -7,6 +7,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, getFraction, lerp } from '../../core/basics/interpolation';
+import { getAdjustableProps } from './getAdjustableProps';
 import { TARGET_SIZE } from './tokens';
 
 export interface SliderTrackProps {
@@ -26,7 +27,6 @@ export const TRACK_INSET = 10;
 const DRAG_THRESHOLD = 4;
 /** A screen reader crosses the whole range in at most this many swipes. */
 const MAX_ADJUSTMENT_COUNT = 20;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The gestures and accessibility of a slider. `children` draw it, in a box that spans the range. */
 export function SliderTrack({
@@ -63,19 +63,13 @@ export function SliderTrack({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        focusable
-        accessibilityRole="adjustable"
-        aria-label={label}
-        // The native accessibility value holds integers, so it counts steps.
-        aria-valuemin={0}
-        aria-valuemax={Math.round((max - min) / step)}
-        aria-valuenow={Math.round((value - min) / step)}
-        aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          changeTo(value + (nativeEvent.actionName === 'increment' ? adjustment : -adjustment))
-        }
+        {...getAdjustableProps({
+          label,
+          valueText,
+          stepIndex: (value - min) / step,
+          stepCount: (max - min) / step,
+          onAdjust: (direction) => changeTo(value + direction * adjustment),
+        })}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.target}
       >

@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { COLORS, RADIUS, TARGET_SIZE } from '../../../kit/tokens';
+import { getAdjustableProps } from '../../../kit/getAdjustableProps';
+import { Grip, GRIP_WIDTH } from '../../../kit/Grip';
+import { TARGET_SIZE } from '../../../kit/tokens';
 
-export const HANDLE_WIDTH = 16;
+export const HANDLE_WIDTH = GRIP_WIDTH;
 const DRAG_THRESHOLD = 2;
 const ADJUSTMENT = 0.02;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TrimHandleProps {
   readonly side: 'start' | 'end';
@@ -44,23 +45,16 @@ export function TrimHandle({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        focusable
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(100 * fraction)}
-        aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onRelease(fraction + (nativeEvent.actionName === 'increment' ? ADJUSTMENT : -ADJUSTMENT))
-        }
+        {...getAdjustableProps({
+          label,
+          valueText,
+          stepIndex: 100 * fraction,
+          stepCount: 100,
+          onAdjust: (direction) => onRelease(fraction + direction * ADJUSTMENT),
+        })}
         style={[styles.target, { left: gripCenter - TARGET_SIZE / 2 }]}
       >
-        <View style={[styles.grip, styles[side]]}>
-          <View style={styles.notch} />
-        </View>
+        <Grip side={side} />
       </View>
     </GestureDetector>
   );
@@ -68,14 +62,4 @@ export function TrimHandle({
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', top: 0, bottom: 0, width: TARGET_SIZE, alignItems: 'center' },
-  grip: {
-    flex: 1,
-    width: HANDLE_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: COLORS.accent,
-  },
-  start: { borderTopLeftRadius: RADIUS.control, borderBottomLeftRadius: RADIUS.control },
-  end: { borderTopRightRadius: RADIUS.control, borderBottomRightRadius: RADIUS.control },
-  notch: { width: 2, height: 18, borderRadius: 1, backgroundColor: COLORS.onAccent },
 });

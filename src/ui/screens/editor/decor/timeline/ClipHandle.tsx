@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { COLORS, RADIUS, TARGET_SIZE } from '../../../../kit/tokens';
+import { Grip } from '../../../../kit/Grip';
+import { TARGET_SIZE } from '../../../../kit/tokens';
 import { useClipDrag, type ClipDragHandlers } from './useClipDrag';
 
 interface ClipHandleProps extends ClipDragHandlers {
@@ -16,11 +17,9 @@ export function ClipHandle({ side, edgeX, top, ...handlers }: ClipHandleProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         testID={`clip-handle-${side}`}
-        style={[styles.target, { top, left: side === 'start' ? edgeX - TARGET_SIZE : edgeX }]}
+        style={[styles.target, styles[side], { top, left: side === 'start' ? edgeX - TARGET_SIZE : edgeX }]}
       >
-        <View style={[styles.grip, styles[side]]}>
-          <View style={styles.notch} />
-        </View>
+        <Grip side={side} />
       </View>
     </GestureDetector>
   );
@@ -28,18 +27,6 @@ export function ClipHandle({ side, edgeX, top, ...handlers }: ClipHandleProps) {
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', zIndex: 1, width: TARGET_SIZE, height: TARGET_SIZE, paddingVertical: 2 },
-  grip: {
-    flex: 1,
-    width: 14,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: COLORS.accent,
-  },
-  start: {
-    alignSelf: 'flex-end',
-    borderTopLeftRadius: RADIUS.control,
-    borderBottomLeftRadius: RADIUS.control,
-  },
-  end: { borderTopRightRadius: RADIUS.control, borderBottomRightRadius: RADIUS.control },
-  notch: { width: 2, height: 14, borderRadius: 1, backgroundColor: COLORS.onAccent },
+  start: { alignItems: 'flex-end' },
+  end: { alignItems: 'flex-start' },
 });
