@@ -80,11 +80,21 @@ test('a photo cropped by pinch and pan is the badge in the exported video', asyn
   expect(measureMagenta(await exportFlightFrame(app)).pixelCount).toBeGreaterThan(800);
 });
 
+/** Repeats the press until the option is checked: on a busy machine, one made as the builder opens can be lost. */
+async function checkOption(app, name) {
+  const option = app.page.getByRole('radio', { name, exact: true });
+  async function pressOption() {
+    await option.click();
+    return option.isChecked();
+  }
+  await expect.poll(pressOption, { timeout: 60_000 }).toBe(true);
+}
+
 test('an avatar made in the builder is in the exported video', async () => {
   const app = await launchMeTab();
   await selectOption(app, '3D avatar');
   await app.pressButton('Edit avatar');
-  for (const name of ['Sturdy', 'Character', 'Robot', 'Clothes']) await selectOption(app, name);
+  for (const name of ['Sturdy', 'Character', 'Robot', 'Clothes']) await checkOption(app, name);
   const topColors = app.page.getByRole('radiogroup', { name: 'Top' });
   await topColors.getByRole('button', { name: 'Custom colour' }).click();
   await topColors.getByRole('textbox', { name: 'Colour code' }).fill('#FF00FF');
