@@ -6,6 +6,7 @@ import {
   addSamples,
   AUDIO_SAMPLE_RATE_HZ,
   createSilence,
+  scaleSamples,
   toSampleCount,
   type StereoSamples,
 } from '../../src/core/music/StereoSamples';
@@ -26,9 +27,10 @@ function warpFrequency(frequencyHz: number): number {
   return Math.tan((Math.PI * frequencyHz) / AUDIO_SAMPLE_RATE_HZ);
 }
 
-export function applyGain(input: StereoSamples, getGain: (index: number) => number): StereoSamples {
+function applyGain(input: StereoSamples, getGain: (index: number) => number): StereoSamples {
   const output = createSilence(input.left.length);
-  addSamples(output, input, 0, getGain);
+  addSamples(output, input, 0);
+  scaleSamples(output, getGain);
   return output;
 }
 
@@ -72,7 +74,7 @@ export function applyEcho(input: StereoSamples, level: number, beatS: number): S
   for (let index = 0; index < ECHO_COUNT; index++) {
     const delaySamples = toSampleCount((index + 1) * ECHO_DELAY_BEATS * beatS);
     const gain = level * ECHO_FEEDBACK ** index;
-    addSamples(output, applyPan(input, index % 2 === 0 ? -0.9 : 0.9), delaySamples, () => gain);
+    addSamples(output, applyPan(input, index % 2 === 0 ? -0.9 : 0.9), delaySamples, gain);
   }
   return output;
 }

@@ -12,13 +12,13 @@ import { convertDecibelsToGain, createLoudnessMeter } from '../../src/core/music
 import type { BundledTrackId } from '../../src/core/music/MusicChoice';
 import {
   addSamples,
-  createFadeEnvelope,
+  applyFades,
   createSilence,
   toSampleCount,
   type StereoSamples,
 } from '../../src/core/music/StereoSamples';
 import { createReverb } from './createReverb';
-import { applyDucking, applyEcho, applyGain, applyHighPass, applyPan, applyTreble } from './effects';
+import { applyDucking, applyEcho, applyHighPass, applyPan, applyTreble } from './effects';
 import type { Part, Score } from './Score';
 import { synthesizePhrase } from './synthesizePhrase';
 
@@ -90,14 +90,15 @@ export async function mixScore(
     const levelsLufs = recordings.slice(0, -1).map((recording) => createLoudnessMeter()(recording));
     const gain = convertDecibelsToGain(part.levelLu - Math.max(...levelsLufs));
     recordings.forEach((recording, index) => {
-      addSamples(getAt(mainBuses, index), recording, 0, () => gain);
-      addSamples(getAt(reverbBuses, index), recording, 0, () => gain * (part.reverb ?? 0));
+      addSamples(getAt(mainBuses, index), recording, 0, gain);
+      addSamples(getAt(reverbBuses, index), recording, 0, gain * (part.reverb ?? 0));
     });
   }
 
   const applyReverb = createReverb(score.reverbTimeS, getRandom);
   return mainBuses.map((bus, index) => {
-    addSamples(bus, applyReverb(getAt(reverbBuses, index)), 0, () => 1);
-    return applyGain(bus, createFadeEnvelope(bus.left.length, 0, TAIL_FADE_S));
+    addSamples(bus, applyReverb(getAt(reverbBuses, index)), 0);
+    applyFades(bus, 0, { sampleCount: bus.left.length, fadeInS: 0, fadeOutS: TAIL_FADE_S });
+    return bus;
   });
 }

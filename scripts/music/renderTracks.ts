@@ -40,12 +40,7 @@ function joinPhrases(trackId: BundledTrackId, recordings: readonly StereoSamples
   const ending = getPhraseRange(trackId, 'ending');
   const track = createSilence(toSampleCount(ending.songS + ending.durationS));
   PHRASE_IDS.forEach((phraseId, index) => {
-    addSamples(
-      track,
-      getAt(recordings, index),
-      toSampleCount(getPhraseRange(trackId, phraseId).songS),
-      () => 1,
-    );
+    addSamples(track, getAt(recordings, index), toSampleCount(getPhraseRange(trackId, phraseId).songS));
   });
   return track;
 }
@@ -57,13 +52,12 @@ function masterTrack(trackId: BundledTrackId, track: StereoSamples): Promise<Ste
       reference,
       sliceSamples(track, toSampleCount(songS), toSampleCount(durationS)),
       toSampleCount(videoS),
-      () => 1,
     );
   }
   const gain = convertDecibelsToGain(TARGET_LOUDNESS_LUFS - createLoudnessMeter()(reference));
   const readMastered = limitPeaks((firstSample, sampleCount) => {
     const samples = createSilence(sampleCount);
-    addSamples(samples, track, -firstSample, () => gain);
+    addSamples(samples, track, -firstSample, gain);
     return Promise.resolve(samples);
   });
   return readMastered(0, track.left.length);

@@ -37,7 +37,7 @@ export function buildSongReader(signal: Signal, durationS: number): ReadSamples 
   );
   return async (firstSample, sampleCount) => {
     const samples = createSilence(sampleCount);
-    addSamples(samples, { left: channel, right: channel }, -firstSample, () => 1);
+    addSamples(samples, { left: channel, right: channel }, -firstSample);
     return samples;
   };
 }

@@ -32,24 +32,59 @@ export function addSamples(
   target: StereoSamples,
   source: StereoSamples,
   targetOffset: number,
-  getGain: (sourceIndex: number) => number,
+  gain = 1,
 ): void {
   const endIndex = Math.min(source.left.length, target.left.length - targetOffset);
-  for (let sourceIndex = Math.max(0, -targetOffset); sourceIndex < endIndex; sourceIndex++) {
-    const gain = getGain(sourceIndex);
-    const targetIndex = targetOffset + sourceIndex;
-    target.left[targetIndex] = (target.left[targetIndex] ?? 0) + (source.left[sourceIndex] ?? 0) * gain;
-    target.right[targetIndex] = (target.right[targetIndex] ?? 0) + (source.right[sourceIndex] ?? 0) * gain;
+  for (const channel of ['left', 'right'] as const) {
+    const targetChannel = target[channel];
+    const sourceChannel = source[channel];
+    for (let index = Math.max(0, -targetOffset); index < endIndex; index++) {
+      targetChannel[targetOffset + index] =
+        (targetChannel[targetOffset + index] ?? 0) + (sourceChannel[index] ?? 0) * gain;
+    }
   }
 }
 
-/** A linear fade at each end of `sampleCount` samples. A fade-out and an equal fade-in that overlap sum to 1. */
-export function createFadeEnvelope(
-  sampleCount: number,
-  fadeInS: number,
-  fadeOutS: number,
-): (index: number) => number {
+/** Multiplies the samples from `startIndex` to `endIndex` in place. */
+export function scaleSamples(
+  { left, right }: StereoSamples,
+  getGain: (index: number) => number,
+  startIndex = 0,
+  endIndex = Infinity,
+): void {
+  for (let index = Math.max(0, startIndex); index < Math.min(endIndex, left.length); index++) {
+    const gain = getGain(index);
+    left[index] = (left[index] ?? 0) * gain;
+    right[index] = (right[index] ?? 0) * gain;
+  }
+}
+
+export interface Fades {
+  readonly sampleCount: number;
+  readonly fadeInS: number;
+  readonly fadeOutS: number;
+}
+
+/**
+ * Fades a sound linearly at each end, in place, and silences what lies beyond. `samples` is its part from `firstSample`
+ * on. A fade-out and an equal fade-in that overlap sum to 1.
+ */
+export function applyFades(
+  samples: StereoSamples,
+  firstSample: number,
+  { sampleCount, fadeInS, fadeOutS }: Fades,
+): void {
   const fadeInSteps = toSampleCount(fadeInS) + 1;
   const fadeOutSteps = toSampleCount(fadeOutS) + 1;
-  return (index) => Math.max(0, Math.min(1, (index + 1) / fadeInSteps, (sampleCount - index) / fadeOutSteps));
+  const getGain = (index: number) =>
+    Math.max(
+      0,
+      Math.min(
+        1,
+        (firstSample + index + 1) / fadeInSteps,
+        (sampleCount - firstSample - index) / fadeOutSteps,
+      ),
+    );
+  scaleSamples(samples, getGain, 0, fadeInSteps - firstSample);
+  scaleSamples(samples, getGain, Math.max(fadeInSteps, sampleCount - fadeOutSteps) - firstSample);
 }

@@ -1,6 +1,6 @@
 import { getAt, lerp } from '../basics/interpolation';
 import { convertDecibelsToGain } from './loudness';
-import { addSamples, createSilence, type ReadSamples, type StereoSamples } from './StereoSamples';
+import { scaleSamples, sliceSamples, type ReadSamples, type StereoSamples } from './StereoSamples';
 
 /** Leaves room for the overshoot of AAC and for peaks between samples. */
 const PEAK_CEILING = convertDecibelsToGain(-2.5);
@@ -40,11 +40,12 @@ export function limitPeaks(readInput: ReadSamples): ReadSamples {
     const inputEnd = (Math.ceil((firstSample + sampleCount) / BLOCK_SAMPLES) + ATTACK_BLOCKS) * BLOCK_SAMPLES;
     const input = await readInput(inputStart, inputEnd - inputStart);
     const gains = computeGains(input);
-    const output = createSilence(sampleCount);
-    addSamples(output, input, inputStart - firstSample, (index) => {
-      const blockIndex = Math.floor(index / BLOCK_SAMPLES);
-      return lerp(gains[blockIndex] ?? 1, gains[blockIndex + 1] ?? 1, index / BLOCK_SAMPLES - blockIndex);
+    gains.slice(1).forEach((endGain, blockIndex) => {
+      const startGain = getAt(gains, blockIndex);
+      if (startGain === 1 && endGain === 1) return;
+      const getGain = (index: number) => lerp(startGain, endGain, index / BLOCK_SAMPLES - blockIndex);
+      scaleSamples(input, getGain, blockIndex * BLOCK_SAMPLES, (blockIndex + 1) * BLOCK_SAMPLES);
     });
-    return output;
+    return sliceSamples(input, firstSample - inputStart, sampleCount);
   };
 }

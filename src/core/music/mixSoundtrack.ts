@@ -1,12 +1,6 @@
 import { limitPeaks } from './limitPeaks';
 import type { Soundtrack } from './Soundtrack';
-import {
-  addSamples,
-  createFadeEnvelope,
-  createSilence,
-  toSampleCount,
-  type ReadSamples,
-} from './StereoSamples';
+import { addSamples, applyFades, createSilence, toSampleCount, type ReadSamples } from './StereoSamples';
 
 /** The video usually starts in the middle of a note. */
 const FADE_IN_S = 0.08;
@@ -22,8 +16,8 @@ function sumClips({ clips, gain }: Soundtrack, readSong: ReadSamples): ReadSampl
       if (startIndex >= endIndex) continue;
 
       const samples = await readSong(toSampleCount(clip.songS) + startIndex, endIndex - startIndex);
-      const getFade = createFadeEnvelope(clipSampleCount, clip.fadeInS, clip.fadeOutS);
-      addSamples(output, samples, clipOffset + startIndex, (index) => gain * getFade(startIndex + index));
+      applyFades(samples, startIndex, { ...clip, sampleCount: clipSampleCount });
+      addSamples(output, samples, clipOffset + startIndex, gain);
     }
     return output;
   };
@@ -32,11 +26,15 @@ function sumClips({ clips, gain }: Soundtrack, readSong: ReadSamples): ReadSampl
 /** The sound of the video: the clips, levelled and limited, at the user's volume and faded at both ends. */
 export function mixSoundtrack(soundtrack: Soundtrack, readSong: ReadSamples): ReadSamples {
   const readLimited = limitPeaks(sumClips(soundtrack, readSong));
-  const getFade = createFadeEnvelope(toSampleCount(soundtrack.durationS), FADE_IN_S, soundtrack.fadeOutS);
+  const fades = {
+    sampleCount: toSampleCount(soundtrack.durationS),
+    fadeInS: FADE_IN_S,
+    fadeOutS: soundtrack.fadeOutS,
+  };
   return async (firstSample, sampleCount) => {
     const output = createSilence(sampleCount);
-    const samples = await readLimited(firstSample, sampleCount);
-    addSamples(output, samples, 0, (index) => soundtrack.volume * getFade(firstSample + index));
+    addSamples(output, await readLimited(firstSample, sampleCount), 0, soundtrack.volume);
+    applyFades(output, firstSample, fades);
     return output;
   };
 }

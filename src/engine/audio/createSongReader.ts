@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import {
   addSamples,
-  createFadeEnvelope,
+  applyFades,
   createSilence,
   toSampleCount,
   type ReadSamples,
@@ -16,15 +16,24 @@ const MAX_CACHED_CHUNKS = 4;
 
 const CHUNK_SAMPLES = toSampleCount(CHUNK_S);
 const CROSSFADE_SAMPLES = toSampleCount(CROSSFADE_S);
+const CHUNK_FADES = {
+  sampleCount: CHUNK_SAMPLES + CROSSFADE_SAMPLES,
+  fadeInS: CROSSFADE_S,
+  fadeOutS: CROSSFADE_S,
+};
 
 /** Random access to a song of any length in constant memory. */
 export function createSongReader(song: SongFile): ReadSamples {
-  const chunks = new LRUCache<number, ReturnType<SongFile['decodeRange']>>({
+  async function decodeChunk(chunkIndex: number) {
+    const chunk = await song.decodeRange(chunkIndex * CHUNK_S, (chunkIndex + 1) * CHUNK_S + CROSSFADE_S);
+    applyFades(chunk.samples, chunk.firstSample - chunkIndex * CHUNK_SAMPLES, CHUNK_FADES);
+    return chunk;
+  }
+
+  const chunks = new LRUCache<number, ReturnType<typeof decodeChunk>>({
     max: MAX_CACHED_CHUNKS,
-    memoMethod: (chunkIndex) =>
-      song.decodeRange(chunkIndex * CHUNK_S, (chunkIndex + 1) * CHUNK_S + CROSSFADE_S),
+    memoMethod: decodeChunk,
   });
-  const getFade = createFadeEnvelope(CHUNK_SAMPLES + CROSSFADE_SAMPLES, CROSSFADE_S, CROSSFADE_S);
 
   return async (firstSample, sampleCount) => {
     const output = createSilence(sampleCount);
@@ -32,10 +41,7 @@ export function createSongReader(song: SongFile): ReadSamples {
     const endSample = Math.min(firstSample + sampleCount, toSampleCount(song.durationS));
     for (let chunkIndex = firstChunkIndex; chunkIndex * CHUNK_SAMPLES < endSample; chunkIndex++) {
       const chunk = await chunks.memo(chunkIndex);
-      const marginSamples = chunkIndex * CHUNK_SAMPLES - chunk.firstSample;
-      addSamples(output, chunk.samples, chunk.firstSample - firstSample, (index) =>
-        getFade(index - marginSamples),
-      );
+      addSamples(output, chunk.samples, chunk.firstSample - firstSample);
     }
     return output;
   };
