@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { PixelSize } from '../../core/basics/frameGeometry';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import type { EncodeFailure, ExportImageKind, ExportRequest } from '../../protocol/ExportApi';
@@ -74,7 +74,7 @@ export async function exportVideo(
       signal,
       async writeChunk(position, bytes) {
         await waitForCapacity(bytes.length);
-        context.emitEvent('exportChunk', { attemptId, position, base64: fromByteArray(bytes) });
+        context.emitEvent('exportChunk', { attemptId, position, base64: toBase64(bytes) });
       },
       onProgress(completedFrameCount) {
         if (completedFrameCount % PROGRESS_INTERVAL_FRAMES === 0) emitProgress(completedFrameCount);
