@@ -19,9 +19,10 @@ const SHORT_SIDES_PX = [96, 256];
 const uncachedTiles: TileStore = {
   async getTile(source, tile) {
     const response = await fetch(getTileUrl(source, tile));
-    return succeed(response.ok ? await response.blob() : null);
+    return succeed(response.ok ? await response.arrayBuffer() : null);
   },
   prefetchTile() {},
+  deleteTile: () => Promise.resolve(),
   listMissingTiles: (_source, tiles) => Promise.resolve([...tiles]),
   getCacheBytes: () => Promise.resolve(0),
   clearCache: () => Promise.resolve(),

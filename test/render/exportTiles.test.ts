@@ -49,8 +49,17 @@ test('terrain that does not exist does not block the export', async () => {
 
 test.each([
   { reply: 401, kind: 'unavailable' },
+  { reply: 'damaged', kind: 'unavailable' },
   { reply: 'disconnect', kind: 'offline' },
 ])('imagery that answers $reply fails the export as $kind', async ({ reply, kind }) => {
   await tileServer.setConditions({ fault: { reply, pathIncludes: 'satellite' } });
   expect(await exportVideo()).toEqual({ ok: false, failure: { kind } });
+});
+
+test.each(['satellite', 'terrain'])('a damaged %s tile is downloaded again', async (pathIncludes) => {
+  // A new page has no decoded heights in memory.
+  await engine.close();
+  engine = await openHeadlessEngine(browser);
+  await tileServer.setConditions({ fault: { reply: 'damaged', pathIncludes, attemptCount: 1 } });
+  expect(await exportVideo()).toMatchObject({ ok: true });
 });

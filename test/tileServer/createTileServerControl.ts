@@ -1,8 +1,8 @@
 import { STAND_IN_TOKEN } from './createStandInProvider';
 
 export interface TileFault {
-  /** An HTTP status, a dropped connection, no reply at all, or a captive portal's page with status 200. */
-  readonly reply: number | 'disconnect' | 'hang' | 'html';
+  /** An HTTP status, a dropped connection, no reply at all, a captive portal's page or the start of a PNG file. */
+  readonly reply: number | 'disconnect' | 'hang' | 'html' | 'damaged';
   /** Only paths that contain this text fail. */
   readonly pathIncludes?: string;
   /** Only the first requests of each path fail, counted since the log was cleared. */

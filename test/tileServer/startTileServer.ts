@@ -56,6 +56,7 @@ function sendFault(response: ServerResponse, { reply, retryAfterS }: TileFault):
   if (reply === 'disconnect') response.destroy();
   else if (reply === 'html')
     response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Sign in to Wi-Fi</h1>');
+  else if (reply === 'damaged') response.end(Buffer.from('\x89PNG\r\n', 'latin1'));
   else if (reply !== 'hang') sendJson(response, reply, { message: STATUS_CODES[reply] });
 }
 

@@ -8,6 +8,7 @@ import type { RouteSet } from '../../core/route/RouteSet';
 import { createTerrain, type Terrain } from '../../core/terrain/createTerrain';
 import { createSeaLevelTile, decodeHeightTile, type HeightTile } from '../../core/terrain/HeightTile';
 import { planHeightLayers } from '../../core/terrain/planHeightLayers';
+import { decodeTile } from '../tiles/decodeTile';
 import type { TileStore } from '../tiles/TileStore';
 
 const RGB_CHANNEL_COUNT = 3;
@@ -19,14 +20,11 @@ const decodedTiles = new LRUCache<string, HeightTile>({
 });
 
 /** Decodes in JavaScript, because colour management or anti-fingerprinting noise can alter pixels read from a canvas. */
-function decodePng(bytes: ArrayBuffer, source: TerrainSource): HeightTile | null {
-  try {
-    const { data, channels, depth, width, height } = decode(bytes);
-    const isExpectedFormat = channels >= RGB_CHANNEL_COUNT && depth === 8 && height === width;
-    return isExpectedFormat ? decodeHeightTile(data, channels, source.encoding) : null;
-  } catch {
-    return null;
-  }
+function decodePng(bytes: ArrayBuffer, source: TerrainSource): HeightTile {
+  const { data, channels, depth, width, height } = decode(bytes);
+  if (channels < RGB_CHANNEL_COUNT || depth !== 8 || height !== width)
+    throw new Error(`height tile of ${width}x${height} px and ${channels} channels of ${depth} bits`);
+  return decodeHeightTile(data, channels, source.encoding);
 }
 
 async function loadHeightTile(
@@ -37,15 +35,12 @@ async function loadHeightTile(
   const key = `${source.urlTemplate} ${getTileKey(tile)}`;
   const cachedTile = decodedTiles.get(key);
   if (cachedTile) return succeed(cachedTile);
-  const blob = await tiles.getTile(source, tile);
-  if (!blob.ok) return blob;
-  if (!blob.value) return succeed(null);
-  const bytes = await blob.value.arrayBuffer();
-  // A concurrent load may have decoded the tile meanwhile.
-  const heightTile = decodedTiles.get(key) ?? decodePng(bytes, source);
-  if (!heightTile) return fail({ kind: 'unavailable' });
-  decodedTiles.set(key, heightTile);
-  return succeed(heightTile);
+  return decodeTile(tiles, source, tile, (bytes) => {
+    // A concurrent load may have decoded the tile meanwhile.
+    const heightTile = decodedTiles.get(key) ?? decodePng(bytes, source);
+    decodedTiles.set(key, heightTile);
+    return heightTile;
+  });
 }
 
 export async function loadTerrain(

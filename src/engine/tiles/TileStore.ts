@@ -9,9 +9,14 @@ export interface TileStore {
    * start in call order; one that has not started is dropped, and fails as `offline`, once `signal` has aborted for
    * all of its callers.
    */
-  getTile(source: TileSource, tile: TileId, signal?: AbortSignal): Promise<Result<Blob | null, MapFailure>>;
+  getTile(
+    source: TileSource,
+    tile: TileId,
+    signal?: AbortSignal,
+  ): Promise<Result<ArrayBuffer | null, MapFailure>>;
   /** Starts `getTile`'s download, for a tile that will be needed soon. */
   prefetchTile(source: TileSource, tile: TileId, signal: AbortSignal): void;
+  deleteTile(source: TileSource, tile: TileId): Promise<void>;
   listMissingTiles(source: TileSource, tiles: readonly TileId[]): Promise<TileId[]>;
   getCacheBytes(): Promise<number>;
   clearCache(): Promise<void>;

@@ -10,6 +10,7 @@ export type TileBytes = ArrayBuffer;
 export interface TileCache {
   readTile(key: string): Promise<TileBytes | undefined>;
   writeTile(key: string, bytes: TileBytes, maxAgeS: number): Promise<void>;
+  deleteTile(key: string): Promise<void>;
   listKeys(): Promise<Set<string>>;
   getSizeBytes(): Promise<number>;
   clear(): Promise<void>;
@@ -110,6 +111,10 @@ export function createTileCache(): TileCache {
       await storeTile(key, bytes, maxAgeS).catch(() => unstoredTiles.set(key, bytes));
       bytesSinceEviction += bytes.byteLength;
       if (bytesSinceEviction >= BYTES_BETWEEN_EVICTIONS) void evictTiles();
+    },
+    async deleteTile(key) {
+      unstoredTiles.delete(key);
+      await deleteTiles([key]).catch(ignoreError);
     },
     async listKeys() {
       const freshEntries = (await listEntries()).filter((entry) => entry.expiresAtMs > Date.now());

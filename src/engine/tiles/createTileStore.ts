@@ -97,8 +97,9 @@ export function createTileStore(): TileStore {
     async getTile(source, tile, signal) {
       const result = await requestTile(source, tile, signal);
       if (!result.ok) return result;
-      return succeed(result.value.byteLength > 0 ? new Blob([result.value]) : null);
+      return succeed(result.value.byteLength > 0 ? result.value : null);
     },
+    deleteTile: (source, tile) => cache.deleteTile(getCacheKey(getTileUrl(source, tile))),
     async listMissingTiles(source, tiles) {
       const cachedKeys = await cache.listKeys();
       return tiles.filter((tile) => !cachedKeys.has(getCacheKey(getTileUrl(source, tile))));

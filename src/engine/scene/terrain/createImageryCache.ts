@@ -1,7 +1,8 @@
 import { DataTexture, Texture, type WebGLRenderer } from 'three';
-import { fail, succeed, type Result } from '../../../core/basics/Result';
+import { succeed, type Result } from '../../../core/basics/Result';
 import { getAncestorTile, getTileKey, type TileId } from '../../../core/geo/TileId';
 import type { ImagerySource, MapFailure } from '../../../core/maps/MapProvider';
+import { decodeTile } from '../../tiles/decodeTile';
 import type { TileStore } from '../../tiles/TileStore';
 
 /** The imagery textures of one GL context. */
@@ -26,15 +27,17 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
   placeholder.needsUpdate = true;
   /** In order of last use. */
   const textures = new Map<string, Texture>();
-  const pendingDecodes = new Map<string, Promise<Result<void, MapFailure>>>();
+  const pendingDecodes = new Map<string, Promise<void>>();
   const absentKeys = new Set<string>();
   let source: ImagerySource | null = null;
 
-  async function decodeTexture(key: string, blob: Blob): Promise<Result<void, MapFailure>> {
+  async function decodeTexture(key: string, bytes: ArrayBuffer): Promise<void> {
     const decodedSource = source;
-    const bitmap = await createImageBitmap(blob, { colorSpaceConversion: 'none' }).catch(() => null);
-    if (source === decodedSource) pendingDecodes.delete(key);
-    if (!bitmap) return fail({ kind: 'unavailable' });
+    const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' }).finally(
+      () => {
+        if (source === decodedSource) pendingDecodes.delete(key);
+      },
+    );
     if (source === decodedSource) {
       const texture = new Texture(bitmap);
       texture.flipY = false;
@@ -43,23 +46,26 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
       textures.set(key, texture);
     }
     bitmap.close();
-    return succeed();
   }
 
   async function loadTexture(tile: TileId, signal?: AbortSignal): Promise<Result<void, MapFailure>> {
     const key = getTileKey(tile);
     const requestedSource = source;
     if (!requestedSource || textures.has(key)) return succeed();
-    const blob = absentKeys.has(key) ? succeed(null) : await tiles.getTile(requestedSource, tile, signal);
-    if (!blob.ok) return blob;
-    if (source !== requestedSource || textures.has(key)) return succeed();
-    if (blob.value === null) {
-      absentKeys.add(key);
-      return tile.zoom === 0 ? succeed() : loadTexture(getAncestorTile(tile, tile.zoom - 1), signal);
+
+    async function decodeOnce(bytes: ArrayBuffer) {
+      if (source !== requestedSource || textures.has(key)) return;
+      if (!pendingDecodes.has(key)) pendingDecodes.set(key, decodeTexture(key, bytes));
+      await pendingDecodes.get(key);
     }
-    const decode = pendingDecodes.get(key) ?? decodeTexture(key, blob.value);
-    pendingDecodes.set(key, decode);
-    return decode;
+
+    const decoded = absentKeys.has(key)
+      ? succeed(null)
+      : await decodeTile(tiles, requestedSource, tile, decodeOnce, signal);
+    if (!decoded.ok) return decoded;
+    if (decoded.value !== null || source !== requestedSource) return succeed();
+    absentKeys.add(key);
+    return tile.zoom === 0 ? succeed() : loadTexture(getAncestorTile(tile, tile.zoom - 1), signal);
   }
 
   function findTexture(tile: TileId): ReturnType<ImageryCache['findTexture']> {
