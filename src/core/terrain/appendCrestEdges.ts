@@ -1,4 +1,5 @@
 import type { WorldPoint } from '../geo/WorldSpace';
+import type { FrustumNormals } from './getFrustumNormals';
 import { MAX_CELL_COUNT, SURFACE_STRIDE, type PatchGrid } from './PatchGrid';
 import type { TileSquare } from './tileBounds';
 
@@ -11,94 +12,101 @@ export interface PatchSurface extends TileSquare {
 /** Two endpoints of x, y and z. */
 export const CREST_EDGE_STRIDE = 6;
 
-// A cell's two triangles, as the bits that `facings` sets for those that face away from the eye.
-const NORTH_EAST = 1;
-const SOUTH_WEST = 2;
+/** One bit for each cell of a row, which `MAX_CELL_COUNT` keeps within 32 bits. */
+type ColumnMask = number;
 
 // Scratch space, because this runs on every patch of every frame.
-const heightsM = new Float64Array((MAX_CELL_COUNT + 1) ** 2);
-const facings = new Uint8Array(MAX_CELL_COUNT ** 2);
+const scratchHeightsM = new Float32Array((MAX_CELL_COUNT + 1) ** 2);
 
-/** Fills `heightsM` with the drawn heights, relative to the eye. */
-function morphHeights({ grid, parentGrid }: PatchSurface, detail: number, eyeHeightM: number): void {
-  const vertexCount = (grid.cellCount + 1) ** 2;
-  for (let vertex = 0; vertex < vertexCount; vertex++) {
-    const parentM = parentGrid.surface[vertex * SURFACE_STRIDE] ?? 0;
-    heightsM[vertex] =
-      parentM + ((grid.surface[vertex * SURFACE_STRIDE] ?? 0) - parentM) * detail - eyeHeightM;
+/** The drawn heights, relative to the eye. They are valid until the next call. */
+function morphHeights({ grid, parentGrid }: PatchSurface, detail: number, eyeHeightM: number): Float32Array {
+  const heightsM = scratchHeightsM;
+  const ownSurface = grid.surface;
+  const parentSurface = parentGrid.surface;
+  for (let vertex = 0, offset = 0; offset < ownSurface.length; vertex++, offset += SURFACE_STRIDE) {
+    const parentM = parentSurface[offset] ?? 0;
+    heightsM[vertex] = parentM + ((ownSurface[offset] ?? 0) - parentM) * detail - eyeHeightM;
   }
+  return heightsM;
 }
 
-/** Fills `facings`: a triangle faces away when its plane passes above the eye. Returns whether any does. */
-function classifyTriangles(cellCount: number, eyeColumn: number, eyeRow: number): boolean {
-  let combinedFacings = 0;
-  for (let row = 0; row < cellCount; row++) {
-    for (let column = 0; column < cellCount; column++) {
-      const vertex = row * (cellCount + 1) + column;
-      const northWest = heightsM[vertex] ?? 0;
-      const northEast = heightsM[vertex + 1] ?? 0;
-      const southWest = heightsM[vertex + cellCount + 1] ?? 0;
-      const southEast = heightsM[vertex + cellCount + 2] ?? 0;
-      const east = eyeColumn - column;
-      const south = eyeRow - row;
-      let facing = 0;
-      if (northWest + (northEast - northWest) * east + (southEast - northEast) * south > 0)
-        facing |= NORTH_EAST;
-      if (northWest + (southEast - southWest) * east + (southWest - northWest) * south > 0)
-        facing |= SOUTH_WEST;
-      facings[row * cellCount + column] = facing;
-      combinedFacings |= facing;
-    }
+/** The north-east and the south-west triangles of a row that face away: their planes pass above the eye. */
+function findBackFaces(
+  heightsM: Float32Array,
+  cellCount: number,
+  row: number,
+  eyeColumn: number,
+  south: number,
+) {
+  const northStart = row * (cellCount + 1);
+  const southStart = northStart + cellCount + 1;
+  let northWestM = heightsM[northStart] ?? 0;
+  let southWestM = heightsM[southStart] ?? 0;
+  let northEast: ColumnMask = 0;
+  let southWest: ColumnMask = 0;
+  for (let column = 0; column < cellCount; column++) {
+    const northEastM = heightsM[northStart + column + 1] ?? 0;
+    const southEastM = heightsM[southStart + column + 1] ?? 0;
+    const east = eyeColumn - column;
+    northEast |=
+      +(northWestM + (northEastM - northWestM) * east + (southEastM - northEastM) * south > 0) << column;
+    southWest |=
+      +(northWestM + (southEastM - southWestM) * east + (southWestM - northWestM) * south > 0) << column;
+    northWestM = northEastM;
+    southWestM = southEastM;
   }
-  return combinedFacings !== 0;
+  return { northEast, southWest };
 }
 
-/** Appends the patch's silhouette, relative to `eye`: the edges where ground that faces it turns away. */
+function maskColumnsBeyond(column: number): ColumnMask {
+  const firstColumn = Math.max(0, Math.floor(column) + 1);
+  return firstColumn < MAX_CELL_COUNT ? -1 << firstColumn : 0;
+}
+
+/** An edge is a crest where, of the two triangles that share it, only the farther one faces away. */
+function selectCrests(firstBackFaces: ColumnMask, secondBackFaces: ColumnMask, isFirstFarther: ColumnMask) {
+  return (firstBackFaces ^ secondBackFaces) & ~(firstBackFaces ^ isFirstFarther);
+}
+
+/** Appends the patch's silhouette within the frame's width, relative to `eye`: the edges where the ground turns away. */
 export function appendCrestEdges(
   edges: number[],
   patch: PatchSurface,
   detail: number,
   eye: WorldPoint,
+  [[leftX, leftY, leftZ], [rightX, rightY, rightZ]]: FrustumNormals,
 ): void {
   const { cellCount } = patch.grid;
   const cellSizeM = patch.sizeM / cellCount;
   const eyeColumn = (eye.xM - patch.westM) / cellSizeM;
   const eyeRow = (patch.northM - eye.yM) / cellSizeM;
-  morphHeights(patch, detail, eye.zM);
-  if (!classifyTriangles(cellCount, eyeColumn, eyeRow)) return;
+  const heightsM = morphHeights(patch, detail, eye.zM);
 
-  function appendVertex(column: number, row: number) {
-    edges.push(
-      (column - eyeColumn) * cellSizeM,
-      (eyeRow - row) * cellSizeM,
-      heightsM[row * (cellCount + 1) + column] ?? 0,
-    );
-  }
-
-  function appendEdge(column: number, row: number, east: number, south: number) {
-    appendVertex(column, row);
-    appendVertex(column + east, row + south);
-  }
-
-  const facesEye = (cell: number, triangle: number) => ((facings[cell] ?? 0) & triangle) === 0;
-
-  for (let row = 0; row < cellCount; row++) {
-    for (let column = 0; column < cellCount; column++) {
-      const cell = row * cellCount + column;
-      const facing = facings[cell] ?? 0;
-      if (facing === 0) continue;
-      const farTriangle = eyeRow - row > eyeColumn - column ? NORTH_EAST : SOUTH_WEST;
-      if (facing === farTriangle) appendEdge(column, row, 1, 1);
-      if (facing & NORTH_EAST) {
-        if (row > 0 && eyeRow < row && facesEye(cell - cellCount, SOUTH_WEST)) appendEdge(column, row, 1, 0);
-        if (column + 1 < Math.min(cellCount, eyeColumn) && facesEye(cell + 1, SOUTH_WEST))
-          appendEdge(column + 1, row, 0, 1);
-      }
-      if (facing & SOUTH_WEST) {
-        if (column > 0 && eyeColumn < column && facesEye(cell - 1, NORTH_EAST)) appendEdge(column, row, 0, 1);
-        if (row + 1 < Math.min(cellCount, eyeRow) && facesEye(cell + cellCount, NORTH_EAST))
-          appendEdge(column, row + 1, 1, 0);
-      }
+  /** Each edge starts at its cell's north-west corner. */
+  function appendEdges(columns: ColumnMask, row: number, east: number, south: number) {
+    for (let remaining = columns; remaining !== 0; remaining &= remaining - 1) {
+      const column = 31 - Math.clz32(remaining & -remaining);
+      const x0 = (column - eyeColumn) * cellSizeM;
+      const y0 = (eyeRow - row) * cellSizeM;
+      const z0 = heightsM[row * (cellCount + 1) + column] ?? 0;
+      const x1 = x0 + east * cellSizeM;
+      const y1 = y0 - south * cellSizeM;
+      const z1 = heightsM[(row + south) * (cellCount + 1) + column + east] ?? 0;
+      if (x0 * leftX + y0 * leftY + z0 * leftZ < 0 && x1 * leftX + y1 * leftY + z1 * leftZ < 0) continue;
+      if (x0 * rightX + y0 * rightY + z0 * rightZ < 0 && x1 * rightX + y1 * rightY + z1 * rightZ < 0)
+        continue;
+      edges.push(x0, y0, z0, x1, y1, z1);
     }
+  }
+
+  const innerColumns = maskColumnsBeyond(0) & ~maskColumnsBeyond(cellCount - 1);
+  const columnsEastOfEye = maskColumnsBeyond(eyeColumn);
+  let previousSouthWest: ColumnMask = 0;
+  for (let row = 0; row < cellCount; row++) {
+    const { northEast, southWest } = findBackFaces(heightsM, cellCount, row, eyeColumn, eyeRow - row);
+    appendEdges(selectCrests(northEast, southWest, maskColumnsBeyond(eyeColumn - eyeRow + row)), row, 1, 1);
+    appendEdges(selectCrests(southWest, northEast << 1, columnsEastOfEye) & innerColumns, row, 0, 1);
+    if (row > 0) appendEdges(selectCrests(northEast, previousSouthWest, eyeRow < row ? -1 : 0), row, 1, 0);
+    previousSouthWest = southWest;
   }
 }

@@ -94,3 +94,29 @@ test('detail under the subject changes gradually during a dive', () => {
     0.15,
   );
 });
+
+test('a plain needs fewer patches than mountains, whose slopes face the camera', () => {
+  const view = { headingDeg: 0, pitchDeg: 60, focusDistanceM: 1500 };
+  const plain = buildTerrain(() => 1500);
+  const plainPatches = createPatchSelector(plain)(aimAtOrigin(plain, view), SIZE, SOURCE);
+  const mountainPatches = selectPatches(aimAtOrigin(terrain, view), SIZE, SOURCE);
+  expect(plainPatches.at(-1).foreshortening).toBeGreaterThan(10);
+  expect(plainPatches.length).toBeLessThan(0.8 * mountainPatches.length);
+});
+
+test('a steep hill on a distant plain gains detail gradually', () => {
+  const hillOnPlain = buildTerrain(
+    (xM, yM) => 150 * Math.exp(-((xM - 300) ** 2 + (yM - 200) ** 2) / 120 ** 2),
+  );
+  const selectHillPatches = createPatchSelector(hillOnPlain);
+  const levels = Array.from({ length: 600 }, (_, step) => {
+    const eye = { xM: 0, yM: -20_000 * 0.995 ** step, zM: 500 };
+    const pose = { eye, headingDeg: 0, pitchDeg: 65, verticalFovDeg: 72, focusDistanceM: 1200 };
+    const [patch] = findPatchesAt(selectHillPatches(pose, SIZE, SOURCE), hillOnPlain, 300, 200);
+    return patch.tile.zoom + patch.detail;
+  });
+  expect(levels.at(-1) - levels[0]).toBeGreaterThan(3);
+  expect(Math.max(...levels.slice(1).map((level, index) => Math.abs(level - levels[index])))).toBeLessThan(
+    0.2,
+  );
+});

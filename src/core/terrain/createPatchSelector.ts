@@ -1,11 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import type { PixelSize } from '../basics/frameGeometry';
 import { getFraction } from '../basics/interpolation';
-import { getCameraAxes, getFocalLength, type CameraPose, type Vector } from '../geo/CameraPose';
+import { getFocalLength, type CameraPose } from '../geo/CameraPose';
 import { getAncestorTile, getTileKey, type TileId } from '../geo/TileId';
 import type { WorldPoint } from '../geo/WorldSpace';
 import type { ImagerySource } from '../maps/MapProvider';
 import type { Terrain } from './createTerrain';
+import { getFrustumNormals, type FrustumNormals } from './getFrustumNormals';
 import { measureTileBounds, type TileBounds } from './tileBounds';
 import { getViewRange } from './viewRange';
 
@@ -17,6 +18,8 @@ export interface Patch {
   /** One imagery tile, or two (the finer first) while `detail` cross-fades them. */
   readonly imagery: readonly [TileId] | readonly [TileId, TileId];
   readonly distanceM: number;
+  /** The least factor by which any of the patch's ground is shortened on screen. It is large on a distant plain. */
+  readonly foreshortening: number;
 }
 
 /** Returns the visible patches, nearest first. A pure function of its arguments. */
@@ -28,26 +31,15 @@ const FADE_END_TEXEL_PX = 1.7;
 /** Ground beyond this many focus distances is foreshortened and hazy, so it gets fewer texels per pixel. */
 const FULL_DETAIL_FOCUS_RATIO = 1.3;
 const FAR_DETAIL_EXPONENT = 0.3;
+/** Ground that is foreshortened more than this is drawn from mipmaps, so a coarser tile gives the same picture. */
+const MAX_TEXEL_ELONGATION = 2.2;
 /** At most this much of a labelled tile spans the frame's short side, which keeps its labels readable. */
 const LABELLED_TILES_PER_FRAME = 0.9;
 /** The mesh is refined to this zoom even where the imagery ends sooner. */
 const MIN_MESH_ZOOM = 15;
 const BOUNDS_CACHE_SIZE = 4000;
 
-/** Inward normals of the four side planes, which all pass through the eye. */
-function getFrustumNormals(pose: CameraPose, size: PixelSize): Vector[] {
-  const { right, up, forward } = getCameraAxes(pose.headingDeg, pose.pitchDeg);
-  const focalLengthPx = getFocalLength(pose.verticalFovDeg, size.heightPx);
-  const createPair = (axis: Vector, sidePx: number) =>
-    [focalLengthPx, -focalLengthPx].map((scale): Vector => [
-      (forward[0] * sidePx) / 2 + axis[0] * scale,
-      (forward[1] * sidePx) / 2 + axis[1] * scale,
-      (forward[2] * sidePx) / 2 + axis[2] * scale,
-    ]);
-  return [...createPair(right, size.widthPx), ...createPair(up, size.heightPx)];
-}
-
-function isInFrustum(bounds: TileBounds, eye: WorldPoint, normals: readonly Vector[]): boolean {
+function isInFrustum(bounds: TileBounds, eye: WorldPoint, normals: FrustumNormals): boolean {
   return normals.every((normal) => {
     const xM = normal[0] > 0 ? bounds.westM + bounds.sizeM : bounds.westM;
     const yM = normal[1] > 0 ? bounds.northM : bounds.northM - bounds.sizeM;
@@ -62,6 +54,10 @@ function getDistanceToBoundsM(bounds: TileBounds, eye: WorldPoint): number {
     Math.max(bounds.northM - bounds.sizeM - eye.yM, 0, eye.yM - bounds.northM),
     Math.max(bounds.minHeightM - eye.zM, 0, eye.zM - bounds.maxHeightM),
   );
+}
+
+function getForeshortening(bounds: TileBounds, eye: WorldPoint, distanceM: number): number {
+  return 1 / (Math.abs(eye.zM - bounds.minHeightM) / distanceM + bounds.maxSlope);
 }
 
 function listChildren({ zoom, x, y }: TileId): TileId[] {
@@ -96,25 +92,37 @@ export function createPatchSelector(terrain: Terrain): PatchSelector {
     const maxZoom = Math.max(source.maxZoom, MIN_MESH_ZOOM);
     const patches: Patch[] = [];
 
-    function visitTile(tile: TileId) {
+    function visitTile(tile: TileId, maxTexelPx: number) {
       const bounds = boundsCache.memo(getTileKey(tile), { context: tile });
       const distanceM = getDistanceToBoundsM(bounds, pose.eye);
       if (distanceM > farM || !isInFrustum(bounds, pose.eye, normals)) return;
 
       const farFactor =
         Math.max(1, distanceM / (FULL_DETAIL_FOCUS_RATIO * pose.focusDistanceM)) ** FAR_DETAIL_EXPONENT;
-      const texelPx = ((bounds.sizeM / source.tileSizePx) * focalLengthPx) / (distanceM * farFactor);
+      const foreshortening = getForeshortening(bounds, pose.eye, distanceM);
+      const coarsening = Math.max(farFactor, foreshortening / MAX_TEXEL_ELONGATION);
+      // The limit keeps a patch that is steeper than its parent from skipping its fade.
+      const texelPx = Math.min(
+        maxTexelPx,
+        ((bounds.sizeM / source.tileSizePx) * focalLengthPx) / (distanceM * coarsening),
+      );
       if (texelPx > FADE_START_TEXEL_PX && tile.zoom < maxZoom) {
-        listChildren(tile).forEach(visitTile);
+        for (const child of listChildren(tile)) visitTile(child, texelPx / 2);
         return;
       }
       const detail = tile.zoom === 0 ? 1 : getFraction(2 * texelPx, FADE_START_TEXEL_PX, FADE_END_TEXEL_PX);
-      patches.push({ tile, detail, distanceM, imagery: selectImagery(tile, detail, source.maxZoom) });
+      patches.push({
+        tile,
+        detail,
+        distanceM,
+        foreshortening,
+        imagery: selectImagery(tile, detail, source.maxZoom),
+      });
     }
 
     // The neighbouring copies of the world serve routes near the date line.
     const worldIndex = Math.floor(terrain.world.origin.x);
-    for (const x of [worldIndex - 1, worldIndex, worldIndex + 1]) visitTile({ zoom: 0, x, y: 0 });
+    for (const x of [worldIndex - 1, worldIndex, worldIndex + 1]) visitTile({ zoom: 0, x, y: 0 }, Infinity);
     return patches.sort((first, second) => first.distanceM - second.distanceM);
   };
 }

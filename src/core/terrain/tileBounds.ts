@@ -11,6 +11,8 @@ export interface TileSquare {
 export interface TileBounds extends TileSquare {
   readonly minHeightM: number;
   readonly maxHeightM: number;
+  /** The steepest rise between two samples, in metres per metre. */
+  readonly maxSlope: number;
 }
 
 const BOUNDS_CELL_COUNT = 16;
@@ -28,13 +30,18 @@ export function getTileSquare(tile: TileId, world: WorldSpace): TileSquare {
 export function measureTileBounds(tile: TileId, terrain: Terrain): TileBounds {
   const { westM, northM, sizeM } = getTileSquare(tile, terrain.world);
   const cellSizeM = sizeM / BOUNDS_CELL_COUNT;
+  const rowHeightsM = new Float64Array(BOUNDS_CELL_COUNT + 1);
   let minHeightM = Infinity;
   let maxHeightM = -Infinity;
+  let maxStepM = 0;
   for (let row = 0; row <= BOUNDS_CELL_COUNT; row++) {
     for (let column = 0; column <= BOUNDS_CELL_COUNT; column++) {
       const heightM = terrain.getHeightM(westM + column * cellSizeM, northM - row * cellSizeM);
       minHeightM = Math.min(minHeightM, heightM);
       maxHeightM = Math.max(maxHeightM, heightM);
+      if (row > 0) maxStepM = Math.max(maxStepM, Math.abs(heightM - (rowHeightsM[column] ?? 0)));
+      if (column > 0) maxStepM = Math.max(maxStepM, Math.abs(heightM - (rowHeightsM[column - 1] ?? 0)));
+      rowHeightsM[column] = heightM;
     }
   }
   return {
@@ -43,5 +50,6 @@ export function measureTileBounds(tile: TileId, terrain: Terrain): TileBounds {
     sizeM,
     minHeightM: Math.max(terrain.minHeightM, minHeightM - cellSizeM),
     maxHeightM: Math.min(terrain.maxHeightM, maxHeightM + cellSizeM),
+    maxSlope: maxStepM / cellSizeM,
   };
 }

@@ -1,4 +1,6 @@
-import type { CameraPose } from '../geo/CameraPose';
+import { clamp } from '../basics/interpolation';
+import { RADIANS_PER_DEGREE } from '../basics/units';
+import { getFocalLength, type CameraPose } from '../geo/CameraPose';
 
 export interface ViewRange {
   readonly nearM: number;
@@ -21,4 +23,14 @@ export function getViewRange({ focusDistanceM }: CameraPose): ViewRange {
     hazeLengthM,
     farM: 3.2 * hazeLengthM,
   };
+}
+
+/** Ground this far ahead, as a fraction of `farM`, is within range out to the sides of any frame. */
+const DRAWN_GROUND_RATIO = 0.5;
+
+/** The fraction of the frame's height, from the top, below which the ground covers every pixel. */
+export function getMaxSkyFraction(pose: CameraPose, minHeightM: number): number {
+  const fromNadirRad = Math.atan2(DRAWN_GROUND_RATIO * getViewRange(pose).farM, pose.eye.zM - minHeightM);
+  const aboveCenter = Math.tan(fromNadirRad - pose.pitchDeg * RADIANS_PER_DEGREE);
+  return clamp(0.5 - aboveCenter * getFocalLength(pose.verticalFovDeg, 1), 0, 1);
 }

@@ -3,6 +3,7 @@ import type { PixelSize } from '../../core/basics/frameGeometry';
 import type { Vector } from '../../core/geo/CameraPose';
 import type { Frame } from '../../core/storyboard/Frame';
 import type { Patch } from '../../core/terrain/createPatchSelector';
+import type { Terrain } from '../../core/terrain/createTerrain';
 
 export interface SceneView {
   /** For layers that draw to render targets of their own during `update`. */
@@ -12,6 +13,7 @@ export interface SceneView {
   readonly size: PixelSize;
   /** A unit vector towards the sun. */
   readonly sunDirection: Vector;
+  readonly terrain: Terrain;
   readonly patches: readonly Patch[];
 }
 

@@ -1,8 +1,9 @@
-import { LinearSRGBColorSpace, PerspectiveCamera, Scene, WebGLRenderer } from 'three';
+import { Color, LinearSRGBColorSpace, PerspectiveCamera, Scene, WebGLRenderer } from 'three';
 import { ASPECT_RATIOS } from '../../core/basics/frameGeometry';
 import type { Vector } from '../../core/geo/CameraPose';
 import { getAtmosphere } from '../../core/maps/getAtmosphere';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
+import type { Terrain } from '../../core/terrain/createTerrain';
 import type { Flyover, View } from '../render/loadFlyover';
 import type { TileStore } from '../tiles/TileStore';
 import { createAtmosphereUniforms, setAtmosphereUniforms } from './atmosphereShader';
@@ -33,11 +34,19 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
   const camera = new PerspectiveCamera();
   const atmosphereUniforms = createAtmosphereUniforms();
   const imagery = createImageryCache(renderer, tiles);
-  const terrainLayer = createTerrainLayer(imagery, atmosphereUniforms);
   const routeLayer = createRouteLayer();
-  const layers = [terrainLayer, createSkyLayer(atmosphereUniforms), routeLayer];
+  const layers = [
+    createTerrainLayer(imagery, atmosphereUniforms),
+    createSkyLayer(atmosphereUniforms),
+    routeLayer,
+  ];
   const scene = new Scene().add(...layers.map((layer) => layer.object));
-  let current: { avatarLayer: SceneLayer; aspectRatio: number; sunDirection: Vector } | null = null;
+  let current: {
+    avatarLayer: SceneLayer;
+    aspectRatio: number;
+    sunDirection: Vector;
+    terrain: Terrain;
+  } | null = null;
   let wasContextLost = false;
   canvas.addEventListener('webglcontextlost', () => {
     wasContextLost = true;
@@ -49,8 +58,9 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
     setStoryboard(storyboard, flyover, avatarLayer) {
       const atmosphere = getAtmosphere(storyboard.map, storyboard.routes.origin);
       setAtmosphereUniforms(atmosphereUniforms, atmosphere);
+      // Shows only where the map ends, near the poles.
+      renderer.setClearColor(new Color(...atmosphere.horizonColor));
       imagery.setSource(storyboard.map.imagery);
-      terrainLayer.setTerrain(flyover.terrain);
       routeLayer.setRoutes(storyboard, flyover.lines);
       current?.avatarLayer.object.removeFromParent();
       current?.avatarLayer.dispose();
@@ -59,6 +69,7 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
         avatarLayer,
         aspectRatio: ASPECT_RATIOS[storyboard.camera.aspect],
         sunDirection: atmosphere.sunDirection,
+        terrain: flyover.terrain,
       };
     },
     drawScene({ frame, size, patches }) {
@@ -66,7 +77,14 @@ export function createSceneRenderer(tiles: TileStore): SceneRenderer {
       if (canvas.width !== size.widthPx || canvas.height !== size.heightPx)
         renderer.setSize(size.widthPx, size.heightPx, false);
       poseCamera(camera, frame.pose, current.aspectRatio);
-      const view = { renderer, camera, size, patches, sunDirection: current.sunDirection };
+      const view = {
+        renderer,
+        camera,
+        size,
+        patches,
+        sunDirection: current.sunDirection,
+        terrain: current.terrain,
+      };
       for (const layer of [...layers, current.avatarLayer]) layer.update(frame, view);
       renderer.render(scene, camera);
       renderer.getContext().flush();

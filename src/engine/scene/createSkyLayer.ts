@@ -1,4 +1,5 @@
 import { GLSL3, Mesh, PlaneGeometry, RawShaderMaterial } from 'three';
+import { getMaxSkyFraction } from '../../core/terrain/viewRange';
 import { SKY_COLOR_GLSL, type AtmosphereUniforms } from './atmosphereShader';
 import { RENDER_ORDER, type SceneLayer } from './SceneLayer';
 
@@ -25,9 +26,13 @@ const FRAGMENT_SHADER = /* glsl */ `
   }
 `;
 
-/** A screen-filling grid on the far plane, drawn after the terrain so that only uncovered pixels are shaded. */
+const COLUMN_COUNT = 6;
+const ROW_COUNT = 64;
+const INDICES_PER_ROW = 6 * COLUMN_COUNT;
+
+/** The upper rows of a screen-filling grid on the far plane, drawn after the terrain so that only uncovered pixels are shaded. */
 export function createSkyLayer(atmosphere: AtmosphereUniforms): SceneLayer {
-  const geometry = new PlaneGeometry(2, 2, 6, 64);
+  const geometry = new PlaneGeometry(2, 2, COLUMN_COUNT, ROW_COUNT);
   const material = new RawShaderMaterial({
     glslVersion: GLSL3,
     vertexShader: VERTEX_SHADER,
@@ -41,7 +46,12 @@ export function createSkyLayer(atmosphere: AtmosphereUniforms): SceneLayer {
 
   return {
     object: mesh,
-    update() {},
+    update({ pose }, { terrain }) {
+      geometry.setDrawRange(
+        0,
+        Math.ceil(getMaxSkyFraction(pose, terrain.minHeightM) * ROW_COUNT) * INDICES_PER_ROW,
+      );
+    },
     dispose() {
       geometry.dispose();
       material.dispose();

@@ -1,7 +1,7 @@
 import { GLSL3, RawShaderMaterial, Vector3, type IUniform, type Texture } from 'three';
 import { SKY_COLOR_GLSL } from '../atmosphereShader';
 
-// Light and haze vary slowly, so they are computed per vertex; a fragment costs one texture read and a multiply-add.
+// Light and haze vary slowly, so they are computed per vertex; a fragment costs its texture reads and a multiply-add.
 const VERTEX_SHADER = /* glsl */ `
   uniform mat4 projectionMatrix, viewMatrix;
   uniform vec3 hazeColor, sunlight, shade;
@@ -44,7 +44,7 @@ const VERTEX_SHADER = /* glsl */ `
 const FRAGMENT_SHADER = /* glsl */ `
   precision highp float;
   uniform sampler2D fineImage, coarseImage;
-  uniform float detail, saturation;
+  uniform float detail, anisotropy, saturation;
   in vec2 fineUv;
   #ifdef CROSS_FADE
     in vec2 coarseUv;
@@ -53,12 +53,23 @@ const FRAGMENT_SHADER = /* glsl */ `
   out vec4 fragmentColor;
 
   // Ground seen at a slant would otherwise take its mip level from the foreshortened axis alone.
-  const float MIP_BIAS = -0.4;
+  const float MIP_BIAS = -0.5;
+
+  vec3 sampleImage(sampler2D image, vec2 uv) {
+    #ifdef ANISOTROPIC
+      // Two reads, one above the other on screen, each cover half of the pixel and so can use a finer mip level.
+      vec2 offset = 0.25 * anisotropy * dFdy(uv);
+      float bias = MIP_BIAS - 0.75 * anisotropy;
+      return 0.5 * (texture(image, uv - offset, bias).rgb + texture(image, uv + offset, bias).rgb);
+    #else
+      return texture(image, uv, MIP_BIAS).rgb;
+    #endif
+  }
 
   void main() {
-    vec3 color = texture(fineImage, fineUv, MIP_BIAS).rgb;
+    vec3 color = sampleImage(fineImage, fineUv);
     #ifdef CROSS_FADE
-      color = mix(texture(coarseImage, coarseUv, MIP_BIAS).rgb, color, detail);
+      color = mix(sampleImage(coarseImage, coarseUv), color, detail);
     #endif
     color = mix(vec3(dot(color, vec3(0.299, 0.587, 0.114))), color, saturation);
     fragmentColor = vec4(color * gain + haze, 1.0);
@@ -70,6 +81,7 @@ export function createPatchUniforms() {
     cornerFromEye: { value: new Vector3() },
     patchSize: { value: 0 },
     detail: { value: 0 },
+    anisotropy: { value: 0 },
     fineImage: { value: null as Texture | null },
     fineWindow: { value: new Vector3() },
     coarseImage: { value: null as Texture | null },
@@ -79,13 +91,13 @@ export function createPatchUniforms() {
 
 export function createPatchMaterial(
   uniforms: Record<string, IUniform>,
-  hasCrossFade: boolean,
+  defines: { readonly CROSS_FADE: boolean; readonly ANISOTROPIC: boolean },
 ): RawShaderMaterial {
   return new RawShaderMaterial({
     glslVersion: GLSL3,
     vertexShader: VERTEX_SHADER,
     fragmentShader: FRAGMENT_SHADER,
-    defines: { CROSS_FADE: hasCrossFade },
+    defines,
     uniforms,
   });
 }

@@ -1,7 +1,11 @@
 import { Group, Mesh, Vector3, type IUniform, type Texture } from 'three';
+import { getAt, getFraction } from '../../../core/basics/interpolation';
 import type { TileId } from '../../../core/geo/TileId';
+import type { WorldPoint } from '../../../core/geo/WorldSpace';
 import { appendCrestEdges } from '../../../core/terrain/appendCrestEdges';
-import type { Terrain } from '../../../core/terrain/createTerrain';
+import type { Patch } from '../../../core/terrain/createPatchSelector';
+import { getFrustumNormals } from '../../../core/terrain/getFrustumNormals';
+import type { TileSquare } from '../../../core/terrain/tileBounds';
 import { getViewRange } from '../../../core/terrain/viewRange';
 import type { AtmosphereUniforms } from '../atmosphereShader';
 import { RENDER_ORDER, type SceneLayer } from '../SceneLayer';
@@ -10,38 +14,32 @@ import { createGeometryCache, type GeometryCache } from './createGeometryCache';
 import type { ImageryCache } from './createImageryCache';
 import { createPatchMaterial, createPatchUniforms } from './createPatchMaterial';
 
-export interface TerrainLayer extends SceneLayer {
-  setTerrain(terrain: Terrain): void;
-}
+/** Anisotropic filtering doubles a patch's texture reads, so it fades in over this range of foreshortening. */
+const ANISOTROPY_FADE = { start: 1.6, end: 2 };
 
-/** A reusable mesh that draws whichever patch has its index in the frame. */
-function createSlot(sharedUniforms: Record<string, IUniform>, index: number) {
-  const uniforms = createPatchUniforms();
-  const mesh = new Mesh();
-  mesh.frustumCulled = false;
-  mesh.matrixAutoUpdate = false;
-  // Nearest first, so that the depth test rejects hidden ground before it is shaded.
-  mesh.renderOrder = RENDER_ORDER.terrain + index;
-  return {
-    mesh,
-    uniforms,
-    plainMaterial: createPatchMaterial({ ...sharedUniforms, ...uniforms }, false),
-    crossFadeMaterial: createPatchMaterial({ ...sharedUniforms, ...uniforms }, true),
-  };
-}
+const getAnisotropy = (patch: Patch) =>
+  getFraction(patch.foreshortening, ANISOTROPY_FADE.start, ANISOTROPY_FADE.end);
 
-export function createTerrainLayer(imagery: ImageryCache, atmosphere: AtmosphereUniforms): TerrainLayer {
+export function createTerrainLayer(imagery: ImageryCache, atmosphere: AtmosphereUniforms): SceneLayer {
   const crests = createCrestSmoother();
   const group = new Group().add(crests.mesh);
-  const hazeRange = { value: new Vector3() };
-  const slots: ReturnType<typeof createSlot>[] = [];
+  const uniforms = { ...atmosphere, ...createPatchUniforms(), hazeRange: { value: new Vector3() } };
+  const materials = [false, true].map((CROSS_FADE) =>
+    [false, true].map((ANISOTROPIC) => createPatchMaterial(uniforms, { CROSS_FADE, ANISOTROPIC })),
+  );
+  /** Each draws whichever patch has its index in the frame. */
+  const meshes: Mesh[] = [];
   let geometries: GeometryCache | null = null;
 
-  function addSlot() {
-    const slot = createSlot({ ...atmosphere, hazeRange }, slots.length);
-    slots.push(slot);
-    group.add(slot.mesh);
-    return slot;
+  function addMesh() {
+    const mesh = new Mesh();
+    mesh.frustumCulled = false;
+    mesh.matrixAutoUpdate = false;
+    // Nearest first, so that the depth test rejects hidden ground before it is shaded.
+    mesh.renderOrder = RENDER_ORDER.terrain + meshes.length;
+    meshes.push(mesh);
+    group.add(mesh);
+    return mesh;
   }
 
   function bindImagery(
@@ -56,43 +54,48 @@ export function createTerrainLayer(imagery: ImageryCache, atmosphere: Atmosphere
     window.value.set(patchTile.x * scale - tile.x, patchTile.y * scale - tile.y, scale);
   }
 
+  function setPatchUniforms(patch: Patch, square: TileSquare, eye: WorldPoint) {
+    const [fineTile, coarseTile] = patch.imagery;
+    // Subtracting the eye in double precision keeps vertices steady far from the origin.
+    uniforms.cornerFromEye.value.set(square.westM - eye.xM, square.northM - eye.yM, -eye.zM);
+    uniforms.patchSize.value = square.sizeM;
+    uniforms.detail.value = patch.detail;
+    uniforms.anisotropy.value = getAnisotropy(patch);
+    bindImagery(patch.tile, fineTile, uniforms.fineImage, uniforms.fineWindow);
+    if (coarseTile) bindImagery(patch.tile, coarseTile, uniforms.coarseImage, uniforms.coarseWindow);
+  }
+
   return {
     object: group,
-    setTerrain(terrain) {
-      if (geometries?.terrain === terrain) return;
-      geometries?.dispose();
-      geometries = createGeometryCache(terrain);
-    },
-    update({ pose }, { patches, size }) {
-      if (!geometries) throw new Error('update was called before setTerrain');
+    update({ pose }, { terrain, patches, size }) {
+      if (geometries?.terrain !== terrain) {
+        geometries?.dispose();
+        geometries = createGeometryCache(terrain);
+      }
       const { hazeStartM, hazeLengthM, farM } = getViewRange(pose);
-      hazeRange.value.set(hazeStartM, hazeLengthM, farM);
+      uniforms.hazeRange.value.set(hazeStartM, hazeLengthM, farM);
 
+      const frustumNormals = getFrustumNormals(pose, size);
       const crestEdges: number[] = [];
       for (const [index, patch] of patches.entries()) {
-        const { mesh, uniforms, plainMaterial, crossFadeMaterial } = slots[index] ?? addSlot();
+        const mesh = meshes[index] ?? addMesh();
         const shape = geometries.getShape(patch.tile);
-        const [fineTile, coarseTile] = patch.imagery;
-        appendCrestEdges(crestEdges, shape, patch.detail, pose.eye);
+        const material = getAt(getAt(materials, patch.imagery.length - 1), Math.ceil(getAnisotropy(patch)));
+        appendCrestEdges(crestEdges, shape, patch.detail, pose.eye, frustumNormals);
         mesh.geometry = shape.geometry;
-        mesh.material = coarseTile ? crossFadeMaterial : plainMaterial;
-        // Subtracting the eye in double precision keeps vertices steady far from the origin.
-        uniforms.cornerFromEye.value.set(shape.westM - pose.eye.xM, shape.northM - pose.eye.yM, -pose.eye.zM);
-        uniforms.patchSize.value = shape.sizeM;
-        uniforms.detail.value = patch.detail;
-        bindImagery(patch.tile, fineTile, uniforms.fineImage, uniforms.fineWindow);
-        if (coarseTile) bindImagery(patch.tile, coarseTile, uniforms.coarseImage, uniforms.coarseWindow);
+        mesh.material = material;
+        mesh.onBeforeRender = () => {
+          setPatchUniforms(patch, shape, pose.eye);
+          material.uniformsNeedUpdate = true;
+        };
       }
-      slots.forEach(({ mesh }, index) => (mesh.visible = index < patches.length));
+      meshes.forEach((mesh, index) => (mesh.visible = index < patches.length));
       crests.setEdges(crestEdges, size);
     },
     dispose() {
       geometries?.dispose();
       crests.dispose();
-      for (const slot of slots) {
-        slot.plainMaterial.dispose();
-        slot.crossFadeMaterial.dispose();
-      }
+      for (const material of materials.flat()) material.dispose();
     },
   };
 }
