@@ -5,7 +5,6 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import { getTileKey } from '../../src/core/geo/TileId';
 import { readPackManifest } from './pack/readPackManifest';
 import type { TileJob } from './parseTilePath';
 import { IMAGE_FORMATS, type WorkerSettings, type WorldChoice } from './World';
@@ -79,7 +78,11 @@ export async function createTileRenderer(world: WorldChoice): Promise<TileRender
   return {
     async getImage(job, signal) {
       const { layer, tile, sizePx } = job;
-      const filePath = path.join(directory, layer, `${getTileKey(tile)}@${sizePx}.${IMAGE_FORMATS[layer]}`);
+      const filePath = path.join(
+        directory,
+        layer,
+        `${tile.zoom}/${tile.x}/${tile.y}@${sizePx}.${IMAGE_FORMATS[layer]}`,
+      );
       const cachedImage = await readFile(filePath).catch(() => null);
       if (cachedImage) return cachedImage;
       const image = await drawImage(job, signal);

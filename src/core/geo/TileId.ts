@@ -5,8 +5,12 @@ export interface TileId {
   readonly y: number;
 }
 
-export function getTileKey({ zoom, x, y }: TileId): string {
-  return `${zoom}/${x}/${y}`;
+/** More than the columns of three copies of the world at zoom 22. */
+const KEY_RADIX = 2 ** 24;
+
+/** A number, since each frame looks up hundreds of tiles and a text key costs several times as much. */
+export function getTileKey({ zoom, x, y }: TileId): number {
+  return (zoom * KEY_RADIX + y) * KEY_RADIX + x;
 }
 
 export function wrapTile({ zoom, x, y }: TileId): TileId {

@@ -1,4 +1,3 @@
-import { clamp } from '../basics/interpolation';
 import type { TerrainSource } from '../maps/MapProvider';
 
 /** A square of quantized heights in rows from north to south, each at the centre of its pixel. */
@@ -12,14 +11,15 @@ const LOWEST_HEIGHT_M = -500;
 const SAMPLE_STEPS_PER_M = 6;
 const MAX_SAMPLE = 0xffff;
 
-const HEIGHT_DECODERS: Readonly<Record<TerrainSource['encoding'], (rgb: number) => number>> = {
-  mapbox: (rgb) => rgb / 10 - 10_000,
+/** A pixel's height is `offsetM + stepM * rgb`. */
+const ENCODINGS = {
+  mapbox: { offsetM: -10_000, stepM: 0.1, minHeightM: LOWEST_HEIGHT_M },
   // Terrarium includes sea depths, which would turn every coast into a cliff.
-  terrarium: (rgb) => Math.max(0, rgb / 256 - 32_768),
-};
+  terrarium: { offsetM: -32_768, stepM: 1 / 256, minHeightM: 0 },
+} as const;
 
 function toSample(heightM: number): number {
-  return clamp(Math.round((heightM - LOWEST_HEIGHT_M) * SAMPLE_STEPS_PER_M), 0, MAX_SAMPLE);
+  return (heightM - LOWEST_HEIGHT_M) * SAMPLE_STEPS_PER_M;
 }
 
 export function toHeightM(sample: number): number {
@@ -32,13 +32,17 @@ export function decodeHeightTile(
   channelCount: number,
   encoding: TerrainSource['encoding'],
 ): HeightTile {
-  const decodeHeightM = HEIGHT_DECODERS[encoding];
+  const { offsetM, stepM, minHeightM } = ENCODINGS[encoding];
+  // The half makes truncation round to the nearest sample.
+  const sampleOffset = toSample(offsetM) + 0.5;
+  const sampleStep = stepM * SAMPLE_STEPS_PER_M;
+  const lowestSample = toSample(minHeightM);
   const samples = new Uint16Array(pixels.length / channelCount);
   let minSample = MAX_SAMPLE;
   let maxSample = 0;
   for (let index = 0, offset = 0; index < samples.length; index++, offset += channelCount) {
     const rgb = ((pixels[offset] ?? 0) << 16) | ((pixels[offset + 1] ?? 0) << 8) | (pixels[offset + 2] ?? 0);
-    const sample = toSample(decodeHeightM(rgb));
+    const sample = Math.min(MAX_SAMPLE, Math.max(lowestSample, (sampleOffset + sampleStep * rgb) | 0));
     samples[index] = sample;
     if (sample < minSample) minSample = sample;
     if (sample > maxSample) maxSample = sample;

@@ -1,3 +1,4 @@
+import { lerp } from '../basics/interpolation';
 import type { WorldPoint } from '../geo/WorldSpace';
 import type { FrustumNormals } from './getFrustumNormals';
 import { MAX_CELL_COUNT, SURFACE_STRIDE, type PatchGrid } from './PatchGrid';
@@ -15,43 +16,45 @@ export const CREST_EDGE_STRIDE = 6;
 /** One bit for each cell of a row, which `MAX_CELL_COUNT` keeps within 32 bits. */
 type ColumnMask = number;
 
-// Scratch space, because this runs on every patch of every frame.
-const scratchHeightsM = new Float32Array((MAX_CELL_COUNT + 1) ** 2);
+interface GridPoint {
+  readonly column: number;
+  readonly row: number;
+  readonly zM: number;
+}
 
-/** The drawn heights, relative to the eye. They are valid until the next call. */
-function morphHeights({ grid, parentGrid }: PatchSurface, detail: number, eyeHeightM: number): Float32Array {
-  const heightsM = scratchHeightsM;
-  const ownSurface = grid.surface;
-  const parentSurface = parentGrid.surface;
-  for (let vertex = 0, offset = 0; offset < ownSurface.length; vertex++, offset += SURFACE_STRIDE) {
-    const parentM = parentSurface[offset] ?? 0;
-    heightsM[vertex] = parentM + ((ownSurface[offset] ?? 0) - parentM) * detail - eyeHeightM;
-  }
-  return heightsM;
+// Scratch space, because this runs in every frame.
+const morphedSurface = new Float32Array((MAX_CELL_COUNT + 1) ** 2 * SURFACE_STRIDE);
+
+/** A surface that has the drawn heights. It is valid until the next call. */
+function morphHeights(
+  { grid: { surface }, parentGrid: { surface: parentSurface } }: PatchSurface,
+  detail: number,
+): Float32Array {
+  if (detail === 1) return surface;
+  for (let offset = 0; offset < surface.length; offset += SURFACE_STRIDE)
+    morphedSurface[offset] = lerp(parentSurface[offset] ?? 0, surface[offset] ?? 0, detail);
+  return morphedSurface;
 }
 
 /** The north-east and the south-west triangles of a row that face away: their planes pass above the eye. */
-function findBackFaces(
-  heightsM: Float32Array,
-  cellCount: number,
-  row: number,
-  eyeColumn: number,
-  south: number,
-) {
-  const northStart = row * (cellCount + 1);
-  const southStart = northStart + cellCount + 1;
-  let northWestM = heightsM[northStart] ?? 0;
-  let southWestM = heightsM[southStart] ?? 0;
+function findBackFaces(surface: Float32Array, cellCount: number, row: number, eye: GridPoint) {
+  const rowStride = (cellCount + 1) * SURFACE_STRIDE;
+  const south = eye.row - row;
+  let offset = row * rowStride;
+  let northWestM = surface[offset] ?? 0;
+  let southWestM = surface[offset + rowStride] ?? 0;
   let northEast: ColumnMask = 0;
   let southWest: ColumnMask = 0;
   for (let column = 0; column < cellCount; column++) {
-    const northEastM = heightsM[northStart + column + 1] ?? 0;
-    const southEastM = heightsM[southStart + column + 1] ?? 0;
-    const east = eyeColumn - column;
+    offset += SURFACE_STRIDE;
+    const northEastM = surface[offset] ?? 0;
+    const southEastM = surface[offset + rowStride] ?? 0;
+    const east = eye.column - column;
+    const belowEyeM = eye.zM - northWestM;
     northEast |=
-      +(northWestM + (northEastM - northWestM) * east + (southEastM - northEastM) * south > 0) << column;
+      +((northEastM - northWestM) * east + (southEastM - northEastM) * south > belowEyeM) << column;
     southWest |=
-      +(northWestM + (southEastM - southWestM) * east + (southWestM - northWestM) * south > 0) << column;
+      +((southEastM - southWestM) * east + (southWestM - northWestM) * south > belowEyeM) << column;
     northWestM = northEastM;
     southWestM = southEastM;
   }
@@ -80,7 +83,10 @@ export function appendCrestEdges(
   const cellSizeM = patch.sizeM / cellCount;
   const eyeColumn = (eye.xM - patch.westM) / cellSizeM;
   const eyeRow = (patch.northM - eye.yM) / cellSizeM;
-  const heightsM = morphHeights(patch, detail, eye.zM);
+  const gridEye = { column: eyeColumn, row: eyeRow, zM: eye.zM };
+  const surface = morphHeights(patch, detail);
+  const getZ = (column: number, row: number) =>
+    (surface[(row * (cellCount + 1) + column) * SURFACE_STRIDE] ?? 0) - eye.zM;
 
   /** Each edge starts at its cell's north-west corner. */
   function appendEdges(columns: ColumnMask, row: number, east: number, south: number) {
@@ -88,10 +94,10 @@ export function appendCrestEdges(
       const column = 31 - Math.clz32(remaining & -remaining);
       const x0 = (column - eyeColumn) * cellSizeM;
       const y0 = (eyeRow - row) * cellSizeM;
-      const z0 = heightsM[row * (cellCount + 1) + column] ?? 0;
+      const z0 = getZ(column, row);
       const x1 = x0 + east * cellSizeM;
       const y1 = y0 - south * cellSizeM;
-      const z1 = heightsM[(row + south) * (cellCount + 1) + column + east] ?? 0;
+      const z1 = getZ(column + east, row + south);
       if (x0 * leftX + y0 * leftY + z0 * leftZ < 0 && x1 * leftX + y1 * leftY + z1 * leftZ < 0) continue;
       if (x0 * rightX + y0 * rightY + z0 * rightZ < 0 && x1 * rightX + y1 * rightY + z1 * rightZ < 0)
         continue;
@@ -103,7 +109,7 @@ export function appendCrestEdges(
   const columnsEastOfEye = maskColumnsBeyond(eyeColumn);
   let previousSouthWest: ColumnMask = 0;
   for (let row = 0; row < cellCount; row++) {
-    const { northEast, southWest } = findBackFaces(heightsM, cellCount, row, eyeColumn, eyeRow - row);
+    const { northEast, southWest } = findBackFaces(surface, cellCount, row, gridEye);
     appendEdges(selectCrests(northEast, southWest, maskColumnsBeyond(eyeColumn - eyeRow + row)), row, 1, 1);
     appendEdges(selectCrests(southWest, northEast << 1, columnsEastOfEye) & innerColumns, row, 0, 1);
     if (row > 0) appendEdges(selectCrests(northEast, previousSouthWest, eyeRow < row ? -1 : 0), row, 1, 0);

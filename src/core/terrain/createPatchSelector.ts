@@ -76,7 +76,7 @@ function selectImagery(tile: TileId, detail: number, maxZoom: number): Patch['im
 }
 
 export function createPatchSelector(terrain: Terrain): PatchSelector {
-  const boundsCache = new LRUCache<string, TileBounds, TileId>({
+  const boundsCache = new LRUCache<number, TileBounds, TileId>({
     max: BOUNDS_CACHE_SIZE,
     memoMethod: (_key, _stale, { context: tile }) => measureTileBounds(tile, terrain),
   });

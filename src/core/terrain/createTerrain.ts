@@ -42,9 +42,17 @@ function createLayerSampler(
   const maxXPx = columnCount * sizePx - 2;
   const maxYPx = rowCount * sizePx - 2;
 
-  function readPixel(column: number, row: number): number {
-    const samples = grid[Math.trunc(row / sizePx) * columnCount + Math.trunc(column / sizePx)];
-    return samples?.[(row % sizePx) * sizePx + (column % sizePx)] ?? NaN;
+  const getSamples = (column: number, row: number) =>
+    grid[((row / sizePx) | 0) * columnCount + ((column / sizePx) | 0)];
+  const readPixel = (column: number, row: number) =>
+    getSamples(column, row)?.[(row % sizePx) * sizePx + (column % sizePx)] ?? NaN;
+
+  function interpolateAcrossTiles(column: number, row: number, east: number, south: number): number {
+    return lerp(
+      lerp(readPixel(column, row), readPixel(column + 1, row), east),
+      lerp(readPixel(column, row + 1), readPixel(column + 1, row + 1), east),
+      south,
+    );
   }
 
   return (xM, yM) => {
@@ -55,9 +63,16 @@ function createLayerSampler(
     if (!extendsEdges && (xPx !== exactXPx || yPx !== exactYPx)) return NaN;
     const column = xPx | 0;
     const row = yPx | 0;
+    const tileColumn = column % sizePx;
+    const tileRow = row % sizePx;
+    if (Math.max(tileColumn, tileRow) === sizePx - 1)
+      return interpolateAcrossTiles(column, row, xPx - column, yPx - row);
+    const samples = getSamples(column, row);
+    if (!samples) return NaN;
+    const index = tileRow * sizePx + tileColumn;
     return lerp(
-      lerp(readPixel(column, row), readPixel(column + 1, row), xPx - column),
-      lerp(readPixel(column, row + 1), readPixel(column + 1, row + 1), xPx - column),
+      lerp(samples[index] ?? 0, samples[index + 1] ?? 0, xPx - column),
+      lerp(samples[index + sizePx] ?? 0, samples[index + sizePx + 1] ?? 0, xPx - column),
       yPx - row,
     );
   };

@@ -44,7 +44,7 @@ function resamplePath(path: RoutePath, spacingM: number): PlanePoint[] {
 function createLayer(paths: readonly RoutePath[], world: WorldSpace, zoom: number): HeightLayer {
   const tileCount = 2 ** zoom;
   const tileSizeM = world.worldSizeM / tileCount;
-  const tiles = new Map<string, TileId>();
+  const tiles = new Map<number, TileId>();
   for (const point of paths.flatMap((path) => resamplePath(path, tileSizeM / POINTS_PER_TILE))) {
     // The four tiles around the nearest tile corner reach at least half a tile from the point.
     const cornerX = Math.round(world.origin.x * tileCount + point.xM / tileSizeM);

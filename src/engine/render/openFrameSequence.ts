@@ -46,7 +46,7 @@ export async function openFrameSequence(
   /** The frames from `windowStartIndex` on. */
   let plannedFrames: PlannedFrame[] = [];
   let windowStartIndex = firstFrameIndex;
-  let previousTileKeys = new Set<string>();
+  let previousTileKeys = new Set<number>();
 
   function planNextFrame() {
     const view = flyover.computeView((windowStartIndex + plannedFrames.length) / fps, size);

@@ -15,7 +15,7 @@ export type ReadWindow = (zoom: number, leftPx: number, topPx: number, sizePx: n
 
 /** Completes a sparse pyramid: a missing tile is enlarged from the zoom above, across that zoom's tile edges. */
 export function createPackPyramid({ tileSizePx, channelCount, readFile }: PackLayer): ReadWindow {
-  const tiles = new LRUCache<string, Promise<Float32Array>>({ max: 96 });
+  const tiles = new LRUCache<number, Promise<Float32Array>>({ max: 96 });
 
   async function loadTile(tile: TileId): Promise<Float32Array> {
     const values = await readFile(tile);

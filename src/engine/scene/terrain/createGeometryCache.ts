@@ -21,7 +21,7 @@ export interface GeometryCache {
 const MAX_PATCH_COUNT = 300;
 
 export function createGeometryCache(terrain: Terrain): GeometryCache {
-  const grids = new LRUCache<string, PatchGrid, TileId>({
+  const grids = new LRUCache<number, PatchGrid, TileId>({
     max: MAX_PATCH_COUNT,
     memoMethod: (_key, _stale, { context: tile }) => buildPatchGrid(tile, terrain),
   });
@@ -48,7 +48,7 @@ export function createGeometryCache(terrain: Terrain): GeometryCache {
     };
   }
 
-  const shapes = new LRUCache<string, PatchShape, TileId>({
+  const shapes = new LRUCache<number, PatchShape, TileId>({
     max: MAX_PATCH_COUNT,
     memoMethod: (_key, _stale, { context: tile }) => buildShape(tile),
     dispose: (shape) => shape.geometry.dispose(),

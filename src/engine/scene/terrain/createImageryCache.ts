@@ -26,12 +26,12 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
   const placeholder = new DataTexture(new Uint8Array(PLACEHOLDER_RGBA), 1, 1);
   placeholder.needsUpdate = true;
   /** In order of last use. */
-  const textures = new Map<string, Texture>();
-  const pendingDecodes = new Map<string, Promise<void>>();
-  const absentKeys = new Set<string>();
+  const textures = new Map<number, Texture>();
+  const pendingDecodes = new Map<number, Promise<void>>();
+  const absentKeys = new Set<number>();
   let source: ImagerySource | null = null;
 
-  async function decodeTexture(key: string, bytes: ArrayBuffer): Promise<void> {
+  async function decodeTexture(key: number, bytes: ArrayBuffer): Promise<void> {
     const decodedSource = source;
     const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' }).finally(
       () => {
