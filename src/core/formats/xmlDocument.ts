@@ -1,32 +1,13 @@
 import { DecodeUTF8, strFromU8 } from 'fflate';
-import { Parser } from 'htmlparser2';
 import type { Task } from '../basics/Task';
+import { createXmlScanner, type XmlVisitor } from './createXmlScanner';
 
 const CHUNK_BYTES = 64 * 1024;
 
-/** Element names are lower case and have no namespace prefix. */
-export interface XmlVisitor {
-  openElement(name: string, attributes: Readonly<Record<string, string>>): void;
-  /** `text` is meaningful only for an element without children. */
-  closeElement(name: string, text: string, parentName: string | undefined): void;
-}
-
-function getLocalName(qualifiedName: string): string {
-  return qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
-}
-
 export function findRootName(bytes: Uint8Array): string | null {
   let rootName: string | null = null;
-  const parser = new Parser(
-    {
-      onopentagname(name) {
-        rootName ??= getLocalName(name);
-        parser.pause();
-      },
-    },
-    { xmlMode: true },
-  );
-  parser.write(strFromU8(bytes.subarray(0, CHUNK_BYTES)));
+  const scanner = createXmlScanner({ openElement: (name) => (rootName ??= name), closeElement() {} });
+  scanner.scanChunk(strFromU8(bytes.subarray(0, CHUNK_BYTES)));
   return rootName;
 }
 
@@ -45,30 +26,15 @@ export function countTags(bytes: Uint8Array, pattern: RegExp): number {
 
 /** Streams the document through `visitor`. Returns false when the root element is never closed. */
 export function* visitXml(bytes: Uint8Array, visitor: XmlVisitor): Task<boolean> {
-  const openNames: string[] = [];
-  let text = '';
-  const parser = new Parser(
-    {
-      onopentag(qualifiedName, attributes) {
-        const name = getLocalName(qualifiedName);
-        openNames.push(name);
-        text = '';
-        visitor.openElement(name, attributes);
-      },
-      ontext(fragment) {
-        text += fragment;
-      },
-      onclosetag() {
-        visitor.closeElement(openNames.pop() ?? '', text, openNames.at(-1));
-      },
-    },
-    { xmlMode: true },
-  );
-  const decoder = new DecodeUTF8((chunk) => parser.write(chunk));
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+  const scanner = createXmlScanner(visitor);
+  let unfinishedXml = '';
+  const decoder = new DecodeUTF8((chunk) => (unfinishedXml = scanner.scanChunk(unfinishedXml + chunk)));
+  for (let offset = 0; offset < bytes.length;) {
     yield offset / bytes.length;
-    decoder.push(bytes.subarray(offset, offset + CHUNK_BYTES));
+    // Chunks grow with an unfinished token, such as an embedded photo, so that rescanning it takes linear time.
+    const endOffset = offset + Math.max(CHUNK_BYTES, unfinishedXml.length);
+    decoder.push(bytes.subarray(offset, endOffset));
+    offset = endOffset;
   }
-  // `parser.end()` is not called, because it would close the open elements of a truncated file.
-  return openNames.length === 0;
+  return !scanner.hasOpenElements();
 }

@@ -41,6 +41,7 @@ describe.each([
         .replaceAll('\n', '\n<exerciseinfo><time>0</time><name>x</name></exerciseinfo>')
         .replace(/\?>\n.*?<\/exerciseinfo>/, '?>'),
     ],
+    ['a comment of 300 kB', text.replace('Z<', `Z<!-- ${'<a>'.repeat(100_000)} --><`)],
     ['single quotes', text.replaceAll('"', "'")],
     ['values on their own lines', text.replaceAll(/>([^<\n]+)</g, '>\r\n  $1\r\n<')],
   ])('with %s reads the same', async (_name, variant) => {
