@@ -1,4 +1,5 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
+import { strFromU8 } from 'fflate';
 import type { Track } from '../../core/workout/Track';
 
 /** By `BYTES_PER_ELEMENT`. Every supported phone is little-endian. */
@@ -14,7 +15,7 @@ export function packTrack(track: Track): string {
       name,
       column && [
         column.BYTES_PER_ELEMENT,
-        fromByteArray(new Uint8Array(column.buffer, column.byteOffset, column.byteLength)),
+        btoa(strFromU8(new Uint8Array(column.buffer, column.byteOffset, column.byteLength), true)),
       ],
     ]),
   );

@@ -30,7 +30,7 @@ export function findFloorIndex(sortedValues: ArrayLike<number>, value: number): 
   let high = sortedValues.length - 1;
   while (low < high) {
     const middle = (low + high + 1) >> 1;
-    if (getAt(sortedValues, middle) <= value) low = middle;
+    if ((sortedValues[middle] ?? NaN) <= value) low = middle;
     else high = middle - 1;
   }
   return low;

@@ -12,8 +12,8 @@ export interface FileFailure {
 export interface WorkoutFormat {
   /** Decides by content, since names and MIME types are unreliable. */
   recognizeContent(bytes: Uint8Array): boolean;
-  /** A quick scan that keeps nothing; it may stop once the count is past `MAX_POINT_COUNT`. */
-  countPoints(bytes: Uint8Array): number;
+  /** A quick scan that keeps nothing. Yields the number of points in each chunk of the file. */
+  countPoints(bytes: Uint8Array): Iterable<number>;
   /** Returns null for a corrupt file. */
   readRecording(bytes: Uint8Array): Task<Recording | null>;
 }

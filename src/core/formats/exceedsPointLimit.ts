@@ -1,9 +1,9 @@
 import { gpx } from './gpx';
 import { tcx } from './tcx';
 import { MAX_POINT_COUNT } from './WorkoutFormat';
+import { trimUnfinishedTag } from './xmlDocument';
 
 const CHUNK_BYTES = 256 * 1024;
-const TAG_END_BYTE = '>'.charCodeAt(0);
 
 /** Resolves to at most `byteCount` bytes from `offset`. */
 export type RangeReader = (offset: number, byteCount: number) => Promise<Uint8Array>;
@@ -20,11 +20,10 @@ export async function exceedsPointLimit(sizeBytes: number, readRange: RangeReade
   let pointCount = 0;
   let offset = 0;
   while (offset < sizeBytes && pointCount <= MAX_POINT_COUNT) {
-    const chunk = await readRange(offset, CHUNK_BYTES);
-    // The next chunk starts after the last whole tag, so that no tag is split.
-    const countedBytes = chunk.lastIndexOf(TAG_END_BYTE) + 1 || CHUNK_BYTES;
-    pointCount += format.countPoints(chunk.subarray(0, countedBytes));
-    offset += countedBytes;
+    const chunk = trimUnfinishedTag(await readRange(offset, CHUNK_BYTES));
+    if (chunk.length === 0) break;
+    for (const count of format.countPoints(chunk)) pointCount += count;
+    offset += chunk.length;
   }
   return pointCount > MAX_POINT_COUNT;
 }

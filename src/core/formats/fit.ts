@@ -14,7 +14,7 @@ import {
   readString,
   type FitMessage,
 } from './fitMessages';
-import { MAX_POINT_COUNT, type WorkoutFormat } from './WorkoutFormat';
+import type { WorkoutFormat } from './WorkoutFormat';
 
 // Message numbers, field numbers and scales are those of the FIT profile.
 const MESSAGE = {
@@ -65,14 +65,16 @@ const ALTITUDE_OFFSET_M = 500;
 const MAX_UNFINISHED_TAIL_BYTES = 256;
 const MESSAGES_PER_STEP = 2000;
 
-function countPoints(bytes: Uint8Array): number {
+function* countPoints(bytes: Uint8Array): Iterable<number> {
   let count = 0;
   for (const part of listParts(bytes)) {
     for (const message of iterateMessages(bytes, part)) {
-      if (message.definition.messageNumber === MESSAGE.record && ++count > MAX_POINT_COUNT) return count;
+      if (message.definition.messageNumber !== MESSAGE.record || ++count < MESSAGES_PER_STEP) continue;
+      yield count;
+      count = 0;
     }
   }
-  return count;
+  yield count;
 }
 
 function* readRecording(bytes: Uint8Array): Task<Recording | null> {

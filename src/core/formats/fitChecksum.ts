@@ -12,11 +12,19 @@ const CRC_BY_BYTE = Uint16Array.from({ length: 256 }, (_value, byte) => {
   return crc;
 });
 
+function updateCrc(previousCrc: number, bytes: Uint8Array): number {
+  let crc = previousCrc;
+  for (let offset = 0, endOffset = bytes.length; offset < endOffset; offset++) {
+    crc = (crc >> 8) ^ (CRC_BY_BYTE[(crc ^ (bytes[offset] ?? 0)) & 0xff] ?? 0);
+  }
+  return crc;
+}
+
 function* computeCrc(bytes: Uint8Array): Task<number> {
   let crc = 0;
-  for (let offset = 0; offset < bytes.length; offset++) {
-    if (offset % CHUNK_BYTES === 0) yield offset / bytes.length;
-    crc = (crc >> 8) ^ getAt(CRC_BY_BYTE, (crc ^ getAt(bytes, offset)) & 0xff);
+  for (let chunkOffset = 0; chunkOffset < bytes.length; chunkOffset += CHUNK_BYTES) {
+    yield chunkOffset / bytes.length;
+    crc = updateCrc(crc, bytes.subarray(chunkOffset, chunkOffset + CHUNK_BYTES));
   }
   return crc;
 }

@@ -2,7 +2,7 @@ import type { Task } from '../basics/Task';
 import { createSample, hasPosition, type Recording, type Sample } from '../workout/Recording';
 import { parseSportName } from '../workout/sports';
 import type { WorkoutFormat } from './WorkoutFormat';
-import { countTags, findRootName, visitXml } from './xmlDocument';
+import { countPointTags, findRootName, visitXml } from './xmlDocument';
 import { parseDecimal, parseTime } from './xmlValues';
 
 /** A `trk` or an `rte`. */
@@ -111,6 +111,6 @@ function selectLines(lines: readonly Line[]): Line[] {
 
 export const gpx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'gpx',
-  countPoints: (bytes) => countTags(bytes, /(?:trk|rte|r)pt\s/g),
+  countPoints: (bytes) => countPointTags(bytes, /(?:trk|rte|r)pt\s/g),
   readRecording,
 };

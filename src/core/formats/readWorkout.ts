@@ -1,6 +1,7 @@
 import { fail, succeed, type Result } from '../basics/Result';
 import { runTask, scaleProgress, type Cancelled, type Task, type TaskOptions } from '../basics/Task';
 import { createWorkout, type NoRoute } from '../workout/createWorkout';
+import type { Recording } from '../workout/Recording';
 import type { Workout, WorkoutOrigin } from '../workout/Workout';
 import { fit } from './fit';
 import { gpx } from './gpx';
@@ -28,21 +29,28 @@ export function readWorkout(
   bytes: Uint8Array,
   options: ReadOptions = {},
 ): Promise<Result<Workout, ReadFailure>> {
-  return runTask(parseWorkout(bytes, options.source ?? 'file'), options);
+  // Two tasks and no `await`, so that nothing holds `bytes` during the analysis.
+  return runTask(scaleProgress(parseRecording(bytes), 0, 0.5), options).then((recording) =>
+    recording.ok
+      ? runTask(scaleProgress(createWorkout(recording.value, options.source ?? 'file'), 0.5, 1), options)
+      : recording,
+  );
 }
 
-function* parseWorkout(
-  content: Uint8Array,
-  source: WorkoutOrigin,
-): Task<Result<Workout, FileFailure | NoRoute>> {
+function* parseRecording(content: Uint8Array): Task<Result<Recording, FileFailure>> {
   if (content.length > MAX_FILE_BYTES) return fail({ kind: 'tooLarge' });
-  const file = yield* scaleProgress(findWorkoutFile(content), 0, 0.1);
+  const file = yield* scaleProgress(findWorkoutFile(content), 0, 0.2);
   if (!file.ok) return file;
   const { format, bytes } = file.value;
-  if (format.countPoints(bytes) > MAX_POINT_COUNT) return fail({ kind: 'tooManyPoints' });
-  const recording = yield* scaleProgress(format.readRecording(bytes), 0.1, 0.7);
-  if (!recording) return fail({ kind: 'unreadable' });
-  return yield* scaleProgress(createWorkout(recording, source), 0.7, 1);
+  let pointCount = 0;
+  // A point takes at least a byte, so an ordinary file needs no count.
+  for (const count of bytes.length > MAX_POINT_COUNT ? format.countPoints(bytes) : []) {
+    pointCount += count;
+    if (pointCount > MAX_POINT_COUNT) return fail({ kind: 'tooManyPoints' });
+    yield 0.2;
+  }
+  const recording = yield* scaleProgress(format.readRecording(bytes), 0.2, 1);
+  return recording ? succeed(recording) : fail({ kind: 'unreadable' });
 }
 
 function* findWorkoutFile(content: Uint8Array): Task<Result<WorkoutFile, FileFailure>> {

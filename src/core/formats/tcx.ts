@@ -3,7 +3,7 @@ import { sumDeviceTotals } from '../workout/deviceTotals';
 import { createSample, type Recording, type Sample, type Session } from '../workout/Recording';
 import { parseSportName } from '../workout/sports';
 import type { WorkoutFormat } from './WorkoutFormat';
-import { countTags, findRootName, visitXml } from './xmlDocument';
+import { countPointTags, findRootName, visitXml } from './xmlDocument';
 import { parseDecimal, parseTime } from './xmlValues';
 
 /** An `Activity`, a `Transition` of a multisport session, or a `Course`. */
@@ -113,6 +113,6 @@ function readActivityField(
 export const tcx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'trainingcenterdatabase',
   // Counting both tags of a point is several times faster than telling them apart behind a prefix.
-  countPoints: (bytes) => countTags(bytes, /Trackpoint/g) / 2,
+  countPoints: (bytes) => countPointTags(bytes, /Trackpoint/g, 2),
   readRecording,
 };

@@ -3,6 +3,7 @@ import type { Task } from '../basics/Task';
 import { createXmlScanner, type XmlVisitor } from './createXmlScanner';
 
 const CHUNK_BYTES = 64 * 1024;
+const TAG_END_BYTE = '>'.charCodeAt(0);
 
 export function findRootName(bytes: Uint8Array): string | null {
   let rootName: string | null = null;
@@ -11,17 +12,18 @@ export function findRootName(bytes: Uint8Array): string | null {
   return rootName;
 }
 
-/** Counts the matches of the global `pattern`, which must match within one tag. */
-export function countTags(bytes: Uint8Array, pattern: RegExp): number {
-  let count = 0;
-  let unfinishedTag = '';
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    const chunk = strFromU8(bytes.subarray(offset, offset + CHUNK_BYTES));
-    const endIndex = chunk.lastIndexOf('>') + 1;
-    count += (unfinishedTag + chunk.slice(0, endIndex)).match(pattern)?.length ?? 0;
-    unfinishedTag = chunk.slice(endIndex);
+/** Counts the points in each chunk by the matches of the global `pattern`, which must match within one tag. */
+export function* countPointTags(bytes: Uint8Array, pattern: RegExp, matchesPerPoint = 1): Iterable<number> {
+  for (let offset = 0; offset < bytes.length;) {
+    const chunk = trimUnfinishedTag(bytes.subarray(offset, offset + CHUNK_BYTES));
+    yield (strFromU8(chunk).match(pattern)?.length ?? 0) / matchesPerPoint;
+    offset += chunk.length;
   }
-  return count;
+}
+
+/** Cuts `chunk` after its last whole tag, if it has one, so that the next chunk can start there. */
+export function trimUnfinishedTag(chunk: Uint8Array): Uint8Array {
+  return chunk.subarray(0, chunk.lastIndexOf(TAG_END_BYTE) + 1 || chunk.length);
 }
 
 /** Streams the document through `visitor`. Returns false when the root element is never closed. */

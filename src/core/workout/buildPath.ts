@@ -55,7 +55,10 @@ export function getPosition(path: Path, index: number): LatLon {
 
 /** Cumulative distance along `path`. A jump adds nothing. */
 export function measurePath(path: Path): Float64Array {
-  return accumulateSteps(path.timeS.length, (index) =>
-    path.link[index] === LINK.none ? 0 : getDistanceM(getPosition(path, index - 1), getPosition(path, index)),
-  );
+  let position = getPosition(path, 0);
+  return accumulateSteps(path.timeS.length, (index) => {
+    const previous = position;
+    position = getPosition(path, index);
+    return path.link[index] === LINK.none ? 0 : getDistanceM(previous, position);
+  });
 }

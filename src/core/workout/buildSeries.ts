@@ -17,19 +17,22 @@ export function* buildSeries(
   const { timeS } = recording;
   const extendedDistanceM = addUnpositionedDistance(recording, measuredDistanceM, segments);
   const distanceM = scaleToDevice(timeS, extendedDistanceM, segments, 'distanceM');
+  yield 0.1;
   const recordedElevationM = readSensor(recording, 'elevationM');
   yield 0.2;
   const elevation = recordedElevationM && measureElevation(timeS, distanceM, recordedElevationM);
   yield 0.4;
   const speedMps = computeSpeed({ timeS, distanceM }, segments);
   yield 0.7;
+  const heartRateBpm = readEffort(recording, 'heartRateBpm');
+  yield 0.8;
   const series = {
     timeS,
     distanceM,
     speedMps,
     elevationM: elevation && new Float32Array(elevation.elevationM),
     ascentM: elevation && new Float32Array(scaleToDevice(timeS, elevation.ascentM, segments, 'ascentM')),
-    heartRateBpm: readEffort(recording, 'heartRateBpm'),
+    heartRateBpm,
     cadencePerMin: readEffort(recording, 'cadencePerMin'),
     powerW: readEffort(recording, 'powerW'),
   };

@@ -38,6 +38,7 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
   if (recordedFixes.length < 2 || cruiseSpeedMps > MAX_CRUISE_SPEED_MPS) return cleanUntimedRoute(recording);
   yield 0.4;
   let fixes = interpolateHeldFixes(recordedFixes, cruiseSpeedMps);
+  yield 0.45;
   let steps = measureSteps(fixes, cruiseSpeedMps);
   yield 0.5;
   fixes = removeSpikes(fixes, steps);
@@ -48,6 +49,7 @@ export function* cleanRecording(recording: Recording): Task<CleanRecording | nul
     fixes = smoothNoisyFixes(fixes, cruiseSpeedMps);
     steps = measureSteps(fixes, cruiseSpeedMps);
   }
+  yield 0.7;
   const path = buildPath(fixes, classifyLinks(fixes, steps));
   yield 0.8;
   return { ...timed, path: removeWander(path), sessions: recording.sessions };

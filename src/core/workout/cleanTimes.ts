@@ -12,6 +12,11 @@ export interface TimedSamples {
   readonly startEpochMs: number | null;
 }
 
+interface Section {
+  readonly samples: Readonly<Sample>[];
+  readonly timesMs: number[];
+}
+
 /** Up to this many consecutive samples with wrong times are a glitch; more mean that the clock was changed. */
 const MAX_GLITCH_COUNT = 30;
 const MAX_END_OUTLIER_COUNT = 3;
@@ -35,16 +40,20 @@ export function cleanTimes(recordedSamples: Samples): TimedSamples | null {
 
 /** Editors save tracks in any order, and reverse a track without touching its times. */
 function orderSections(samples: Samples): Samples {
-  const sections: Readonly<Sample>[][] = [];
-  for (const sample of samples) {
-    if (sample.startsSection || sections.length === 0) sections.push([]);
-    sections.at(-1)?.push(sample);
-  }
+  const sections: Section[] = [];
+  let section: Section | undefined;
+  samples.forEach((sample) => {
+    if (!section || sample.startsSection) {
+      section = { samples: [], timesMs: [] };
+      sections.push(section);
+    }
+    section.samples.push(sample);
+    if (sample.epochMs !== null) section.timesMs.push(sample.epochMs);
+  });
   return sections
-    .map((section) => ({ section, timesMs: section.flatMap((sample) => sample.epochMs ?? []) }))
     .filter(({ timesMs }) => timesMs.length > 0)
     .sort((left, right) => getMiddle(left.timesMs) - getMiddle(right.timesMs))
-    .flatMap(({ section, timesMs }) => (isMostlyDescending(timesMs) ? section.reverse() : section));
+    .flatMap(({ samples, timesMs }) => (isMostlyDescending(timesMs) ? samples.reverse() : samples));
 }
 
 /** Some converters list every position and then every sensor reading, which is no change of the clock. */
@@ -70,7 +79,7 @@ function isMostlyDescending(values: readonly number[]): boolean {
   return descentCount >= values.length / 2;
 }
 
-function removeBackwardSteps(recordedSamples: Samples): { samples: Samples; timesMs: number[] } {
+function removeBackwardSteps(recordedSamples: Samples): Section {
   const samples: Readonly<Sample>[] = [];
   const timesMs: number[] = [];
   let clockShiftMs = 0;

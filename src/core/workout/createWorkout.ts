@@ -36,7 +36,8 @@ export interface NoRoute {
 export function* createWorkout(recording: Recording, source: WorkoutOrigin): Task<Result<Workout, NoRoute>> {
   const cleaned = yield* scaleProgress(cleanRecording(recording), 0, 0.4);
   if (!cleaned || !hasExtent(cleaned.path)) return fail({ kind: 'noRoute' });
-  const measured = measureDistance(cleaned);
+  yield 0.4;
+  const measured = yield* scaleProgress(measureDistance(cleaned), 0.4, 0.5);
   const recordedSegments = findLegs(cleaned).map((segment) => ({
     ...segment,
     device: validateDeviceTotals(segment.device, segment.endS - segment.startS, measured.getBounds(segment)),
@@ -54,15 +55,20 @@ export function* createWorkout(recording: Recording, source: WorkoutOrigin): Tas
         ...findUnpositionedStops(series, getSpan(fullTrack.timeS), recordedSegments),
       ])
     : [];
+  yield 0.85;
   const pauses = findPauses(series, recordedSegments, stops);
   yield 0.9;
 
   const input = { series, segments, pauses, isTimed };
   const span = getSpan(series.timeS);
   const segmentTotals = recordedSegments.map((segment) => computeTotals(input, segment, segment.device));
-  const totals = computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
+  const totals =
+    segments.length === 1
+      ? getAt(segmentTotals, 0)
+      : computeTotals(input, span, combineSegments(recordedSegments, segmentTotals));
   yield 0.95;
   const track = downsampleTrack(fullTrack, stops);
+  yield 0.98;
   return succeed({
     id: computeWorkoutId(startEpochMs, track, totals),
     source,

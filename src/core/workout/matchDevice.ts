@@ -2,7 +2,7 @@ import { getStep } from '../basics/getStep';
 import { clamp, findFloorIndex, getAt } from '../basics/interpolation';
 import { getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
 import type { CleanRecording } from './cleanRecording';
-import { accumulateSteps } from './columnMath';
+import { accumulateSteps, listSteps } from './columnMath';
 import type { RecordedSegment } from './findLegs';
 import { getChange, getSpan } from './Series';
 
@@ -42,7 +42,7 @@ export function scaleToDevice(
   segments: readonly RecordedSegment[],
   field: 'distanceM' | 'ascentM',
 ): Float64Array {
-  const steps = column.map((_value, index) => (index === 0 ? 0 : getStep(column, index)));
+  const steps = listSteps(column);
   segments.forEach((segment, segmentIndex) => {
     const deviceTotal = segment.device[field];
     const firstIndex = findFloorIndex(timeS, segment.startS);

@@ -1,5 +1,6 @@
 import { getAt } from '../basics/interpolation';
 import { clipIntervals, getDurationS, subtractIntervals, sumDurationsS } from '../basics/intervals';
+import type { Task } from '../basics/Task';
 import type { Interval, WorkoutS } from '../basics/units';
 import { measurePath } from './buildPath';
 import type { CleanRecording } from './cleanRecording';
@@ -22,9 +23,10 @@ export interface MeasuredDistance {
   getBounds(range: Interval<WorkoutS>): DistanceBounds;
 }
 
-export function measureDistance(recording: CleanRecording): MeasuredDistance {
+export function* measureDistance(recording: CleanRecording): Task<MeasuredDistance> {
   const { path, timeS } = recording;
   const pathDistanceM = measurePath(path);
+  yield 0.5;
   const positionedRanges = subtractIntervals(getSpan(path.timeS), listGaps(path.timeS, MIN_UNPOSITIONED_S));
   const getBounds = (range: Interval<WorkoutS>) => {
     const lengthM = getChange(path.timeS, pathDistanceM, range);

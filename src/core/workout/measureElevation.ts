@@ -27,14 +27,8 @@ export function measureElevation(timeS: Float64Array, distanceM: Float64Array, r
 
 /** The median distance of a reading from the line between its neighbours in time. A steady slope adds nothing. */
 function measureJitterM(timeS: Float64Array, elevationM: Float64Array): number {
-  const resampleShifted = (offsetS: number) =>
-    resampleColumn(
-      timeS,
-      elevationM,
-      timeS.map((value) => value + offsetS),
-    );
-  const beforeM = resampleShifted(-JITTER_RADIUS_S);
-  const afterM = resampleShifted(JITTER_RADIUS_S);
+  const beforeM = resampleColumn(timeS, elevationM, timeS, -JITTER_RADIUS_S);
+  const afterM = resampleColumn(timeS, elevationM, timeS, JITTER_RADIUS_S);
   const deviationsM = elevationM.map((value, index) =>
     Math.abs(value - (getAt(beforeM, index) + getAt(afterM, index)) / 2),
   );

@@ -1,6 +1,6 @@
 import { getAt } from '../basics/interpolation';
 import { getDistanceM } from '../geo/LatLon';
-import { applyMedianFilter, createColumn } from './columnMath';
+import { applyMedianFilter, createColumn, listSteps } from './columnMath';
 import type { Fix } from './Fix';
 
 const LOCAL_RADIUS_COUNT = 7;
@@ -18,12 +18,10 @@ export interface Steps {
 }
 
 export function measureSteps(fixes: readonly Fix[], cruiseSpeedMps: number): Steps {
-  const mapSteps = (getValue: (from: Fix, to: Fix) => number) =>
-    createColumn(fixes.length, (index) =>
-      getValue(getAt(fixes, Math.max(0, index - 1)), getAt(fixes, index)),
-    );
-  const lengthM = mapSteps(getDistanceM);
-  const durationS = mapSteps((from, to) => to.timeS - from.timeS);
+  const lengthM = createColumn(fixes.length, (index) =>
+    index === 0 ? 0 : getDistanceM(getAt(fixes, index - 1), getAt(fixes, index)),
+  );
+  const durationS = listSteps(createColumn(fixes.length, (index) => getAt(fixes, index).timeS));
   const speedMps = lengthM.map((stepM, index) => (index === 0 ? 0 : stepM / getAt(durationS, index)));
   const expectedSpeedMps = applyMedianFilter(speedMps, LOCAL_RADIUS_COUNT).map((localSpeedMps) =>
     Math.max(localSpeedMps, cruiseSpeedMps),

@@ -27,25 +27,24 @@ const MAX_FAULT_STEP_S = 30;
 /** A value for every sample, with faults replaced and dropouts interpolated; null when the sensor is absent. */
 export function readSensor({ samples, timeS }: TimedSamples, sensor: Sensor): Float64Array | null {
   const { min, max, isZeroMissing, maxDeviation } = SENSOR_RULES[sensor];
-  const readingTimesS: number[] = [];
-  const readings: number[] = [];
-  samples.forEach((sample, index) => {
-    const reading = sample[sensor];
-    if (reading === null || !(reading >= min && reading <= max) || (reading === 0 && isZeroMissing)) return;
-    readingTimesS.push(getAt(timeS, index));
-    readings.push(reading);
-  });
+  const allTimesS = new Float64Array(samples.length);
+  const allReadings = new Float64Array(samples.length);
+  let count = 0;
+  for (let index = 0, { length } = samples; index < length; index++) {
+    const reading = samples[index]?.[sensor] ?? NaN;
+    if (!(reading >= min && reading <= max) || (reading === 0 && isZeroMissing)) continue;
+    allTimesS[count] = timeS[index] ?? NaN;
+    allReadings[count++] = reading;
+  }
+  const readingTimesS = allTimesS.subarray(0, count);
+  const readings = allReadings.subarray(0, count);
   if (readings.every((reading) => reading === 0)) return null;
   const values = maxDeviation === null ? readings : replaceFaults(readingTimesS, readings, maxDeviation);
-  return resampleColumn(readingTimesS, values, timeS);
+  return count === samples.length ? values : resampleColumn(readingTimesS, values, timeS);
 }
 
-function replaceFaults(
-  timesS: readonly number[],
-  readings: readonly number[],
-  maxDeviation: number,
-): number[] {
-  const medians = applyMedianFilter(new Float64Array(readings), FAULT_RADIUS_COUNT);
+function replaceFaults(timesS: Float64Array, readings: Float64Array, maxDeviation: number): Float64Array {
+  const medians = applyMedianFilter(readings, FAULT_RADIUS_COUNT);
   return readings.map((reading, index) => {
     const median = getAt(medians, index);
     if (Math.abs(reading - median) <= maxDeviation) return reading;

@@ -1,6 +1,6 @@
 import type { System } from '../../ports/System';
 
-const MAX_BLOCKING_MS = 80;
+const MAX_BLOCKING_MS = 60;
 
 /** An `onProgress` for a task on the JavaScript thread: it regularly lets the screen repaint and handle a tap. */
 export function createProgressReporter(system: System, showProgress?: (fraction: number) => void) {
