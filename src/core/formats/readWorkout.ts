@@ -30,10 +30,11 @@ export function readWorkout(
   options: ReadOptions = {},
 ): Promise<Result<Workout, ReadFailure>> {
   // Two tasks and no `await`, so that nothing holds `bytes` during the analysis.
-  return runTask(scaleProgress(parseRecording(bytes), 0, 0.5), options).then((recording) =>
-    recording.ok
-      ? runTask(scaleProgress(createWorkout(recording.value, options.source ?? 'file'), 0.5, 1), options)
-      : recording,
+  return runTask(scaleProgress(parseRecording(bytes), 0, 0.5), options).then<Result<Workout, ReadFailure>>(
+    (recording) =>
+      recording.ok
+        ? runTask(scaleProgress(createWorkout(recording.value, options.source ?? 'file'), 0.5, 1), options)
+        : recording,
   );
 }
 

@@ -41,6 +41,7 @@ export function listFixes({ samples, timeS }: TimedSamples): Fix[] {
 
 /** Quantiles of the moving speed, which neither rests nor a few GPS faults affect. 0 when nothing moves. */
 export interface TypicalSpeeds {
+  readonly medianSpeedMps: number;
   readonly cruiseSpeedMps: number;
   readonly fastSpeedMps: number;
 }
@@ -58,6 +59,7 @@ export function measureTypicalSpeeds(fixes: readonly TimedPosition[]): TypicalSp
     windowStart = fix;
   }
   return {
+    medianSpeedMps: getQuantile(speedsMps, 0.5),
     cruiseSpeedMps: getQuantile(speedsMps, CRUISE_QUANTILE),
     fastSpeedMps: getQuantile(speedsMps, FAST_QUANTILE),
   };

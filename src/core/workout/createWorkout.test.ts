@@ -93,6 +93,18 @@ test.each([
   expect(buildWorkout({ sport: null, speedMps }).sport).toBe(expected);
 });
 
+test.each([
+  { name: 'a walk and a drive', slowMps: 1.3, fastMps: 12, expected: 'walk' },
+  { name: 'a slow climb and a descent by bicycle', slowMps: 1.8, fastMps: 12, expected: 'ride' },
+  { name: 'a steep ascent on foot and a run down', slowMps: 1.3, fastMps: 3.5, expected: 'run' },
+])('a missing sport with $name is a $expected', ({ slowMps, fastMps, expected }) => {
+  const legs = [
+    { sport: null, durationS: 2400, speedMps: slowMps },
+    { sport: null, durationS: 800, speedMps: fastMps },
+  ];
+  expect(buildWorkout({ legs }).sport).toBe(expected);
+});
+
 test("a lift in a car is not a walker's top speed", () => {
   const legs = [
     { sport: 'walk', durationS: 3600 },

@@ -42,9 +42,17 @@ const MAX_RUN_CRUISE_MPS = 4.8;
 /** A leisurely ride cruises at a runner's speed, but rolls downhill faster than one sprints. */
 const MAX_RUN_FAST_MPS = 6.5;
 
-export function inferSportFromSpeed({ cruiseSpeedMps, fastSpeedMps }: TypicalSpeeds): LegSport {
+/** A bicycle barely balances at this speed. Whoever is slower half of the time covered the fast parts in a vehicle. */
+const MIN_RIDE_MEDIAN_MPS = 1.5;
+
+export function inferSportFromSpeed({
+  medianSpeedMps,
+  cruiseSpeedMps,
+  fastSpeedMps,
+}: TypicalSpeeds): LegSport {
   if (cruiseSpeedMps <= MAX_WALK_CRUISE_MPS) return 'walk';
-  return cruiseSpeedMps <= MAX_RUN_CRUISE_MPS && fastSpeedMps <= MAX_RUN_FAST_MPS ? 'run' : 'ride';
+  if (cruiseSpeedMps <= MAX_RUN_CRUISE_MPS && fastSpeedMps <= MAX_RUN_FAST_MPS) return 'run';
+  return medianSpeedMps < MIN_RIDE_MEDIAN_MPS ? 'walk' : 'ride';
 }
 
 const MAX_PLANNED_WALK_M = 25_000;
