@@ -46,10 +46,11 @@ export function createXmlScanner(visitor: XmlVisitor) {
   function scanNewMarkup(xml: string, startIndex: number, markup: string): number {
     if (markup[1] === '!' || markup[1] === '?') return scanSection(xml, startIndex);
     const tag = parseXmlTag(xml, startIndex);
-    if (!tag) return 0;
-    if (!tag.name) {
-      text += '<';
-      return 1;
+    if (tag === 'unfinished') return 0;
+    if (tag === 'text') {
+      const length = markup.lastIndexOf('<') || 1;
+      text += decodeXML(markup.slice(0, length));
+      return length;
     }
     if (!markup.includes('=')) tagsByMarkup.set(markup, tag);
     visitTag(tag);
@@ -58,7 +59,8 @@ export function createXmlScanner(visitor: XmlVisitor) {
 
   /** Returns the unfinished end of `xml`, with which the next chunk must start. */
   function scanChunk(xml: string): string {
-    for (let index = 0; ;) {
+    let index = 0;
+    for (;;) {
       const startIndex = xml.indexOf('<', index);
       const endIndex = xml.indexOf('>', startIndex);
       if (startIndex === -1 || endIndex === -1) return xml.slice(index);

@@ -2,7 +2,7 @@ import { decodeXML } from 'entities/decode';
 
 export interface XmlTag {
   readonly kind: 'start' | 'end' | 'empty';
-  /** Lower case, without a namespace prefix. Empty when the `<` is only text, as in "a < b". */
+  /** Lower case, without a namespace prefix. */
   readonly name: string;
   readonly attributes: Readonly<Record<string, string>>;
   /** In characters, from `<` to `>`. */
@@ -10,23 +10,23 @@ export interface XmlTag {
 }
 
 const NAME_PATTERN = /<(\/\s*)?([A-Za-z_:\u00c0-\uffff][^\s<>/]*)/y;
-const ATTRIBUTE_PATTERN = /\s*([^\s=/>]+)(?:\s*=\s*(?:"([^"]*)"?|'([^']*)'?|([^\s>]*)))?/y;
-const BARE_BRACKET: XmlTag = { kind: 'empty', name: '', attributes: {}, length: 1 };
+/** Matches at least one character anywhere before a `>`. */
+const ATTRIBUTE_PATTERN = /[\s/]*([^\s=/>]*)(?:\s*=\s*(?:"([^"]*)"?|'([^']*)'?|([^\s>]*)))?/y;
 
-/** Parses the tag whose `<` is at `startIndex`. Returns null when `xml` ends before the tag does. */
-export function parseXmlTag(xml: string, startIndex: number): XmlTag | null {
+/** Parses the tag whose `<` is at `startIndex`, unless that is only text, as in "a < b", or `xml` ends too soon. */
+export function parseXmlTag(xml: string, startIndex: number): XmlTag | 'text' | 'unfinished' {
   NAME_PATTERN.lastIndex = startIndex;
   const nameMatch = NAME_PATTERN.exec(xml);
   const qualifiedName = nameMatch?.[2];
-  if (!qualifiedName) return BARE_BRACKET;
+  if (!qualifiedName) return 'text';
   const attributes: Record<string, string> = {};
   let index = NAME_PATTERN.lastIndex;
   while (xml[index] !== '>') {
-    if (index >= xml.length) return null;
+    if (index >= xml.length) return 'unfinished';
     ATTRIBUTE_PATTERN.lastIndex = index;
     const match = ATTRIBUTE_PATTERN.exec(xml);
     if (match?.[1]) attributes[match[1]] ??= decodeXML(match[2] ?? match[3] ?? match[4] ?? '');
-    index = match ? ATTRIBUTE_PATTERN.lastIndex : index + 1;
+    index = ATTRIBUTE_PATTERN.lastIndex;
   }
   return {
     kind: nameMatch[1] ? 'end' : xml[index - 1] === '/' ? 'empty' : 'start',
