@@ -41,7 +41,8 @@ export function listFixes({ samples, timeS }: TimedSamples): Fix[] {
 
 /** Quantiles of the moving speed, which neither rests nor a few GPS faults affect. 0 when nothing moves. */
 export interface TypicalSpeeds {
-  readonly medianSpeedMps: number;
+  /** At a steady pace it is the cruise speed, and may be left out. */
+  readonly medianSpeedMps?: number;
   readonly cruiseSpeedMps: number;
   readonly fastSpeedMps: number;
 }

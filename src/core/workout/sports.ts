@@ -46,9 +46,9 @@ const MAX_RUN_FAST_MPS = 6.5;
 const MIN_RIDE_MEDIAN_MPS = 1.5;
 
 export function inferSportFromSpeed({
-  medianSpeedMps,
   cruiseSpeedMps,
   fastSpeedMps,
+  medianSpeedMps = cruiseSpeedMps,
 }: TypicalSpeeds): LegSport {
   if (cruiseSpeedMps <= MAX_WALK_CRUISE_MPS) return 'walk';
   if (cruiseSpeedMps <= MAX_RUN_CRUISE_MPS && fastSpeedMps <= MAX_RUN_FAST_MPS) return 'run';
