@@ -2,7 +2,7 @@ const path = require('node:path');
 const { dependencies } = require('../../package.json');
 
 /** Name prefixes of the packages that may ship ES modules: the app's dependencies, and some of theirs. */
-const TRANSFORMED_PACKAGES = [...Object.keys(dependencies), '@sentry', 'yocto-queue'];
+const TRANSFORMED_PACKAGES = [...Object.keys(dependencies), '@sentry', 'dom', 'yocto-queue'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

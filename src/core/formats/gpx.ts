@@ -1,8 +1,7 @@
-import type { Task } from '../basics/Task';
 import { createSample, hasPosition, type Recording, type Sample } from '../workout/Recording';
 import { parseSportName } from '../workout/sports';
 import type { WorkoutFormat } from './WorkoutFormat';
-import { countPointTags, findRootName, visitXml } from './xmlDocument';
+import { countPointTags, findRootName, readXml, type XmlVisitor } from './xmlDocument';
 import { parseDecimal, parseTime } from './xmlValues';
 
 /** A `trk` or an `rte`. */
@@ -36,14 +35,14 @@ const TOTAL_FIELDS = new Map<string, keyof Line['totals']>([
   ['ascent', 'ascentM'],
 ]);
 
-function* readRecording(bytes: Uint8Array): Task<Recording | null> {
+function createVisitor(): XmlVisitor<Recording> {
   const lines: Line[] = [];
   let documentName: string | null = null;
   let utcOffsetMin: number | null = null;
   let point: Sample | null = null;
   let startsSection = false;
 
-  const isComplete = yield* visitXml(bytes, {
+  return {
     openElement(name, attributes) {
       // Garmin's planners put the way between two route points in `rpt` elements.
       if (name === 'trkpt' || name === 'rtept' || name === 'rpt') {
@@ -77,21 +76,21 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
         if (line) readLineField(line, name, text, parentName);
       }
     },
-  });
-  if (!isComplete) return null;
-
-  const selectedLines = selectLines(lines);
-  return {
-    name: selectedLines[0]?.name ?? documentName,
-    utcOffsetMin,
-    isCutShort: false,
-    samples: selectedLines.flatMap((line) => line.samples),
-    sessions: selectedLines.map((line) => ({
-      ...line.totals,
-      sport: parseSportName(line.type),
-      startEpochMs: line.samples.find((sample) => sample.epochMs !== null)?.epochMs ?? null,
-    })),
-    laps: [],
+    buildResult() {
+      const selectedLines = selectLines(lines);
+      return {
+        name: selectedLines[0]?.name ?? documentName,
+        utcOffsetMin,
+        isCutShort: false,
+        samples: selectedLines.flatMap((line) => line.samples),
+        sessions: selectedLines.map((line) => ({
+          ...line.totals,
+          sport: parseSportName(line.type),
+          startEpochMs: line.samples.find((sample) => sample.epochMs !== null)?.epochMs ?? null,
+        })),
+        laps: [],
+      };
+    },
   };
 }
 
@@ -112,5 +111,5 @@ function selectLines(lines: readonly Line[]): Line[] {
 export const gpx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'gpx',
   countPoints: (bytes) => countPointTags(bytes, /(?:trk|rte|r)pt\s/g),
-  readRecording,
+  readRecording: (bytes) => readXml(bytes, createVisitor),
 };

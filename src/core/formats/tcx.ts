@@ -1,9 +1,8 @@
-import type { Task } from '../basics/Task';
 import { sumDeviceTotals } from '../workout/deviceTotals';
 import { createSample, type Recording, type Sample, type Session } from '../workout/Recording';
 import { parseSportName } from '../workout/sports';
 import type { WorkoutFormat } from './WorkoutFormat';
-import { countPointTags, findRootName, visitXml } from './xmlDocument';
+import { countPointTags, findRootName, readXml, type XmlVisitor } from './xmlDocument';
 import { parseDecimal, parseTime } from './xmlValues';
 
 /** An `Activity`, a `Transition` of a multisport session, or a `Course`. */
@@ -29,13 +28,13 @@ const POINT_FIELDS = new Map<string, Exclude<keyof Sample, 'startsSection'>>([
   ['watts', 'powerW'],
 ]);
 
-function* readRecording(bytes: Uint8Array): Task<Recording | null> {
+function createVisitor(): XmlVisitor<Recording> {
   const activities: Activity[] = [];
   let utcOffsetMin: number | null = null;
   let point: Sample | null = null;
   let startsSection = false;
 
-  const isComplete = yield* visitXml(bytes, {
+  return {
     openElement(name, attributes) {
       if (point) return;
       if (name === 'activity' || name === 'transition' || name === 'course') {
@@ -78,22 +77,22 @@ function* readRecording(bytes: Uint8Array): Task<Recording | null> {
         if (activity) readActivityField(activity, name, text, parentName);
       }
     },
-  });
-  if (!isComplete) return null;
-
-  const recorded = activities.filter((activity) => !activity.isCourse);
-  const selected = recorded.length > 0 ? recorded : activities;
-  return {
-    name: selected[0]?.name ?? null,
-    utcOffsetMin,
-    isCutShort: false,
-    samples: selected.flatMap((activity) => activity.samples),
-    sessions: selected.map(({ sport, laps, startEpochMs, samples }) => ({
-      ...sumDeviceTotals(laps),
-      sport,
-      startEpochMs: startEpochMs ?? samples[0]?.epochMs ?? null,
-    })),
-    laps: selected.flatMap((activity) => activity.laps),
+    buildResult() {
+      const recorded = activities.filter((activity) => !activity.isCourse);
+      const selected = recorded.length > 0 ? recorded : activities;
+      return {
+        name: selected[0]?.name ?? null,
+        utcOffsetMin,
+        isCutShort: false,
+        samples: selected.flatMap((activity) => activity.samples),
+        sessions: selected.map(({ sport, laps, startEpochMs, samples }) => ({
+          ...sumDeviceTotals(laps),
+          sport,
+          startEpochMs: startEpochMs ?? samples[0]?.epochMs ?? null,
+        })),
+        laps: selected.flatMap((activity) => activity.laps),
+      };
+    },
   };
 }
 
@@ -114,5 +113,5 @@ export const tcx: WorkoutFormat = {
   recognizeContent: (bytes) => findRootName(bytes) === 'trainingcenterdatabase',
   // Counting both tags of a point is several times faster than telling them apart behind a prefix.
   countPoints: (bytes) => countPointTags(bytes, /Trackpoint/g, 2),
-  readRecording,
+  readRecording: (bytes) => readXml(bytes, createVisitor),
 };

@@ -42,6 +42,8 @@ describe.each([
         .replace(/\?>\n.*?<\/exerciseinfo>/, '?>'),
     ],
     ['a comment of 300 kB', text.replace('Z<', `Z<!-- ${'<a>'.repeat(100_000)} --><`)],
+    ['a comment of 2 MB', text.replace('Z<', `Z<!-- ${'photo'.repeat(400_000)} --><`)],
+    ['a mismatched tag after the last point', text.replace(/<\/\w+>\s*$/, '<desc>a<br>b</desc>$&')],
     ['single quotes', text.replaceAll('"', "'")],
     ['values on their own lines', text.replaceAll(/>([^<\n]+)</g, '>\r\n  $1\r\n<')],
   ])('with %s reads the same', async (_name, variant) => {
@@ -69,6 +71,7 @@ test('empty lat and lon attributes are no position', async () => {
 test.each([
   ['<![CDATA[Hill <3]]>', 'Hill <3'],
   ['Tom &amp; Zo&#235;', 'Tom & Zoë'],
+  ['Run &#x1F3C3;', 'Run 🏃'],
   ['Out & back 🏃', 'Out & back 🏃'],
 ])('the GPX name %s is read as text', async (markup, expected) => {
   expect((await readText(buildGpxText(RUN).replace(RUN.name, markup))).value.name).toBe(expected);

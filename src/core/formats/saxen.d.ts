@@ -1,0 +1,11 @@
+/** The package ships no types. These are the parts of its README that the app uses. */
+declare module 'saxen' {
+  export class Parser {
+    on(event: 'openTag', listener: (name: string, getAttributes: () => Record<string, string>) => void): this;
+    on(event: 'closeTag', listener: (name: string) => void): this;
+    on(event: 'text' | 'cdata', listener: (value: string) => void): this;
+    on(event: 'error' | 'warn', listener: (error: Error) => void): this;
+    write(xml: string): this;
+    end(): Error | null;
+  }
+}
