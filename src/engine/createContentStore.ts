@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { RouteSet } from '../core/route/RouteSet';
 import type { ContentApi, StoryboardRef } from '../protocol/ContentApi';
 import type { Assets, Content } from './EngineContext';
@@ -13,7 +13,7 @@ export function createContentStore() {
     },
     putAsset({ assetId, offset, base64 }) {
       const earlierParts = blobs.get(assetId)?.slice(0, offset) ?? new Blob();
-      blobs.set(assetId, new Blob([earlierParts, toByteArray(base64) as Uint8Array<ArrayBuffer>]));
+      blobs.set(assetId, new Blob([earlierParts, fromBase64(base64)]));
     },
     deleteContent(contentId) {
       routeSets.delete(contentId);

@@ -1,5 +1,4 @@
-import { toByteArray } from 'base64-js';
-import { strFromU8 } from 'fflate';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Track } from '../../core/workout/Track';
 
 /** By `BYTES_PER_ELEMENT`. Every supported phone is little-endian. */
@@ -15,7 +14,7 @@ export function packTrack(track: Track): string {
       name,
       column && [
         column.BYTES_PER_ELEMENT,
-        btoa(strFromU8(new Uint8Array(column.buffer, column.byteOffset, column.byteLength), true)),
+        toBase64(new Uint8Array(column.buffer, column.byteOffset, column.byteLength)),
       ],
     ]),
   );
@@ -24,7 +23,7 @@ export function packTrack(track: Track): string {
 export function unpackTrack(packedTrack: string): Track {
   const columns = (JSON.parse(packedTrack) as [string, PackedColumn][]).map(([name, column]) => [
     name,
-    column && new ARRAY_TYPES[column[0]](toByteArray(column[1]).buffer as ArrayBuffer),
+    column && new ARRAY_TYPES[column[0]](fromBase64(column[1], { format: 'arraybuffer' })),
   ]);
   return Object.fromEntries(columns) as Track;
 }

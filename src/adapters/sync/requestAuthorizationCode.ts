@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64url } from '@exodus/bytes/base64.js';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import type { Cancelled } from '../../core/basics/Task';
 import type { SyncFailure } from '../../ports/SyncAccount';
@@ -8,17 +8,13 @@ import type { WahooEnvironment } from './WahooEnvironment';
 const SCOPE = 'user_read workouts_read';
 const RANDOM_BYTE_COUNT = 32;
 
-function encodeBase64Url(bytes: Uint8Array): string {
-  return fromByteArray(bytes).replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
-}
-
 /** The browser half of OAuth with PKCE (RFC 7636), which needs no client secret. */
 export async function requestAuthorizationCode(
   environment: WahooEnvironment,
 ): Promise<Result<{ code: string; codeVerifier: string }, SyncFailure | Cancelled>> {
   if (!environment.clientId) return fail({ kind: 'syncUnavailable' });
-  const codeVerifier = encodeBase64Url(environment.getRandomBytes(RANDOM_BYTE_COUNT));
-  const state = encodeBase64Url(environment.getRandomBytes(RANDOM_BYTE_COUNT));
+  const codeVerifier = toBase64url(environment.getRandomBytes(RANDOM_BYTE_COUNT));
+  const state = toBase64url(environment.getRandomBytes(RANDOM_BYTE_COUNT));
   const digest = await environment.computeSha256(new TextEncoder().encode(codeVerifier));
   const query = new URLSearchParams({
     client_id: environment.clientId,
@@ -26,7 +22,7 @@ export async function requestAuthorizationCode(
     response_type: 'code',
     scope: SCOPE,
     state,
-    code_challenge: encodeBase64Url(new Uint8Array(digest)),
+    code_challenge: toBase64url(new Uint8Array(digest)),
     code_challenge_method: 'S256',
   });
 

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
 import type { EncoderSetup } from './probeEncoder';
 
@@ -22,7 +22,7 @@ export async function computeFingerprint(
     engineCode,
     { ...storyboard, routes: storyboard.routes.id },
     encoderConfig,
-    decoderConfig.description && fromByteArray(toBytes(decoderConfig.description)),
+    decoderConfig.description && toBase64(toBytes(decoderConfig.description)),
   ]);
-  return fromByteArray(toBytes(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(identity))));
+  return toBase64(toBytes(await crypto.subtle.digest('SHA-256', new TextEncoder().encode(identity))));
 }

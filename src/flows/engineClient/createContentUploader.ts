@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { LRUCache } from 'lru-cache';
 import type { AssetId } from '../../core/basics/AssetId';
 import { fail, succeed, type Result } from '../../core/basics/Result';
@@ -45,7 +45,7 @@ export function createContentUploader(call: EngineClient['call'], readAsset: Rea
       // The new page gets an upload of its own, and the parts of two uploads would truncate each other.
       if (pageGeneration !== startGeneration) return fail({ kind: 'engineLost' });
       for (let offset = 0; offset < bytes.length; offset += MAX_PART_BYTES) {
-        const base64 = fromByteArray(bytes.subarray(offset, offset + MAX_PART_BYTES));
+        const base64 = toBase64(bytes.subarray(offset, offset + MAX_PART_BYTES));
         const sent = await call('putAsset', { assetId, offset, base64 });
         if (!sent.ok) return sent;
       }

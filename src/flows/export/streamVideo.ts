@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import pLimit from 'p-limit';
 import type { PixelSize } from '../../core/basics/frameGeometry';
 import { fail, type Result } from '../../core/basics/Result';
@@ -67,11 +67,11 @@ export async function streamVideo(
       subscriptions.push(
         engine.subscribe('exportChunk', (chunk) => {
           if (chunk.attemptId !== attemptId) return;
-          enqueueWrite(() => writer.writeAt(chunk.position, toByteArray(chunk.base64)));
+          enqueueWrite(() => writer.writeAt(chunk.position, fromBase64(chunk.base64)));
         }),
         engine.subscribe('exportImage', (image) => {
           if (image.attemptId !== attemptId || !writeImage) return;
-          enqueueWrite(() => writeImage(image.kind, toByteArray(image.base64)));
+          enqueueWrite(() => writeImage(image.kind, fromBase64(image.base64)));
         }),
         engine.subscribe('exportProgress', (progress) => {
           if (progress.attemptId === attemptId) onProgress?.(progress);

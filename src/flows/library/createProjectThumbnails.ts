@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import pLimit from 'p-limit';
 import type { ProjectSummary } from '../../ports/Storage';
 import { compileProject } from './compileProject';
@@ -50,7 +50,7 @@ export function createProjectThumbnails(
     );
     const isDeleted = (await ports.storage.readProject(summary.id)) === null;
     if (base64 === null || isDeleted) return;
-    const result = await ports.files.writeFile(path, toByteArray(base64));
+    const result = await ports.files.writeFile(path, fromBase64(base64));
     if (!result.ok) return;
     pathsByProjectId.set(summary.id, path);
     if (previousPath) await ports.files.deleteFile(previousPath);

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { getBottom, getBounds, getRight, measureGapU, measureMarginU } from '../../../src/core/overlay/boxes';
 import { getMarkerBox } from '../../../src/core/overlay/getMarkerBox';
 import type { OverlayFrame } from '../../../src/core/overlay/OverlayFrame';
@@ -92,7 +92,7 @@ Object.assign(window, {
   measureText: createTypesetter('en').measureText,
   loadFonts: (base64ByAssetId) =>
     loadFonts(Object.keys(FONTS), {
-      getBlob: (assetId) => new Blob([toByteArray(base64ByAssetId[assetId])]),
+      getBlob: (assetId) => new Blob([fromBase64(base64ByAssetId[assetId])]),
     }),
   inspectLayouts: (json) =>
     JSON.stringify(JSON.parse(json).map(({ spec, frames }) => inspectLayout(spec, frames))),

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { createLoudnessMeter } from '../../../src/core/music/loudness';
 import { toSampleCount } from '../../../src/core/music/StereoSamples';
 import { createMusicApi } from '../../../src/engine/audio/createMusicApi';
@@ -26,7 +26,7 @@ AudioBufferSourceNode.prototype.connect = function (destination) {
 
 window.audio = {
   loadSong(base64) {
-    songBlob = new Blob([toByteArray(base64)]);
+    songBlob = new Blob([fromBase64(base64)]);
   },
   analyzeSong: () => createMusicApi({ getAssets: () => assets }).analyzeSong('user:song'),
   async readLeftChannel(soundtrack, startS, durationS) {
