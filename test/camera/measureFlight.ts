@@ -10,16 +10,13 @@ import type { Ground } from '../../src/core/geo/Ground';
 import { RELIEF_EXAGGERATION, type PlanePoint, type WorldPoint } from '../../src/core/geo/WorldSpace';
 import { samplePath } from '../../src/core/route/samplePath';
 import { toWorkoutTime } from '../../src/core/timeline/Timeline';
+import { getQuantile } from '../../src/core/workout/columnMath';
 
 /** Not a multiple of the planner's knot rate, so most frames fall between knots. */
 const FPS = 24;
 const SIGHT_SAMPLE_COUNT = 60;
 const ATHLETE_HEIGHT_M = 2;
 const SPEED_WINDOW_S = 4;
-
-export function getQuantile(values: readonly number[], fraction: number): number {
-  return Float64Array.from(values).sort()[Math.round(fraction * (values.length - 1))];
-}
 
 const getShare = (flags: readonly boolean[]) => flags.filter(Boolean).length / flags.length;
 const getDifferences = (values: readonly number[]) =>

@@ -1,10 +1,10 @@
+import { toMegabytes } from '../../../src/core/basics/units';
 import { PanelSection, PanelSelect } from '../../panel/controls';
 import { useObservable } from '../../panel/useObservable';
 import type { ExportStandInState } from './createExportStandInPorts';
 
 const PLATFORMS = { 'Continues (Android)': 'android', 'Pauses (iPhone)': 'ios' } as const;
 const ANSWERS = { Allow: true, Deny: false };
-const BYTES_PER_MEGABYTE = 1e6;
 
 const fileUrls = new WeakMap<File, string>();
 
@@ -49,7 +49,7 @@ function GallerySection({ state }: { readonly state: ExportStandInState }) {
       {files.length === 0 && <p>Finished videos appear here, to download.</p>}
       {files.map((file) => (
         <a key={file.name} href={getFileUrl(file)} download={file.name}>
-          {file.name} ({(file.size / BYTES_PER_MEGABYTE).toFixed(1)} MB)
+          {file.name} ({toMegabytes(file.size)} MB)
         </a>
       ))}
       {sharedUri && (

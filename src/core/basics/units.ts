@@ -22,3 +22,9 @@ export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
 export const MILLISECONDS_PER_SECOND = 1000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+const BYTES_PER_MEGABYTE = 1e6;
+
+/** Rounded up, so that a small size is never shown as 0. */
+export function toMegabytes(byteCount: number): number {
+  return Math.ceil(byteCount / BYTES_PER_MEGABYTE);
+}

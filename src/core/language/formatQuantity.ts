@@ -10,7 +10,7 @@ export interface Quantity {
 }
 
 const SWIM_PACE_DISTANCE_M = 100;
-const NO_VALUE = '–';
+export const NO_VALUE = '–';
 
 export function joinQuantity({ value, unit }: Quantity): string {
   return unit === '' ? value : `${value} ${unit}`;

@@ -28,7 +28,7 @@ export type PhraseId = (typeof PHRASE_IDS)[number];
 
 export const BEATS_PER_PHRASE = 16;
 export const PHRASE_LEAD_IN_S = 0.2;
-export const PHRASE_TAIL_S = 2;
+const PHRASE_TAIL_S = 2;
 /** The `ending` phrase lasts as long as the outro. */
 export const ENDING_S = 5;
 

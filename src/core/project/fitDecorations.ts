@@ -3,10 +3,7 @@ import type { VideoS } from '../basics/units';
 import type { Decoration } from '../overlay/Decoration';
 
 /** A decoration that is excluded or starts after the video's end is parked: it stays in the project but not in the video. */
-export function isDecorationParked(
-  { startS, isExcluded = false }: Decoration,
-  videoDurationS: VideoS,
-): boolean {
+function isDecorationParked({ startS, isExcluded = false }: Decoration, videoDurationS: VideoS): boolean {
   return isExcluded || startS >= videoDurationS;
 }
 

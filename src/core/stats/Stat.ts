@@ -5,8 +5,6 @@ import type { Translator } from '../language/Translator';
 import type { LiveValues } from './LiveValues';
 import type { Summary } from './Summary';
 
-export const NO_VALUE = '–';
-
 export interface StatContext {
   readonly t: Translator;
   readonly units: Units;

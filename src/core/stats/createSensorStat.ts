@@ -1,9 +1,10 @@
 import type { MessageKey } from '../language/Catalogue';
 import { formatNumber } from '../language/formatNumber';
+import { NO_VALUE } from '../language/formatQuantity';
 import type { Totals } from '../workout/Analysis';
 import type { Sport } from '../workout/Workout';
 import type { LiveValues } from './LiveValues';
-import { NO_VALUE, type Stat } from './Stat';
+import type { Stat } from './Stat';
 
 interface Sensor {
   readonly nameKey: MessageKey;

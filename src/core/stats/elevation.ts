@@ -1,5 +1,5 @@
-import { formatHeight } from '../language/formatQuantity';
-import { NO_VALUE, type Stat } from './Stat';
+import { formatHeight, NO_VALUE } from '../language/formatQuantity';
+import type { Stat } from './Stat';
 
 export const elevation: Stat = {
   nameKey: 'stat.elevation',

@@ -1,5 +1,6 @@
+import { NO_VALUE } from '../language/formatQuantity';
 import { getZoneIndex } from '../workout/heartRateZones';
-import { NO_VALUE, type Stat } from './Stat';
+import type { Stat } from './Stat';
 
 /** From zone 1 to zone 5, in the colours that watches use. */
 export const ZONE_COLORS = ['#B4BEC8', '#4DB2FF', '#4ADE80', '#FFB020', '#FF6257'] as const;

@@ -1,6 +1,6 @@
-import { formatPace, formatSpeed, formatSwimPace, type Quantity } from '../language/formatQuantity';
+import { formatPace, formatSpeed, formatSwimPace, NO_VALUE, type Quantity } from '../language/formatQuantity';
 import type { Sport } from '../workout/Workout';
-import { NO_VALUE, type Stat, type StatContext } from './Stat';
+import type { Stat, StatContext } from './Stat';
 
 /** Speed for a ride, pace per 100 m for a swim, and pace per kilometre or mile on foot. */
 export function formatSportSpeed(speedMps: number, sport: Sport, { t, units }: StatContext): Quantity {

@@ -1,5 +1,6 @@
+import { NO_VALUE } from '../language/formatQuantity';
 import { formatDuration } from '../language/formatTime';
-import { NO_VALUE, type Stat } from './Stat';
+import type { Stat } from './Stat';
 
 export const time: Stat = {
   nameKey: 'stat.time',

@@ -1,7 +1,7 @@
+import { toMegabytes } from '../../core/basics/units';
 import { formatDuration } from '../../core/language/formatTime';
 import type { Translator } from '../../core/language/Translator';
 import type { StartFailure } from './createExportLauncher';
-import { toMegabytes } from './estimateFileSize';
 import { getFailureMessage } from './getFailureMessage';
 
 /** Why an export did not start or finish, and what to do next. */

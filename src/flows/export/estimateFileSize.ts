@@ -4,7 +4,6 @@ import { AUDIO_BITRATE_BPS, getVideoBitrateBps } from '../../protocol/videoForma
 type VideoQuality = Pick<ExportSettings, 'res' | 'fps'>;
 
 const BITS_PER_BYTE = 8;
-const BYTES_PER_MEGABYTE = 1e6;
 /** The file, and beside it first its checkpoint and then its copy in the gallery. */
 const SIMULTANEOUS_COPY_COUNT = 2;
 /** Encoders can exceed the bitrate that they are given. */
@@ -17,9 +16,4 @@ export function estimateFileBytes({ res, fps }: VideoQuality, durationS: number)
 /** The free space that an export needs. */
 export function estimateRequiredBytes(quality: VideoQuality, durationS: number): number {
   return SIMULTANEOUS_COPY_COUNT * BITRATE_MARGIN * estimateFileBytes(quality, durationS);
-}
-
-/** Rounded up, so that a small size is never shown as 0. */
-export function toMegabytes(byteCount: number): number {
-  return Math.ceil(byteCount / BYTES_PER_MEGABYTE);
 }

@@ -1,6 +1,6 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import { fail, succeed, type Result } from '../../core/basics/Result';
-import { SECONDS_PER_MINUTE } from '../../core/basics/units';
+import { SECONDS_PER_MINUTE, toMegabytes } from '../../core/basics/units';
 import type { MusicChoice, OwnSong } from '../../core/music/MusicChoice';
 import {
   MAX_SONG_BYTES,
@@ -20,7 +20,7 @@ type ImportFailure = SongFailure | DiskFull | EngineLost;
 /** The format is detected from the content, so every song is stored under one extension. */
 const SONG_EXTENSION = 'audio';
 const LIMIT_PARAMETERS = {
-  maxMegabytes: MAX_SONG_BYTES / 1_000_000,
+  maxMegabytes: toMegabytes(MAX_SONG_BYTES),
   maxMinutes: MAX_SONG_DURATION_S / SECONDS_PER_MINUTE,
   minSeconds: MIN_SONG_DURATION_S,
 };

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { toMegabytes } from '../../../core/basics/units';
 import { formatDuration } from '../../../core/language/formatTime';
 import type { DownloadResult } from '../../../flows/export/createExportLauncher';
-import { estimateFileBytes, toMegabytes } from '../../../flows/export/estimateFileSize';
+import { estimateFileBytes } from '../../../flows/export/estimateFileSize';
 import { Spinner } from '../../kit/Spinner';
 import { Text } from '../../kit/Text';
 import { COLORS, GUTTER, SPACE } from '../../kit/tokens';
