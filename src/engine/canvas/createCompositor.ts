@@ -10,12 +10,12 @@ import { createTypesetter } from './createTypesetter';
 import { loadFonts } from './loadFonts';
 import { paintWithPen } from './paintWithPen';
 
-/** Combines the 3D picture, the 2D markers and the overlay into the finished frame. */
+/** Paints the 2D markers and the overlay over the 3D picture. */
 export interface Compositor {
   /** Decodes the images that `frame` shows, and releases the full-size ones that it does not. */
   prepareFrame(frame: Frame): Promise<void>;
-  /** Covers the whole of `target`'s canvas, scaling `scene` to fit. An image that is not prepared is left out. */
-  paintFrame(target: CanvasRenderingContext2D, scene: CanvasImageSource, frame: Frame): void;
+  /** `target` already holds the 3D picture. An image that is not prepared is left out. */
+  paintFrame(target: CanvasRenderingContext2D, frame: Frame): void;
   dispose(): void;
 }
 
@@ -32,9 +32,8 @@ export async function createCompositor({ storyboard, assets }: Content): Promise
       const photos = listVisiblePhotos(frame.overlay);
       return images.prepareImages({ ...photos, full: [...badgeAssetIds, ...photos.full] });
     },
-    paintFrame(target, scene, frame) {
+    paintFrame(target, frame) {
       const { width, height } = target.canvas;
-      target.drawImage(scene, 0, 0, width, height);
       const surface = { context: target, pxPerU: Math.min(width, height) / SHORT_SIDE_U };
       paintWithPen(surface, { typesetter, images }, (pen) => {
         overlay.paintBelowMarkers(pen, frame.overlay);

@@ -16,10 +16,11 @@ export interface FrameRenderer {
   loadImagery(tiles: readonly TileId[], signal?: AbortSignal): Promise<Result<void, MapFailure>>;
   /** Loads the imagery and the photos of `view`. */
   prepareView(view: View, signal?: AbortSignal): Promise<Result<void, MapFailure>>;
-  /** Starts the 3D picture of `view`, so that the GPU works on it until `drawView(view)` is called. */
-  startView(view: View): void;
-  /** Draws the finished frame. Imagery that is not loaded is replaced by a coarser tile. */
-  drawView(view: View): Result<void, RenderFailure>;
+  /**
+   * Draws the finished frame. Imagery that is not loaded is replaced by a coarser tile. The GPU then works on
+   * `nextView`, whose imagery must be loaded, until that is drawn.
+   */
+  drawView(view: View, nextView?: View): Result<void, RenderFailure>;
   evictImagery(retainedTiles: readonly TileId[], spareBytes: number): void;
   dispose(): void;
 }
@@ -30,12 +31,7 @@ export function createFrameRenderer(tiles: TileStore, canvas: HTMLCanvasElement)
   if (!target) throw new Error('canvas.getContext("2d") returned null');
   const scene = createSceneRenderer(tiles);
   let compositor: Compositor | null = null;
-  let startedView: View | null = null;
-
-  function startView(view: View) {
-    if (!scene.isContextLost()) scene.drawScene(view);
-    startedView = view;
-  }
+  let startedView: View | undefined;
 
   async function loadImagery(imageryTiles: readonly TileId[], signal?: AbortSignal) {
     const results = await Promise.all(imageryTiles.map((tile) => scene.imagery.loadTexture(tile, signal)));
@@ -67,14 +63,16 @@ export function createFrameRenderer(tiles: TileStore, canvas: HTMLCanvasElement)
       ]);
       return imagery;
     },
-    startView,
-    drawView(view) {
+    drawView(view, nextView) {
+      if (scene.isContextLost()) return fail({ kind: 'contextLost' });
       const { widthPx, heightPx } = view.size;
       if (canvas.width !== widthPx || canvas.height !== heightPx)
         Object.assign(canvas, { width: widthPx, height: heightPx });
-      if (startedView !== view) startView(view);
-      startedView = null;
-      if (!scene.isContextLost()) compositor?.paintFrame(target, scene.canvas, view.frame);
+      if (startedView !== view) scene.drawScene(view);
+      target.drawImage(scene.canvas, 0, 0);
+      startedView = nextView;
+      if (nextView) scene.drawScene(nextView);
+      compositor?.paintFrame(target, view.frame);
       return scene.isContextLost() ? fail({ kind: 'contextLost' }) : succeed();
     },
     evictImagery: (retainedTiles, spareBytes) => scene.imagery.evictTextures(retainedTiles, spareBytes),

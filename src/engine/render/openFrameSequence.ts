@@ -64,13 +64,10 @@ export async function openFrameSequence(
     while (plannedFrames.length < frameCount) planNextFrame();
   }
 
-  /** Keeps the GPU and the image decoder busy while the caller encodes the current frame. */
-  async function startNextFrame() {
+  /** Keeps the image decoder busy while the GPU draws the next frame and the caller encodes this one. */
+  function decodeAhead() {
     const [nextFrame, ...laterFrames] = plannedFrames.slice(1, DECODE_AHEAD_FRAMES + 1);
     if (!nextFrame) return;
-    const imagery = await renderer.loadImagery(nextFrame.view.imageryTiles, signal);
-    if (!imagery.ok) return;
-    renderer.startView(nextFrame.view);
     const upcomingTiles = laterFrames.flatMap((frame) => frame.addedTiles);
     renderer.evictImagery([...nextFrame.view.imageryTiles, ...upcomingTiles], SPARE_TEXTURE_BYTES);
     void renderer.loadImagery(laterFrames.at(-1)?.addedTiles ?? [], signal);
@@ -81,12 +78,16 @@ export async function openFrameSequence(
     async renderFrame(frameIndex) {
       moveWindow(frameIndex);
       const { view } = getAt(plannedFrames, 0);
-      const prepared = await renderer.prepareView(view, signal);
+      const nextView = plannedFrames[1]?.view;
+      const [prepared, nextImagery] = await Promise.all([
+        renderer.prepareView(view, signal),
+        renderer.loadImagery(nextView?.imageryTiles ?? [], signal),
+      ]);
       if (!prepared.ok) return prepared;
 
-      const drawn = renderer.drawView(view);
+      const drawn = renderer.drawView(view, nextImagery.ok ? nextView : undefined);
       if (!drawn.ok) return drawn;
-      await startNextFrame();
+      decodeAhead();
       return succeed(canvas);
     },
     dispose() {

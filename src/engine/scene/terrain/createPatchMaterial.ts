@@ -53,13 +53,13 @@ const FRAGMENT_SHADER = /* glsl */ `
   out vec4 fragmentColor;
 
   // Ground seen at a slant would otherwise take its mip level from the foreshortened axis alone.
-  const float MIP_BIAS = -0.5;
+  const float MIP_BIAS = -0.6;
 
   vec3 sampleImage(sampler2D image, vec2 uv) {
     #ifdef ANISOTROPIC
       // Two reads, one above the other on screen, each cover half of the pixel and so can use a finer mip level.
       vec2 offset = 0.25 * anisotropy * dFdy(uv);
-      float bias = MIP_BIAS - 0.75 * anisotropy;
+      float bias = MIP_BIAS - 0.65 * anisotropy;
       return 0.5 * (texture(image, uv - offset, bias).rgb + texture(image, uv + offset, bias).rgb);
     #else
       return texture(image, uv, MIP_BIAS).rgb;

@@ -17,6 +17,9 @@ import { createPatchMaterial, createPatchUniforms } from './createPatchMaterial'
 /** Anisotropic filtering doubles a patch's texture reads, so it fades in over this range of foreshortening. */
 const ANISOTROPY_FADE = { start: 1.6, end: 2 };
 
+/** The nearest patches cover most pixels with few triangles, so a flush lets them be shaded while the rest are set up. */
+const EARLY_FLUSH_FRACTION = 0.25;
+
 const getAnisotropy = (patch: Patch) =>
   getFraction(patch.foreshortening, ANISOTROPY_FADE.start, ANISOTROPY_FADE.end);
 
@@ -67,7 +70,7 @@ export function createTerrainLayer(imagery: ImageryCache, atmosphere: Atmosphere
 
   return {
     object: group,
-    update({ pose }, { terrain, patches, size }) {
+    update({ pose }, { renderer, terrain, patches, size }) {
       if (geometries?.terrain !== terrain) {
         geometries?.dispose();
         geometries = createGeometryCache(terrain);
@@ -76,6 +79,7 @@ export function createTerrainLayer(imagery: ImageryCache, atmosphere: Atmosphere
       uniforms.hazeRange.value.set(hazeStartM, hazeLengthM, farM);
 
       const frustumNormals = getFrustumNormals(pose, size);
+      const flushIndex = Math.ceil(patches.length * EARLY_FLUSH_FRACTION);
       const crestEdges: number[] = [];
       for (const [index, patch] of patches.entries()) {
         const mesh = meshes[index] ?? addMesh();
@@ -87,6 +91,7 @@ export function createTerrainLayer(imagery: ImageryCache, atmosphere: Atmosphere
         mesh.onBeforeRender = () => {
           setPatchUniforms(patch, shape, pose.eye);
           material.uniformsNeedUpdate = true;
+          if (index === flushIndex) renderer.getContext().flush();
         };
       }
       meshes.forEach((mesh, index) => (mesh.visible = index < patches.length));
