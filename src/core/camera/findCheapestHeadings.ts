@@ -28,8 +28,8 @@ export function findCheapestHeadings(
     for (const turn of BIN_TURNS) {
       const turnCost = step.getTurnCost(turn * BIN_DEG);
       for (let bin = 0; bin < BIN_COUNT; bin++) {
-        const cost = getAt(totalCosts, wrapBin(bin - turn)) + turnCost;
-        if (cost >= getAt(nextCosts, bin)) continue;
+        const cost = (totalCosts[wrapBin(bin - turn)] ?? Infinity) + turnCost;
+        if (cost >= (nextCosts[bin] ?? Infinity)) continue;
         nextCosts[bin] = cost;
         bestTurns[bin] = turn;
       }

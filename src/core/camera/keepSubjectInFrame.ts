@@ -1,4 +1,5 @@
 import { getAt } from '../basics/interpolation';
+import type { WorldPoint } from '../geo/WorldSpace';
 import type { FlightContext } from './FlightContext';
 import { getViewBounds } from './Lens';
 import { getContainingDistanceM, type Shot } from './Shot';
@@ -17,7 +18,8 @@ export function keepSubjectInFrame({ subject, lens, camera }: FlightContext, sho
   const logRatios = shots.map((shot, index) => {
     if (!getAt(subject, index).isTravel) return 0;
     const adjacentKnots = subject.slice(Math.max(0, index - 1), index + 2);
-    const points = adjacentKnots.flatMap((knot) => [knot, ...knot.intermediatePoints]);
+    const points: WorldPoint[] = [];
+    for (const knot of adjacentKnots) points.push(knot, ...knot.intermediatePoints);
     return Math.log(getContainingDistanceM(shot, points, bounds) / shot.distanceM);
   });
   const envelope = computeEnvelope(logRatios, PULL_BACK_RADIUS_S);

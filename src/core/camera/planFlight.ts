@@ -1,11 +1,11 @@
 import type { Ground } from '../geo/Ground';
 import { addIntroAndOutro } from './addIntroAndOutro';
 import { createOutline } from './createOutline';
+import { createTerrainLifter } from './createTerrainLifter';
 import type { CameraMode, Flight, FlightInput } from './Flight';
 import type { FlightContext } from './FlightContext';
 import { keepSubjectInFrame } from './keepSubjectInFrame';
 import type { Lens } from './Lens';
-import { liftOverTerrain } from './liftOverTerrain';
 import { planFollowHeadingsDeg } from './planFollowHeadings';
 import { planOrbitHeadingsDeg } from './planOrbitHeadings';
 import { planOverviewShots } from './planOverviewShots';
@@ -61,11 +61,12 @@ export function planFlight(input: FlightInput, ground: Ground): Flight {
   const context: FlightContext = { routes, timeline, camera, ground, subject, outline, ...scale };
 
   const { planShots, riseRadiusS } = MODE_PLANNERS[camera.mode];
-  const liftedShots = liftOverTerrain(context, keepSubjectInFrame(context, planShots(context)), riseRadiusS);
+  const liftOverTerrain = createTerrainLifter(context);
+  const liftedShots = liftOverTerrain(keepSubjectInFrame(context, planShots(context)), riseRadiusS);
   let shots: readonly Shot[] = addIntroAndOutro(context, liftedShots);
   for (let pass = 0; pass < MAX_CORRECTION_COUNT; pass++) {
     const framedShots = keepSubjectInFrame(context, shots);
-    shots = liftOverTerrain(context, framedShots, TRANSITION_RISE_RADIUS_S);
+    shots = liftOverTerrain(framedShots, TRANSITION_RISE_RADIUS_S);
     if (shots === framedShots) break;
   }
   return createFlight(shots, scale.lens);

@@ -14,7 +14,7 @@ export function easeBetween(from: number, to: number, value: number): number {
 }
 
 function getClamped(values: readonly number[], index: number): number {
-  return getAt(values, clamp(index, 0, values.length - 1));
+  return values[clamp(index, 0, values.length - 1)] ?? NaN;
 }
 
 function getBoxRadius(radiusS: number): number {
@@ -49,7 +49,7 @@ export function computeEnvelope(values: readonly number[], radiusS: number): rea
     if (value <= 0) return;
     const lastIndex = Math.min(values.length - 1, index + radius);
     for (let nearIndex = Math.max(0, index - radius); nearIndex <= lastIndex; nearIndex++) {
-      maxima[nearIndex] = Math.max(value, getAt(maxima, nearIndex));
+      maxima[nearIndex] = Math.max(value, maxima[nearIndex] ?? 0);
     }
   });
   return smoothKnots(maxima, radiusS);
