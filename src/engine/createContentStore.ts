@@ -1,11 +1,20 @@
 import { toByteArray } from 'base64-js';
+import { LRUCache } from 'lru-cache';
 import type { RouteSet } from '../core/route/RouteSet';
+import type { Clock } from '../core/timeline/Timeline';
 import type { ContentApi, StoryboardRef } from '../protocol/ContentApi';
 import type { Assets, Content } from './EngineContext';
+
+const MAX_CLOCK_COUNT = 4;
 
 export function createContentStore() {
   const routeSets = new Map<string, RouteSet>();
   const blobs = new Map<string, Blob>();
+  // Equal clocks become one object, because flights and motions are memoized by the clock's identity.
+  const clocks = new LRUCache<string, Clock, Clock>({
+    max: MAX_CLOCK_COUNT,
+    memoMethod: (_key, _stale, { context: clock }) => clock,
+  });
 
   const api: ContentApi = {
     putRoutes(routes) {
@@ -35,7 +44,12 @@ export function createContentStore() {
   function resolveContent({ routesId, ...storyboard }: StoryboardRef): Content {
     const routes = routeSets.get(routesId);
     if (!routes) throw new Error(`routesId "${routesId}" was not uploaded`);
-    return { storyboard: { ...storyboard, routes }, assets: getAssets() };
+    const { clock } = storyboard.timeline;
+    const timeline = {
+      ...storyboard.timeline,
+      clock: clocks.memo(JSON.stringify(clock), { context: clock }),
+    };
+    return { storyboard: { ...storyboard, routes, timeline }, assets: getAssets() };
   }
 
   return { api, getAssets, resolveContent };

@@ -4,7 +4,8 @@ import type { RenderFailure } from './StoryboardApi';
 
 /** The live picture, which fills the page. */
 export interface PreviewApi {
-  loadPreview(storyboard: StoryboardRef): void;
+  /** With a `videoS` it also seeks, so that no picture is drawn at the old time. */
+  loadPreview(request: { readonly storyboard: StoryboardRef; readonly videoS?: VideoS }): void;
   seekPreview(videoS: VideoS): void;
   playPreview(): void;
   pausePreview(): void;

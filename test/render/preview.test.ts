@@ -33,7 +33,8 @@ const waitForState = (expectedState) => waitForEvent('previewStatus', ({ state }
 
 async function loadPreview(expectedState = 'sharp') {
   const status = waitForState(expectedState);
-  await engine.client.call('loadPreview', (await engine.client.uploadStoryboard(storyboard)).value);
+  const upload = await engine.client.uploadStoryboard(storyboard);
+  await engine.client.call('loadPreview', { storyboard: upload.value });
   return status;
 }
 

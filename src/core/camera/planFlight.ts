@@ -1,4 +1,8 @@
+import { LRUCache } from 'lru-cache';
+import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Ground } from '../geo/Ground';
+import type { RouteSet } from '../route/RouteSet';
+import type { Clock } from '../timeline/Timeline';
 import { addIntroAndOutro } from './addIntroAndOutro';
 import { createOutline } from './createOutline';
 import { createTerrainLifter } from './createTerrainLifter';
@@ -32,6 +36,8 @@ const MODE_PLANNERS: Readonly<Record<CameraMode, ModePlanner>> = {
 const TRANSITION_RISE_RADIUS_S = 0.9;
 /** Rising moves the eye over other ground and shifts the athlete on screen, so the result is measured again. */
 const MAX_CORRECTION_COUNT = 4;
+/** Enough for the choices of any picker. A flight takes about 0.5 kB for each second. */
+const MAX_CACHED_FLIGHTS = 12;
 
 function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight {
   const eyes = shots.map(getEye);
@@ -52,8 +58,8 @@ function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight 
   };
 }
 
-/** Plans the whole camera path. docs/camera.md describes the stages. */
-export function planFlight(input: FlightInput, ground: Ground): Flight {
+/** docs/camera.md describes the stages. */
+function runStages(input: FlightInput, ground: Ground): Flight {
   const { routes, timeline, camera } = input;
   const subject = sampleSubject(input, ground);
   const outline = createOutline(routes.paths, ground);
@@ -70,4 +76,19 @@ export function planFlight(input: FlightInput, ground: Ground): Flight {
     if (shots === framedShots) break;
   }
   return createFlight(shots, scale.lens);
+}
+
+const getFlightCache = memoizePerObject(
+  (_clock: Clock, _routes: RouteSet, _ground: Ground) =>
+    new LRUCache<string, Flight>({ max: MAX_CACHED_FLIGHTS }),
+);
+
+/** Plans the whole camera path. Recent flights are kept, so that one planned for a picker serves the edit too. */
+export function planFlight(input: FlightInput, ground: Ground): Flight {
+  const { clock, cards, ...timing } = input.timeline;
+  const flights = getFlightCache(clock, input.routes, ground);
+  const key = JSON.stringify([timing, input.camera]);
+  const flight = flights.get(key) ?? runStages(input, ground);
+  flights.set(key, flight);
+  return flight;
 }

@@ -55,7 +55,7 @@ export function computeAthletes(
     return { position, point, headingDeg, screenHeadingDeg };
   }
 
-  const athletes = planMotions(timeline, routes, ground).flatMap((motion, athleteIndex) => {
+  const athletes = planMotions(timeline.clock, routes, ground).flatMap((motion, athleteIndex) => {
     const opacity = motion?.getOpacity(videoS);
     if (!motion || !opacity) return [];
     const path = getAt(routes.paths, athleteIndex);

@@ -8,7 +8,7 @@ import type { Ground } from '../geo/Ground';
 import { placeOnGround } from '../geo/placeOnGround';
 import { listPathBreaks } from '../route/pathIntervals';
 import type { RoutePath, RouteSet } from '../route/RouteSet';
-import { toVideoInterval, type Timeline } from '../timeline/Timeline';
+import { toVideoInterval, type Clock } from '../timeline/Timeline';
 
 const SAMPLES_PER_SECOND = 15;
 const SMOOTHING_RADIUS_SAMPLES = 5;
@@ -41,7 +41,7 @@ function createSampler(steps: readonly (number | null)[]): (videoS: VideoS) => n
 function planPathMotion(
   path: RoutePath,
   workoutTimesS: readonly number[],
-  timeline: Timeline,
+  clock: Clock,
   ground: Ground,
 ): Motion {
   const ysM = resampleSeries(path.timeS, path.yM, workoutTimesS);
@@ -59,7 +59,7 @@ function planPathMotion(
     return { headingDeg, gradient: (to.zM - from.zM) / lengthM };
   });
 
-  const breaks = listPathBreaks(path).map((interval) => toVideoInterval(timeline, interval));
+  const breaks = listPathBreaks(path).map((interval) => toVideoInterval({ clock }, interval));
   return {
     getHeadingDeg: createSampler(steps.map((step) => step && step.headingDeg)),
     getGradient: createSampler(steps.map((step) => step && step.gradient)),
@@ -72,11 +72,11 @@ function planPathMotion(
 }
 
 /** One for each of `routes.paths`; null for an empty path. */
-export const planMotions = memoizePerObject((timeline: Timeline, routes: RouteSet, ground: Ground) => {
-  const sampleCount = Math.ceil(timeline.durationS * SAMPLES_PER_SECOND) + 1;
+export const planMotions = memoizePerObject((clock: Clock, routes: RouteSet, ground: Ground) => {
+  const sampleCount = Math.ceil(getAt(clock.videoS, clock.videoS.length - 1) * SAMPLES_PER_SECOND) + 1;
   const videoTimesS = Array.from({ length: sampleCount }, (_value, index) => index / SAMPLES_PER_SECOND);
-  const workoutTimesS = resampleSeries(timeline.clock.videoS, timeline.clock.workoutS, videoTimesS);
+  const workoutTimesS = resampleSeries(clock.videoS, clock.workoutS, videoTimesS);
   return routes.paths.map((path) =>
-    path.timeS.length > 0 ? planPathMotion(path, workoutTimesS, timeline, ground) : null,
+    path.timeS.length > 0 ? planPathMotion(path, workoutTimesS, clock, ground) : null,
   );
 });

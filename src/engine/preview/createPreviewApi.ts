@@ -119,10 +119,10 @@ export function createPreviewApi(context: EngineContext): PreviewApi {
   canvas.addEventListener('contextrestored', requestPicture);
 
   return {
-    loadPreview(storyboard) {
+    loadPreview({ storyboard, videoS = clock.getVideoS() }) {
       if (!content) reportStatus({ state: 'loading' });
       content = context.resolveContent(storyboard);
-      setPlayback(Math.min(clock.getVideoS(), storyboard.timeline.durationS), clock.isPlaying());
+      setPlayback(Math.min(videoS, storyboard.timeline.durationS), clock.isPlaying());
     },
     seekPreview: (videoS) => setPlayback(videoS, clock.isPlaying()),
     playPreview() {

@@ -3,8 +3,8 @@ import { setBadge, type BadgePurpose } from '../../core/project/athleteEdits';
 import type { PickedPhoto } from '../../ports/Photos';
 import { STORAGE_FULL_NOTICE, type Notice } from '../createNotices';
 import type { FlowContext } from '../FlowContext';
-import { createAthletePictures } from './createAthletePictures';
 import { createAvatarStage } from './createAvatarStage';
+import { createPortraitPictures } from './createPortraitPictures';
 
 /** A picked photo on its way through the crop editor. */
 export interface BadgeDraft {
@@ -47,7 +47,7 @@ export function createAthleteFlow(
   return {
     pickBadgePhoto,
     saveBadge,
-    pictures: createAthletePictures(context),
+    getPortraitPicture: createPortraitPictures(context),
     stage: createAvatarStage(context),
   };
 }

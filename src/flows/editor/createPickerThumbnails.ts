@@ -1,12 +1,10 @@
-import { LRUCache } from 'lru-cache';
-import pLimit from 'p-limit';
 import type { VideoS } from '../../core/basics/units';
 import type { Project } from '../../core/project/Project';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
+import { createPictureCache, type PictureSource } from '../createPictureCache';
+import { renderThumbnail, THUMBNAIL_FORMATS, type ThumbnailCrop } from '../engineClient/renderThumbnail';
 import type { FlowContext } from '../FlowContext';
-import { renderThumbnail } from '../library/renderThumbnail';
-
-const MAX_CACHED_THUMBNAILS = 120;
+import type { Preview } from './createPreview';
 
 /** A moment of the video: its first frame, the middle of the flight, or the summary. */
 export type Moment = 'poster' | 'flight' | 'summary';
@@ -23,35 +21,24 @@ export function getMomentTime({ timeline }: Storyboard, moment: Moment): VideoS 
   return coveringCard?.startS ?? videoS;
 }
 
-/** Pictures of the open project's route under other choices, rendered one at a time and cached in memory. */
+/** Returns the function that gives a picture of the open project's route under other choices. */
 export function createPickerThumbnails(
-  context: Pick<FlowContext, 'engines' | 'ports'>,
+  { engines, ports, store }: Pick<FlowContext, 'engines' | 'ports' | 'store'>,
   compileVariant: (variant: Project) => Storyboard | null,
-  waitForPreview: (signal: AbortSignal) => Promise<void>,
+  preview: Preview,
 ) {
-  const uris = new LRUCache<string, string>({ max: MAX_CACHED_THUMBNAILS });
-  const runExclusively = pLimit(1);
+  const createSource = createPictureCache(ports.monitor);
 
-  /** Equal for variants that give the same picture. */
-  function getThumbnailKey(
-    { mode, musicVolume, res, fps, updatedAtMs, ...visible }: Project,
-    moment: Moment,
-  ) {
-    return JSON.stringify([moment, visible]);
-  }
-
-  /** Resolves to a data URI, or to null when it cannot be drawn or `signal` aborts while it is queued. */
-  function requestThumbnail(variant: Project, moment: Moment, signal: AbortSignal): Promise<string | null> {
-    const key = getThumbnailKey(variant, moment);
-    return runExclusively(async () => {
-      await waitForPreview(signal);
-      const storyboard = uris.has(key) || signal.aborted ? null : compileVariant(variant);
-      const base64 =
-        storyboard && (await renderThumbnail(context, storyboard, getMomentTime(storyboard, moment)));
-      if (base64) uris.set(key, `data:image/jpeg;base64,${base64}`);
-      return uris.get(key) ?? null;
+  return function getThumbnail(variant: Project, moment: Moment, crop: ThumbnailCrop): PictureSource {
+    const { mode, musicVolume, res, fps, updatedAtMs, ...visible } = variant;
+    const key = JSON.stringify([moment, crop, visible]);
+    return createSource(key, THUMBNAIL_FORMATS[crop].mimeType, async (signal) => {
+      await preview.waitUntilLoaded(signal);
+      const storyboard = signal.aborted ? null : compileVariant(variant);
+      // The preview's page already holds the terrain, and keeps each picture's flight and meshes for the edit that
+      // picks it. During playback a still there would stall the video.
+      const client = store.get(preview.isPlayingAtom) ? engines.background : engines.preview;
+      return storyboard && renderThumbnail(client, storyboard, getMomentTime(storyboard, moment), crop);
     });
-  }
-
-  return { getThumbnailKey, getCachedThumbnail: (key: string) => uris.get(key), requestThumbnail };
+  };
 }

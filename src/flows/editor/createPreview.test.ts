@@ -1,8 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { attachScriptedEngine } from '../../../test/builders/attachScriptedEngine';
 import { buildBasePorts } from '../../../test/builders/buildBasePorts';
 import { buildFlowContext } from '../../../test/builders/buildFlowContext';
 import { buildWorkout } from '../../../test/builders/buildWorkout';
+import { setMusic } from '../../core/project/musicEdits';
 
 const run = buildWorkout({ durationS: 1800 });
 
@@ -47,26 +49,47 @@ beforeEach(async () => {
   await takeParameters('loadPreview');
 });
 
+const loadThumbnail = (signal = new AbortController().signal) =>
+  editor.getThumbnail(store.get(editor.projectAtom), 'poster', 'frame').loadUri(signal);
+
 test('a thumbnail waits for the first picture of the preview', async () => {
-  const uploadStoryboard = vi.spyOn(engines.background, 'uploadStoryboard');
-  void editor.thumbnails.requestThumbnail(
-    store.get(editor.projectAtom),
-    'poster',
-    new AbortController().signal,
-  );
-  await setImmediate();
-  expect(uploadStoryboard).not.toHaveBeenCalled();
+  void loadThumbnail();
+  expect(await takeParameters('renderStill')).toHaveLength(0);
   emitEvent('previewStatus', { state: 'refining' });
-  await setImmediate();
-  expect(uploadStoryboard).toHaveBeenCalledOnce();
+  expect(await takeParameters('renderStill')).toHaveLength(1);
 });
 
 test('a thumbnail that is aborted while it waits for the preview resolves to null', async () => {
   const controller = new AbortController();
-  const uri = editor.thumbnails.requestThumbnail(store.get(editor.projectAtom), 'poster', controller.signal);
+  const uri = loadThumbnail(controller.signal);
   await setImmediate();
   controller.abort();
   expect(await uri).toBeNull();
+});
+
+test('during playback a thumbnail is drawn by the background engine', async () => {
+  const background = attachScriptedEngine(engines.background);
+  emitEvent('previewStatus', { state: 'refining' });
+  editor.preview.play();
+  await loadThumbnail();
+  expect(background.requests.at(-1).method).toBe('renderStill');
+});
+
+test('the music stays out of the page while the preview has not played', async () => {
+  editor.applyEdit(setMusic({ kind: 'bundled', trackId: 'drift' }));
+  expect(await takeParameters('putAsset')).toEqual([]);
+});
+
+test('playing adds the music to the preview', async () => {
+  editor.preview.play();
+  const [{ storyboard }] = await takeParameters('loadPreview');
+  expect(storyboard.soundtrack).toEqual(store.get(editor.storyboardAtom).soundtrack);
+});
+
+test('an edit and its seek are one message', async () => {
+  editor.applyEdit((project) => ({ ...project, title: 'New' }), { seekTo: () => 7 });
+  await setImmediate();
+  expect(requests).toMatchObject([{ method: 'loadPreview', parameter: { videoS: 7 } }]);
 });
 
 test('the preview is loading again after a change of map style', () => {
@@ -83,7 +106,8 @@ test('a fast scrub sends only its first and last positions', async () => {
 test('a fast drag sends only its first and last storyboards', async () => {
   for (const cameraDistance of [0.1, 0.2, 0.3, 0.4])
     editor.applyEdit((project) => ({ ...project, cameraDistance }));
-  expect((await takeParameters('loadPreview')).map(({ camera }) => camera.distanceBias)).toEqual([0.1, 0.4]);
+  const loads = await takeParameters('loadPreview');
+  expect(loads.map(({ storyboard }) => storyboard.camera.distanceBias)).toEqual([0.1, 0.4]);
 });
 
 test('an edit that leaves the route alone does not send it again', async () => {
@@ -91,16 +115,11 @@ test('an edit that leaves the route alone does not send it again', async () => {
   expect(await takeParameters('putRoutes')).toEqual([]);
 });
 
-test('a page that replaces a crashed one gets the storyboard and then the playhead', async () => {
+test('a page that replaces a crashed one gets the storyboard and the playhead', async () => {
   editor.preview.seek(12);
   endpoint.detach();
   attachPage();
-  await setImmediate();
-  expect(requests.filter(({ method }) => method.endsWith('Preview'))).toMatchObject([
-    { method: 'loadPreview' },
-    { method: 'seekPreview', parameter: 12 },
-    { method: 'pausePreview' },
-  ]);
+  expect(await takeParameters('loadPreview')).toMatchObject([{ videoS: 12 }]);
 });
 
 test('a late time report does not undo a pause', async () => {

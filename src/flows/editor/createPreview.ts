@@ -1,4 +1,5 @@
 import { atom, type Atom } from 'jotai/vanilla';
+import type { AssetId } from '../../core/basics/AssetId';
 import { clamp } from '../../core/basics/interpolation';
 import type { VideoS } from '../../core/basics/units';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
@@ -6,6 +7,7 @@ import type { PreviewStatus } from '../../protocol/PreviewApi';
 import type { FlowContext } from '../FlowContext';
 
 export type { PreviewStatus };
+export type Preview = ReturnType<typeof createPreview>;
 
 /** Play restarts a video whose playhead is this close to the end. */
 const END_TOLERANCE_S = 0.1;
@@ -27,39 +29,53 @@ export function createPreview(
   const timeAtom = atom((get): VideoS => clamp(get(requestedTimeAtom), 0, get(durationAtom)));
   const mapStyleAtom = atom((get) => get(storyboardAtom)?.map.style);
   const isPlayingAtom = atom(false);
+  const playingSongAtom = atom((get) =>
+    get(isPlayingAtom) ? get(storyboardAtom)?.soundtrack?.assetId : null,
+  );
   const statusAtom = atom<PreviewStatus>({ state: 'loading' });
   const pendingUpdates = new Set<Update>();
+  let uploadedSongId: AssetId | null = null;
   let isPageReady = false;
   let isSending = false;
 
-  /** Resolves to false when there is no page or no project to send it to. */
-  async function sendUpdate(update: Update): Promise<boolean> {
+  function handleError(error: unknown): void {
+    ports.monitor.reportError('engine', error);
+    store.set(statusAtom, { state: 'failed', failure: { kind: 'contextLost' } });
+  }
+
+  async function sendStoryboard(storyboard: Storyboard): Promise<void> {
+    const soundtrack = storyboard.soundtrack?.assetId === uploadedSongId ? storyboard.soundtrack : null;
+    const upload = await client.uploadStoryboard({ ...storyboard, soundtrack });
+    if (!upload.ok) return;
+    const videoS = pendingUpdates.delete('time') ? store.get(timeAtom) : undefined;
+    await client.call('loadPreview', { storyboard: upload.value, videoS });
+  }
+
+  /** No picture waits for the music: it is sent when it is first played, and joins the running video. */
+  async function sendSong(assetId: AssetId): Promise<void> {
+    const upload = await client.uploadAsset(assetId);
+    if (!upload.ok || assetId !== store.get(playingSongAtom)) return;
+    uploadedSongId = assetId;
+    scheduleUpdates('storyboard');
+  }
+
+  async function sendUpdate(update: Update): Promise<unknown> {
     const storyboard = store.get(storyboardAtom);
-    if (!isPageReady || !storyboard) return false;
-    if (update === 'time') return (await client.call('seekPreview', store.get(timeAtom))).ok;
-    if (update === 'playback')
-      return (await client.call(store.get(isPlayingAtom) ? 'playPreview' : 'pausePreview')).ok;
-    const upload = await client.uploadStoryboard(storyboard);
-    return upload.ok && (await client.call('loadPreview', upload.value)).ok;
+    if (!isPageReady || !storyboard) return;
+    if (update === 'storyboard') return sendStoryboard(storyboard);
+    if (update === 'time') return client.call('seekPreview', store.get(timeAtom));
+    return client.call(store.get(isPlayingAtom) ? 'playPreview' : 'pausePreview');
   }
 
   async function sendUpdates(): Promise<void> {
     if (isSending) return;
     isSending = true;
-    try {
-      while (pendingUpdates.size > 0) {
-        const updates = UPDATE_ORDER.filter((update) => pendingUpdates.has(update));
-        pendingUpdates.clear();
-        for (const update of updates) {
-          if (!(await sendUpdate(update))) break;
-        }
-      }
-    } catch (error) {
-      ports.monitor.reportError('engine', error);
-      store.set(statusAtom, { state: 'failed', failure: { kind: 'contextLost' } });
-    } finally {
-      isSending = false;
+    const findNextUpdate = () => UPDATE_ORDER.find((update) => pendingUpdates.has(update));
+    for (let update = findNextUpdate(); update; update = findNextUpdate()) {
+      pendingUpdates.delete(update);
+      await sendUpdate(update).catch(handleError);
     }
+    isSending = false;
   }
 
   function scheduleUpdates(...updates: Update[]): void {
@@ -107,6 +123,7 @@ export function createPreview(
   });
   client.subscribe('lost', () => {
     isPageReady = false;
+    uploadedSongId = null;
     store.set(isPlayingAtom, false);
     store.set(statusAtom, { state: 'loading' });
   });
@@ -119,6 +136,10 @@ export function createPreview(
     store.set(isPlayingAtom, isPlaying);
   });
   store.sub(storyboardAtom, () => scheduleUpdates('storyboard'));
+  store.sub(playingSongAtom, () => {
+    const assetId = store.get(playingSongAtom);
+    if (assetId && assetId !== uploadedSongId) sendSong(assetId).catch(handleError);
+  });
   // The engine keeps its old picture, and reports nothing, until the first tiles of a new style have arrived.
   store.sub(mapStyleAtom, () => {
     if (store.get(statusAtom).state === 'sharp') store.set(statusAtom, { state: 'loading' });

@@ -1,11 +1,11 @@
 import { toByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import type { ProjectSummary } from '../../ports/Storage';
+import { renderThumbnail } from '../engineClient/renderThumbnail';
 import { compileProject } from './compileProject';
 import type { LibraryContext } from './createLibraryFlow';
 import { getProjectDirectory } from './filePaths';
 import type { LoadedProject } from './LoadedProject';
-import { renderThumbnail } from './renderThumbnail';
 
 const THUMBNAIL_PATH_PATTERN = /^projects\/([^/]+)\/thumbnail-\d+\.jpg$/;
 
@@ -19,7 +19,7 @@ export function createProjectThumbnails(
   context: LibraryContext,
   loadProject: (projectId: string) => Promise<LoadedProject | null>,
 ) {
-  const { ports, store } = context;
+  const { ports, store, engines } = context;
   const pathsByProjectId = new Map<string, string>();
   const runExclusively = pLimit(1);
 
@@ -43,14 +43,13 @@ export function createProjectThumbnails(
     const loaded = path === previousPath ? null : await loadProject(summary.id);
     if (!loaded) return;
     const project = { ...loaded.project, aspect: '4:5' } as const;
-    const base64 = await renderThumbnail(
-      context,
-      compileProject({ ...loaded, project }, context, store.get),
-      0,
+    const storyboard = compileProject({ ...loaded, project }, context, store.get);
+    const picture = await renderThumbnail(engines.background, storyboard, 0, 'frame').catch(
+      (error: unknown) => ports.monitor.reportError('engine', error),
     );
     const isDeleted = (await ports.storage.readProject(summary.id)) === null;
-    if (base64 === null || isDeleted) return;
-    const result = await ports.files.writeFile(path, toByteArray(base64));
+    if (!picture?.ok || isDeleted) return;
+    const result = await ports.files.writeFile(path, toByteArray(picture.value));
     if (!result.ok) return;
     pathsByProjectId.set(summary.id, path);
     if (previousPath) await ports.files.deleteFile(previousPath);
