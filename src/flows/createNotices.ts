@@ -1,6 +1,6 @@
 import { atom, type Atom, type Store } from 'jotai/vanilla';
 import type { MessageKey } from '../core/language/Catalogue';
-import type { MessageParameters } from '../core/language/Translator';
+import type { MessageParameters } from '../core/language/CatalogueTranslator';
 
 /** A short message over the current screen. */
 export interface Notice {

@@ -1,5 +1,5 @@
 import { joinQuantity } from '../language/formatQuantity';
-import { createTranslator } from '../language/Translator';
+import { createVideoTranslator } from '../language/VideoTranslator';
 import { listTotals } from '../stats/stats';
 import { applyRaceResult } from './applyRaceResult';
 import { getShownDate, getShownTitle, joinWithDots } from './headings';
@@ -8,7 +8,7 @@ import type { OverlaySpec } from './OverlaySpec';
 /** The text to post with the video, in the video's language. It holds only what the video shows. */
 export function createCaption(overlay: OverlaySpec): string {
   const spec = applyRaceResult(overlay);
-  const t = createTranslator(spec.language);
+  const t = createVideoTranslator(spec.language);
   const figures = listTotals(spec, { t, units: spec.units });
 
   const paragraphs = [

@@ -1,4 +1,4 @@
-import { createTranslator } from '../language/Translator';
+import { createVideoTranslator } from '../language/VideoTranslator';
 import type { Card } from './Card';
 import { formatCallout, listMergedCallouts } from './cards/describeCard';
 import { joinWithDots } from './headings';
@@ -6,7 +6,7 @@ import type { OverlaySpec } from './OverlaySpec';
 
 /** What a card says, as one line. */
 export function getCardText(card: Card, { language, units, crew }: OverlaySpec): string {
-  const t = createTranslator(language);
+  const t = createVideoTranslator(language);
   if (card.kind === 'photo') return card.caption;
   if (card.kind === 'crew') return joinWithDots([t('video.crew'), ...crew.map(({ name }) => name)]);
   return joinWithDots(

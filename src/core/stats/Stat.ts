@@ -1,14 +1,13 @@
 import type { Units } from '../basics/units';
-import type { MessageKey } from '../language/Catalogue';
 import type { Quantity } from '../language/formatQuantity';
-import type { Translator } from '../language/Translator';
+import type { VideoMessageKey, VideoTranslator } from '../language/VideoTranslator';
 import type { LiveValues } from './LiveValues';
 import type { Summary } from './Summary';
 
 export const NO_VALUE = '–';
 
 export interface StatContext {
-  readonly t: Translator;
+  readonly t: VideoTranslator;
   readonly units: Units;
 }
 
@@ -27,7 +26,7 @@ export interface StatFigures {
 
 export interface Stat {
   /** The label of its toggle. */
-  readonly nameKey: MessageKey;
+  readonly nameKey: VideoMessageKey;
   isAvailable(summary: Summary): boolean;
   /** Absent from a stat that is not a number: title, date and profile. */
   readonly figures?: StatFigures;

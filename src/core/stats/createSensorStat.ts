@@ -1,4 +1,4 @@
-import type { MessageKey } from '../language/Catalogue';
+import type { VideoMessageKey } from '../language/VideoTranslator';
 import { formatNumber } from '../language/formatNumber';
 import type { Totals } from '../workout/Analysis';
 import type { Sport } from '../workout/Workout';
@@ -6,9 +6,9 @@ import type { LiveValues } from './LiveValues';
 import { NO_VALUE, type Stat } from './Stat';
 
 interface Sensor {
-  readonly nameKey: MessageKey;
-  readonly averageKey: MessageKey;
-  getUnitKey(sport: Sport | null): MessageKey;
+  readonly nameKey: VideoMessageKey;
+  readonly averageKey: VideoMessageKey;
+  getUnitKey(sport: Sport | null): VideoMessageKey;
   getLiveValue(live: LiveValues): number | null;
   getAverage(totals: Totals): number | null;
   /** False when values from different sports cannot be averaged. */

@@ -1,4 +1,4 @@
-import { createTranslator } from '../language/Translator';
+import { createVideoTranslator } from '../language/VideoTranslator';
 import type { MapStyle } from '../maps/MapProvider';
 import type { OverlaySpec } from '../overlay/OverlaySpec';
 import { createPicturePalette } from '../overlay/palettes';
@@ -12,7 +12,7 @@ export function createStage(spec: OverlaySpec, mapStyle: MapStyle, measurer: Tex
     spec,
     mapStyle,
     measurer,
-    t: createTranslator(spec.language),
+    t: createVideoTranslator(spec.language),
     units: spec.units,
     frame: getFrameBox(spec.aspect),
     typography: THEMES[spec.themeId].typography,
