@@ -80,21 +80,29 @@ test('a photo cropped by pinch and pan is the badge in the exported video', asyn
   expect(measureMagenta(await exportFlightFrame(app)).pixelCount).toBeGreaterThan(800);
 });
 
-/** Repeats the press until the option is checked: on a busy machine, one made as the builder opens can be lost. */
-async function checkOption(app, name) {
-  const option = app.page.getByRole('radio', { name, exact: true });
-  async function pressOption() {
-    await option.click();
-    return option.isChecked();
-  }
-  await expect.poll(pressOption, { timeout: 60_000 }).toBe(true);
-}
+test("a press that lasts while a choice's picture arrives selects it", async () => {
+  const app = await launchMeTab({ marker: 'avatar3d' });
+  // In the background no request reaches an engine, so the builder keeps its placeholders.
+  await app.evaluate(({ standIns }) => standIns.device.appState.set('background'));
+  await app.pressButton('Edit avatar');
+  const option = app.page.getByRole('radio', { name: 'Sturdy' });
+  await option.hover();
+  const placeholder = await option.locator('svg').boundingBox();
+  await app.page.mouse.move(placeholder.x + placeholder.width / 2, placeholder.y + placeholder.height / 2);
+
+  await app.page.mouse.down();
+  await app.evaluate(({ standIns }) => standIns.device.appState.set('active'));
+  await option.locator('img').waitFor({ state: 'attached' });
+  await app.page.mouse.up();
+
+  expect((await app.getProject()).avatar.body).toBe('sturdy');
+});
 
 test('an avatar made in the builder is in the exported video', async () => {
   const app = await launchMeTab();
   await selectOption(app, '3D avatar');
   await app.pressButton('Edit avatar');
-  for (const name of ['Sturdy', 'Character', 'Robot', 'Clothes']) await checkOption(app, name);
+  for (const name of ['Sturdy', 'Character', 'Robot', 'Clothes']) await selectOption(app, name);
   const topColors = app.page.getByRole('radiogroup', { name: 'Top' });
   await topColors.getByRole('button', { name: 'Custom colour' }).click();
   await topColors.getByRole('textbox', { name: 'Colour code' }).fill('#FF00FF');

@@ -68,6 +68,8 @@ export function PicturePicker<Value>({
 const styles = StyleSheet.create({
   option: { alignItems: 'center', gap: SPACE.xs },
   picture: {
+    // A press is lost when the view under the finger unmounts, as a placeholder does when its picture arrives.
+    pointerEvents: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

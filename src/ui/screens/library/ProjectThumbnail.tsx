@@ -46,6 +46,8 @@ export function ProjectThumbnail({ summary }: { readonly summary: ProjectSummary
 
 const styles = StyleSheet.create({
   frame: {
+    // A press on the icon would be lost when the picture replaces it.
+    pointerEvents: 'none',
     width: THUMBNAIL_WIDTH,
     height: (THUMBNAIL_WIDTH * 5) / 4,
     alignItems: 'center',
