@@ -18,14 +18,13 @@ const MIN_WORKOUT_WINDOWS = 10;
 
 interface SpeedWindow extends Interval<WorkoutS> {
   readonly isVehicle: boolean;
-  readonly followsStandstill: boolean;
 }
 
-function listMovingWindows({ track, segments, analysis }: Workout): SpeedWindow[] {
-  const windows: SpeedWindow[] = [];
-  for (const interval of subtractIntervals(getSpan(track.timeS), analysis.stops)) {
-    for (let startS = interval.startS; startS < interval.endS; startS += WINDOW_S) {
-      const window = { startS, endS: Math.min(startS + WINDOW_S, interval.endS) };
+function* iterateMovingWindowsBackwards({ track, segments, analysis }: Workout): Generator<SpeedWindow> {
+  for (const interval of subtractIntervals(getSpan(track.timeS), analysis.stops).reverse()) {
+    for (let index = Math.ceil(getDurationS(interval) / WINDOW_S) - 1; index >= 0; index--) {
+      const startS = interval.startS + index * WINDOW_S;
+      const window = { startS, endS: Math.min(interval.startS + (index + 1) * WINDOW_S, interval.endS) };
       const distanceM = getChange(track.timeS, track.distanceM, window);
       const speedMps = distanceM / getDurationS(window);
       if (speedMps < MIN_MOVING_SPEED_MPS) continue;
@@ -34,10 +33,19 @@ function listMovingWindows({ track, segments, analysis }: Workout): SpeedWindow[
         segments.findLast((segment) => segment.startS <= startS)?.sport === 'ride'
           ? speedMps > VEHICLE_SPEEDS_MPS.ride && dropM < MAX_DESCENT_GRADE * distanceM
           : speedMps > VEHICLE_SPEEDS_MPS.onFoot;
-      windows.push({ ...window, isVehicle, followsStandstill: windows.at(-1)?.endS !== startS });
+      yield { ...window, isVehicle };
     }
   }
-  return windows;
+}
+
+/** In time order. It is empty when the recording ends below vehicle speed, so that most recordings are hardly read. */
+function listMovingWindows(workout: Workout): SpeedWindow[] {
+  const windows: SpeedWindow[] = [];
+  for (const window of iterateMovingWindowsBackwards(workout)) {
+    windows.push(window);
+    if (windows.length === MAX_SLOW_WINDOWS && !windows.some(({ isVehicle }) => isVehicle)) return [];
+  }
+  return windows.reverse();
 }
 
 /** The time at which the workout itself ended, if the recording plainly ends with a drive; otherwise null. */
@@ -56,7 +64,9 @@ export const findDriveHome = memoizePerObject((workout: Workout): WorkoutS | nul
   if (vehicleCount < MIN_VEHICLE_WINDOWS || earlierVehicleCount >= MIN_VEHICLE_WINDOWS) return null;
 
   // The car left slowly, so the drive began at the standstill shortly before it reached speed.
-  const departureIndex = windows.slice(0, driveIndex + 1).findLastIndex((window) => window.followsStandstill);
+  const departureIndex = windows
+    .slice(0, driveIndex + 1)
+    .findLastIndex(({ startS }, index) => windows[index - 1]?.endS !== startS);
   const firstIndex = driveIndex - departureIndex <= MAX_SLOW_WINDOWS ? departureIndex : driveIndex;
   return firstIndex >= MIN_WORKOUT_WINDOWS ? getAt(windows, firstIndex - 1).endS : null;
 });

@@ -4,7 +4,7 @@ import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Interval, WorkoutS } from '../basics/units';
 import { getSpan } from '../workout/Series';
 import { LINK, type Track } from '../workout/Track';
-import { findHiddenEnd } from './findHiddenEnd';
+import { findHiddenEnds } from './findHiddenEnds';
 import { findPasses } from './findPasses';
 import { getEndCircles, type Circle, type PrivacyZone } from './privacyZone';
 import { sumDistancesM } from './sumDistancesM';
@@ -26,10 +26,8 @@ export const findDrawnIntervals = memoizePerObject((track: Track): Intervals => 
 });
 
 function cutTrack(track: Track, privacyM: number, circles: readonly Circle[]): Intervals {
-  const betweenEnds = {
-    startS: findHiddenEnd(track, 'start', privacyM).cutS,
-    endS: findHiddenEnd(track, 'finish', privacyM).cutS,
-  };
+  const { start, finish } = findHiddenEnds(track, privacyM);
+  const betweenEnds = { startS: start.cutS, endS: finish.cutS };
   const passes = mergeIntervals(circles.flatMap((circle) => findPasses(track, circle, betweenEnds)));
   return clipIntervals(findDrawnIntervals(track), betweenEnds)
     .flatMap((interval) => subtractIntervals(interval, passes))

@@ -2,7 +2,7 @@ import { lerp } from '../basics/interpolation';
 import { RADIANS_PER_DEGREE } from '../basics/units';
 import { EARTH_RADIUS_M, type LatLon } from '../geo/LatLon';
 import type { Track } from '../workout/Track';
-import { findHiddenEnd } from './findHiddenEnd';
+import { findHiddenEnds } from './findHiddenEnds';
 
 /** 0 switches the zone off. */
 export const PRIVACY_RADII_M = [0, 200, 300, 400, 500] as const;
@@ -43,14 +43,12 @@ function getCenterOffset({ privacyM, seed }: CircleSettings) {
 /** The circles around the start and the finish of `track`. `zone.privacyM` must be positive. */
 export function getEndCircles(track: Track, zone: CircleSettings): Circle[] {
   const { eastM, northM } = getCenterOffset(zone);
-  const ends = [findHiddenEnd(track, 'start', zone.privacyM), findHiddenEnd(track, 'finish', zone.privacyM)];
-  return ends
-    .flatMap(({ positions }) => positions)
-    .map(({ latDeg, lonDeg }) => ({
-      center: {
-        latDeg: latDeg + northM / METRES_PER_DEGREE,
-        lonDeg: lonDeg + eastM / (METRES_PER_DEGREE * Math.cos(latDeg * RADIANS_PER_DEGREE)),
-      },
-      radiusM: CIRCLE_RADIUS_SHARE * zone.privacyM,
-    }));
+  const { start, finish } = findHiddenEnds(track, zone.privacyM);
+  return [...start.positions, ...finish.positions].map(({ latDeg, lonDeg }) => ({
+    center: {
+      latDeg: latDeg + northM / METRES_PER_DEGREE,
+      lonDeg: lonDeg + eastM / (METRES_PER_DEGREE * Math.cos(latDeg * RADIANS_PER_DEGREE)),
+    },
+    radiusM: CIRCLE_RADIUS_SHARE * zone.privacyM,
+  }));
 }

@@ -1,4 +1,5 @@
 import { getAt, lerp } from '../basics/interpolation';
+import { memoizePerObject } from '../basics/memoizePerObject';
 import type { WorkoutS } from '../basics/units';
 import { getDistanceM, type LatLon } from '../geo/LatLon';
 import { getPosition } from '../workout/buildPath';
@@ -18,7 +19,7 @@ export interface HiddenEnd {
  * The distance is measured on the positions, since a watch's odometer also counts without a fix. It is rounded to
  * within a metre, so that the cut does not carry the exact length of the hidden part.
  */
-export function findHiddenEnd(track: Track, end: 'start' | 'finish', privacyM: number): HiddenEnd {
+function findHiddenEnd(track: Track, end: 'start' | 'finish', privacyM: number): HiddenEnd {
   const step = end === 'start' ? 1 : -1;
   let index = end === 'start' ? 0 : track.timeS.length - 1;
   const positions = [getPosition(track, index)];
@@ -38,3 +39,8 @@ export function findHiddenEnd(track: Track, end: 'start' | 'finish', privacyM: n
   }
   return { cutS: getAt(track.timeS, index), positions };
 }
+
+export const findHiddenEnds = memoizePerObject((track: Track, privacyM: number) => ({
+  start: findHiddenEnd(track, 'start', privacyM),
+  finish: findHiddenEnd(track, 'finish', privacyM),
+}));
