@@ -36,6 +36,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: COLORS.background,
   icon: './assets/icons/icon.png',
+  experiments: { reactCompiler: true },
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, { ios: getIosUsageDescriptions(CATALOGUES[language]) }]),
   ),
