@@ -42,11 +42,13 @@ export function createTerrainLifter({ ground, subject, timeline }: FlightContext
   function measureLiftDeg(shot: Shot, index: number): number {
     const eye = getEye(shot);
     const last = measurements[index];
-    if (last && getWorldDistanceM(last.eye, eye) < NEGLIGIBLE_MOVE_RATIO * shot.distanceM) return last.liftDeg;
+    if (last && getWorldDistanceM(last.eye, eye) < NEGLIGIBLE_MOVE_RATIO * shot.distanceM)
+      return last.liftDeg;
 
     const knot = getAt(subject, index);
     let liftDeg = measureClearanceLiftDeg(ground, shot.target, eye);
-    if (knot.isTravel) liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, knot, eye, SIGHT_SAMPLE_COUNT));
+    if (knot.isTravel)
+      liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, knot, eye, SIGHT_SAMPLE_COUNT));
     for (const point of knot.intermediatePoints) {
       liftDeg = Math.max(liftDeg, measureSightLiftDeg(ground, point, eye, intermediateSampleCount));
     }

@@ -50,7 +50,9 @@ function getCloseUpWeight(closeUps: readonly CloseUp[], videoS: VideoS): number 
 function createSubstepSampler({ routes, timeline }: FlightInput, ground: Ground, knotCount: number) {
   const spacingM = Math.max(MIN_SUBSTEP_SPACING_M, ground.resolutionM ?? 0);
   const substepsPerS = SUBSTEP_COUNT * KNOTS_PER_S;
-  const videoTimesS = new Array<number>(knotCount * SUBSTEP_COUNT).fill(0).map((_zero, index) => index / substepsPerS);
+  const videoTimesS = new Array<number>(knotCount * SUBSTEP_COUNT)
+    .fill(0)
+    .map((_zero, index) => index / substepsPerS);
   const workoutTimesS = resampleSeries(timeline.clock.videoS, timeline.clock.workoutS, videoTimesS);
 
   function sampleAxisM(axis: 'xM' | 'yM'): number[] {

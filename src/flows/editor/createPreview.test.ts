@@ -75,14 +75,19 @@ test('during playback a thumbnail is drawn by the background engine', async () =
   expect(background.requests.at(-1).method).toBe('renderStill');
 });
 
-test('the music stays out of the page while the preview has not played', async () => {
+test('the music is sent only after the picture is sharp', async () => {
   editor.applyEdit(setMusic({ kind: 'bundled', trackId: 'drift' }));
   expect(await takeParameters('putAsset')).toEqual([]);
+  emitEvent('previewStatus', { state: 'sharp' });
+  const { assetId } = store.get(editor.storyboardAtom).soundtrack;
+  expect(await takeParameters('putAsset')).toMatchObject([{ assetId }]);
 });
 
-test('playing adds the music to the preview', async () => {
+test.each(['refining', 'sharp'])('playing a %s preview adds the music to it', async (state) => {
+  emitEvent('previewStatus', { state });
+  await setImmediate();
   editor.preview.play();
-  const [{ storyboard }] = await takeParameters('loadPreview');
+  const { storyboard } = (await takeParameters('loadPreview')).at(-1);
   expect(storyboard.soundtrack).toEqual(store.get(editor.storyboardAtom).soundtrack);
 });
 

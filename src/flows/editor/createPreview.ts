@@ -29,10 +29,12 @@ export function createPreview(
   const timeAtom = atom((get): VideoS => clamp(get(requestedTimeAtom), 0, get(durationAtom)));
   const mapStyleAtom = atom((get) => get(storyboardAtom)?.map.style);
   const isPlayingAtom = atom(false);
-  const playingSongAtom = atom((get) =>
-    get(isPlayingAtom) ? get(storyboardAtom)?.soundtrack?.assetId : null,
-  );
   const statusAtom = atom<PreviewStatus>({ state: 'loading' });
+  const songAtom = atom((get) => get(storyboardAtom)?.soundtrack?.assetId);
+  /** No picture waits for the music: it is sent after a sharp picture, or joins a video that already plays. */
+  const dueSongAtom = atom((get) =>
+    get(isPlayingAtom) || get(statusAtom).state === 'sharp' ? get(songAtom) : undefined,
+  );
   const pendingUpdates = new Set<Update>();
   let uploadedSongId: AssetId | null = null;
   let isPageReady = false;
@@ -51,12 +53,11 @@ export function createPreview(
     await client.call('loadPreview', { storyboard: upload.value, videoS });
   }
 
-  /** No picture waits for the music: it is sent when it is first played, and joins the running video. */
   async function sendSong(assetId: AssetId): Promise<void> {
     const upload = await client.uploadAsset(assetId);
-    if (!upload.ok || assetId !== store.get(playingSongAtom)) return;
+    if (!upload.ok || assetId !== store.get(songAtom)) return;
     uploadedSongId = assetId;
-    scheduleUpdates('storyboard');
+    if (store.get(isPlayingAtom)) scheduleUpdates('storyboard');
   }
 
   async function sendUpdate(update: Update): Promise<unknown> {
@@ -91,7 +92,8 @@ export function createPreview(
   function play(): void {
     if (store.get(timeAtom) > store.get(durationAtom) - END_TOLERANCE_S) seek(0);
     store.set(isPlayingAtom, true);
-    scheduleUpdates('playback');
+    // The page's storyboard lacks the music if that arrived after it.
+    scheduleUpdates('storyboard', 'playback');
   }
 
   function pause(): void {
@@ -136,8 +138,8 @@ export function createPreview(
     store.set(isPlayingAtom, isPlaying);
   });
   store.sub(storyboardAtom, () => scheduleUpdates('storyboard'));
-  store.sub(playingSongAtom, () => {
-    const assetId = store.get(playingSongAtom);
+  store.sub(dueSongAtom, () => {
+    const assetId = store.get(dueSongAtom);
     if (assetId && assetId !== uploadedSongId) sendSong(assetId).catch(handleError);
   });
   // The engine keeps its old picture, and reports nothing, until the first tiles of a new style have arrived.
