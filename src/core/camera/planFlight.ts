@@ -78,9 +78,8 @@ function runStages(input: FlightInput, ground: Ground): Flight {
   return createFlight(shots, scale.lens);
 }
 
-const getFlightCache = memoizePerObject(
-  (_clock: Clock, _routes: RouteSet, _ground: Ground) =>
-    new LRUCache<string, Flight>({ max: MAX_CACHED_FLIGHTS }),
+const getFlightCache = memoizePerObject<Clock, [RouteSet, Ground], LRUCache<string, Flight>>(
+  () => new LRUCache({ max: MAX_CACHED_FLIGHTS }),
 );
 
 /** Plans the whole camera path. Recent flights are kept, so that one planned for a picker serves the edit too. */
