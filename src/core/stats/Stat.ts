@@ -4,8 +4,6 @@ import type { VideoMessageKey, VideoTranslator } from '../language/VideoTranslat
 import type { LiveValues } from './LiveValues';
 import type { Summary } from './Summary';
 
-export const NO_VALUE = '–';
-
 export interface StatContext {
   readonly t: VideoTranslator;
   readonly units: Units;
