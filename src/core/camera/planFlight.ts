@@ -1,11 +1,15 @@
+import { LRUCache } from 'lru-cache';
+import { memoizePerObject } from '../basics/memoizePerObject';
 import type { Ground } from '../geo/Ground';
+import type { RouteSet } from '../route/RouteSet';
+import type { Clock } from '../timeline/Timeline';
 import { addIntroAndOutro } from './addIntroAndOutro';
 import { createOutline } from './createOutline';
+import { createTerrainLifter } from './createTerrainLifter';
 import type { CameraMode, Flight, FlightInput } from './Flight';
 import type { FlightContext } from './FlightContext';
 import { keepSubjectInFrame } from './keepSubjectInFrame';
 import type { Lens } from './Lens';
-import { liftOverTerrain } from './liftOverTerrain';
 import { planFollowHeadingsDeg } from './planFollowHeadings';
 import { planOrbitHeadingsDeg } from './planOrbitHeadings';
 import { planOverviewShots } from './planOverviewShots';
@@ -32,6 +36,8 @@ const MODE_PLANNERS: Readonly<Record<CameraMode, ModePlanner>> = {
 const TRANSITION_RISE_RADIUS_S = 0.9;
 /** Rising moves the eye over other ground and shifts the athlete on screen, so the result is measured again. */
 const MAX_CORRECTION_COUNT = 4;
+/** Enough for the choices of any picker. A flight takes about 0.5 kB for each second. */
+const MAX_CACHED_FLIGHTS = 12;
 
 function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight {
   const eyes = shots.map(getEye);
@@ -52,8 +58,8 @@ function createFlight(shots: readonly Shot[], { verticalFovDeg }: Lens): Flight 
   };
 }
 
-/** Plans the whole camera path. docs/camera.md describes the stages. */
-export function planFlight(input: FlightInput, ground: Ground): Flight {
+/** docs/camera.md describes the stages. */
+function runStages(input: FlightInput, ground: Ground): Flight {
   const { routes, timeline, camera } = input;
   const subject = sampleSubject(input, ground);
   const outline = createOutline(routes.paths, ground);
@@ -61,12 +67,27 @@ export function planFlight(input: FlightInput, ground: Ground): Flight {
   const context: FlightContext = { routes, timeline, camera, ground, subject, outline, ...scale };
 
   const { planShots, riseRadiusS } = MODE_PLANNERS[camera.mode];
-  const liftedShots = liftOverTerrain(context, keepSubjectInFrame(context, planShots(context)), riseRadiusS);
+  const liftOverTerrain = createTerrainLifter(context);
+  const liftedShots = liftOverTerrain(keepSubjectInFrame(context, planShots(context)), riseRadiusS);
   let shots: readonly Shot[] = addIntroAndOutro(context, liftedShots);
   for (let pass = 0; pass < MAX_CORRECTION_COUNT; pass++) {
     const framedShots = keepSubjectInFrame(context, shots);
-    shots = liftOverTerrain(context, framedShots, TRANSITION_RISE_RADIUS_S);
+    shots = liftOverTerrain(framedShots, TRANSITION_RISE_RADIUS_S);
     if (shots === framedShots) break;
   }
   return createFlight(shots, scale.lens);
+}
+
+const getFlightCache = memoizePerObject<Clock, [RouteSet, Ground], LRUCache<string, Flight>>(
+  () => new LRUCache({ max: MAX_CACHED_FLIGHTS }),
+);
+
+/** Plans the whole camera path. Recent flights are kept, so that one planned for a picker serves the edit too. */
+export function planFlight(input: FlightInput, ground: Ground): Flight {
+  const { clock, cards, ...timing } = input.timeline;
+  const flights = getFlightCache(clock, input.routes, ground);
+  const key = JSON.stringify([timing, input.camera]);
+  const flight = flights.get(key) ?? runStages(input, ground);
+  flights.set(key, flight);
+  return flight;
 }

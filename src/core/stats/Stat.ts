@@ -1,12 +1,11 @@
 import type { Units } from '../basics/units';
-import type { MessageKey } from '../language/Catalogue';
 import type { Quantity } from '../language/formatQuantity';
-import type { Translator } from '../language/Translator';
+import type { VideoMessageKey, VideoTranslator } from '../language/VideoTranslator';
 import type { LiveValues } from './LiveValues';
 import type { Summary } from './Summary';
 
 export interface StatContext {
-  readonly t: Translator;
+  readonly t: VideoTranslator;
   readonly units: Units;
 }
 
@@ -25,7 +24,7 @@ export interface StatFigures {
 
 export interface Stat {
   /** The label of its toggle. */
-  readonly nameKey: MessageKey;
+  readonly nameKey: VideoMessageKey;
   isAvailable(summary: Summary): boolean;
   /** Absent from a stat that is not a number: title, date and profile. */
   readonly figures?: StatFigures;
