@@ -1,4 +1,3 @@
-import memoizeOne from 'memoize-one';
 import type { PixelSize } from '../../core/basics/frameGeometry';
 import { succeed, type Result } from '../../core/basics/Result';
 import type { VideoS } from '../../core/basics/units';
@@ -56,14 +55,6 @@ async function loadLandscape(
   return succeed(lastLandscape);
 }
 
-const getFlightKey = ({ timeline, camera }: Storyboard) => JSON.stringify([timeline, camera]);
-
-const getFlight = memoizeOne(
-  (storyboard: Storyboard, terrain: Terrain) => planFlight(storyboard, terrain),
-  ([storyboard, terrain], [lastStoryboard, lastTerrain]) =>
-    terrain === lastTerrain && getFlightKey(storyboard) === getFlightKey(lastStoryboard),
-);
-
 export function listDistinctTiles(tiles: readonly TileId[]): TileId[] {
   return [...new Map(tiles.map((tile) => [getTileKey(tile), tile])).values()];
 }
@@ -75,7 +66,7 @@ export async function loadFlyover(
   const landscape = await loadLandscape(tiles, storyboard);
   if (!landscape.ok) return landscape;
   const { terrain, lines, selectPatches } = landscape.value;
-  const flight = getFlight(storyboard, terrain);
+  const flight = planFlight(storyboard, terrain);
 
   return succeed({
     terrain,
