@@ -48,9 +48,11 @@ function formatCssFont(fontId: FontId, language: Language): string {
 export function createTypesetter(language: Language): Typesetter {
   const cssFonts = new Map<FontId, string>();
 
-  function selectFont(context: CanvasRenderingContext2D, fontId: FontId): void {
-    if (!cssFonts.has(fontId)) cssFonts.set(fontId, formatCssFont(fontId, language));
-    Object.assign(context, { lang: language, font: cssFonts.get(fontId) });
+  function selectFont(context: CanvasRenderingContext2D & { lang?: string }, fontId: FontId): void {
+    const cssFont = cssFonts.get(fontId) ?? formatCssFont(fontId, language);
+    cssFonts.set(fontId, cssFont);
+    context.lang = language;
+    context.font = cssFont;
   }
 
   function measurePx(text: string, fontId: FontId): number {
