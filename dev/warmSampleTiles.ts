@@ -1,32 +1,18 @@
 import path from 'node:path';
 import { getPixelSize } from '../src/core/basics/frameGeometry';
-import { succeed } from '../src/core/basics/Result';
 import type { MapProvider } from '../src/core/maps/MapProvider';
 import { setDestination } from '../src/core/project/lengthEdits';
 import { applyLook, LOOK_IDS } from '../src/core/project/looks';
 import { compileStoryboard } from '../src/core/storyboard/compileStoryboard';
 import type { Storyboard } from '../src/core/storyboard/Storyboard';
 import { loadFlyover } from '../src/engine/render/loadFlyover';
-import { getTileUrl } from '../src/engine/tiles/createTileStore';
-import type { TileStore } from '../src/engine/tiles/TileStore';
 import { getMomentTime, type Moment } from '../src/flows/editor/createPickerThumbnails';
+import { uncachedTiles } from '../test/tileServer/uncachedTiles';
 import { loadStoryboardInput } from './commands/loadStoryboardInput';
 
 const SAMPLE_PATH = path.resolve(__dirname, '../assets/sample/mountain-run.gpx');
 /** The preview's refinement steps in the phone frame. The last also covers a picker's thumbnail. */
 const SHORT_SIDES_PX = [96, 256];
-
-const uncachedTiles: TileStore = {
-  async getTile(source, tile) {
-    const response = await fetch(getTileUrl(source, tile));
-    return succeed(response.ok ? await response.arrayBuffer() : null);
-  },
-  prefetchTile() {},
-  deleteTile: () => Promise.resolve(),
-  listMissingTiles: (_source, tiles) => Promise.resolve([...tiles]),
-  getCacheBytes: () => Promise.resolve(0),
-  clearCache: () => Promise.resolve(),
-};
 
 async function requestTiles(storyboard: Storyboard, moment: Moment): Promise<void> {
   const flyover = await loadFlyover(uncachedTiles, storyboard);

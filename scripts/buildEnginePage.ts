@@ -22,8 +22,7 @@ function escapeNonAscii(script: string): string {
   );
 }
 
-/** Bundles `entryPath` (relative to the repository root) into one self-contained HTML page. */
-export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise<string> {
+async function bundleScript(entryPath: string, define: Record<string, string> = {}): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: REPOSITORY_ROOT,
     entryPoints: [entryPath],
@@ -32,12 +31,20 @@ export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise
     minify: process.env.ENGINE_MINIFY !== '0',
     format: 'iife',
     target: 'safari16.4',
+    define,
   });
+  return outputFiles.map((file) => escapeNonAscii(file.text)).join('');
+}
+
+/** Bundles `entryPath` (relative to the repository root) into one self-contained HTML page. */
+export async function buildEnginePage(entryPath = 'src/engine/main.ts'): Promise<string> {
+  const workerSource = await bundleScript('src/engine/tiles/heightWorker.ts');
+  const script = await bundleScript(entryPath, { HEIGHT_WORKER_SOURCE: JSON.stringify(workerSource) });
   return [
     '<!doctype html><html lang="en"><meta charset="utf-8"><title>Flyover</title>',
     '<meta name="viewport" content="width=device-width, initial-scale=1">',
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">`,
     '<style>html,body,canvas{display:block;margin:0;width:100%;height:100%;overflow:hidden}</style>',
-    `<body><script>${outputFiles.map((file) => escapeNonAscii(file.text)).join('')}</script></body></html>`,
+    `<body><script>${script}</script></body></html>`,
   ].join('');
 }

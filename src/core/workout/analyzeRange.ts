@@ -32,13 +32,15 @@ export function analyzeRange(workout: Workout, trim: Interval<WorkoutS> | null):
   if (getDurationS(range) === getDurationS(getWorkoutRange(workout))) return analysis;
 
   const input = { series: track, segments, pauses: analysis.pauses, isTimed };
+  const totals = computeTotals(input, range);
   return {
-    totals: computeTotals(input, range),
+    totals,
     segmentTotals: segments.map((segment, index) => {
       const startS = clamp(segment.startS, range.startS, range.endS);
       const endS = clamp(segment.endS, range.startS, range.endS);
       const isWhole = startS === segment.startS && endS === segment.endS;
-      return isWhole ? getAt(analysis.segmentTotals, index) : computeTotals(input, { startS, endS });
+      if (isWhole) return getAt(analysis.segmentTotals, index);
+      return startS === range.startS && endS === range.endS ? totals : computeTotals(input, { startS, endS });
     }),
     stops: clipIntervals(analysis.stops, range),
     pauses: clipIntervals(analysis.pauses, range),

@@ -1,4 +1,3 @@
-import { decode } from 'fast-png';
 import { LRUCache } from 'lru-cache';
 import { fail, succeed, type Result } from '../../core/basics/Result';
 import { getTileKey, type TileId } from '../../core/geo/TileId';
@@ -6,26 +5,16 @@ import { createWorldSpace } from '../../core/geo/WorldSpace';
 import type { MapFailure, TerrainSource } from '../../core/maps/MapProvider';
 import type { RouteSet } from '../../core/route/RouteSet';
 import { createTerrain, type Terrain } from '../../core/terrain/createTerrain';
-import { createSeaLevelTile, decodeHeightTile, type HeightTile } from '../../core/terrain/HeightTile';
+import { createSeaLevelTile, type HeightTile } from '../../core/terrain/HeightTile';
 import { planHeightLayers } from '../../core/terrain/planHeightLayers';
 import { decodeTile } from '../tiles/decodeTile';
 import type { TileStore } from '../tiles/TileStore';
-
-const RGB_CHANNEL_COUNT = 3;
 
 /** Holds the tiles of about one terrain, so that a trim or a privacy edit decodes nothing again. */
 const decodedTiles = new LRUCache<string, HeightTile>({
   maxSize: 20e6,
   sizeCalculation: (tile) => tile.samples.byteLength,
 });
-
-/** Decodes in JavaScript, because colour management or anti-fingerprinting noise can alter pixels read from a canvas. */
-function decodePng(bytes: ArrayBuffer, source: TerrainSource): HeightTile {
-  const { data, channels, depth, width, height } = decode(bytes);
-  if (channels < RGB_CHANNEL_COUNT || depth !== 8 || height !== width)
-    throw new Error(`height tile of ${width}x${height} px and ${channels} channels of ${depth} bits`);
-  return decodeHeightTile(data, channels, source.encoding);
-}
 
 async function loadHeightTile(
   tiles: TileStore,
@@ -35,9 +24,10 @@ async function loadHeightTile(
   const key = `${source.urlTemplate} ${getTileKey(tile)}`;
   const cachedTile = decodedTiles.get(key);
   if (cachedTile) return succeed(cachedTile);
-  return decodeTile(tiles, source, tile, (bytes) => {
+  return decodeTile(tiles, source, tile, async (bytes) => {
     // A concurrent load may have decoded the tile meanwhile.
-    const heightTile = decodedTiles.get(key) ?? decodePng(bytes, source);
+    const heightTile =
+      decodedTiles.get(key) ?? (await tiles.decodeHeights({ bytes, encoding: source.encoding }));
     decodedTiles.set(key, heightTile);
     return heightTile;
   });

@@ -3,6 +3,7 @@ import { fail, succeed, type Result } from '../../core/basics/Result';
 import { wrapTile, type TileId } from '../../core/geo/TileId';
 import type { MapFailure, TileSource } from '../../core/maps/MapProvider';
 import { acquireLock } from './acquireLock';
+import { createHeightDecoder } from './createHeightDecoder';
 import { createTileCache, type TileBytes } from './createTileCache';
 import { createTileDownloader } from './createTileDownloader';
 import type { TileStore } from './TileStore';
@@ -99,6 +100,7 @@ export function createTileStore(): TileStore {
       if (!result.ok) return result;
       return succeed(result.value.byteLength > 0 ? result.value : null);
     },
+    decodeHeights: createHeightDecoder(),
     deleteTile: (source, tile) => cache.deleteTile(getCacheKey(getTileUrl(source, tile))),
     async listMissingTiles(source, tiles) {
       const cachedKeys = await cache.listKeys();
