@@ -15,6 +15,7 @@ export function createContentStore() {
     max: MAX_CLOCK_COUNT,
     memoMethod: (_key, _stale, { context: clock }) => clock,
   });
+  let clockRoutesId: string | null = null;
 
   const api: ContentApi = {
     putRoutes(routes) {
@@ -44,6 +45,9 @@ export function createContentStore() {
   function resolveContent({ routesId, ...storyboard }: StoryboardRef): Content {
     const routes = routeSets.get(routesId);
     if (!routes) throw new Error(`routesId "${routesId}" was not uploaded`);
+    // A clock keeps the terrain of its flights alive.
+    if (routesId !== clockRoutesId) clocks.clear();
+    clockRoutesId = routesId;
     const { clock } = storyboard.timeline;
     const timeline = {
       ...storyboard.timeline,

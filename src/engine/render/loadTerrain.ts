@@ -25,10 +25,8 @@ async function loadHeightTile(
   const cachedTile = decodedTiles.get(key);
   if (cachedTile) return succeed(cachedTile);
   return decodeTile(tiles, source, tile, async (bytes) => {
-    // A concurrent load may have decoded the tile meanwhile.
-    const heightTile =
-      decodedTiles.get(key) ?? (await tiles.decodeHeights({ bytes, encoding: source.encoding }));
-    decodedTiles.set(key, heightTile);
+    const heightTile = await tiles.decodeHeights({ bytes, encoding: source.encoding });
+    if (heightTile !== 'damaged') decodedTiles.set(key, heightTile);
     return heightTile;
   });
 }

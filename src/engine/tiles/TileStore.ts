@@ -1,8 +1,7 @@
 import type { Result } from '../../core/basics/Result';
 import type { TileId } from '../../core/geo/TileId';
 import type { MapFailure, TileSource } from '../../core/maps/MapProvider';
-import type { HeightTile } from '../../core/terrain/HeightTile';
-import type { HeightPng } from './decodeHeightPng';
+import type { DecodedHeights, HeightPng } from './decodeHeightPng';
 
 /** Encoded tiles, from the persistent cache or the network. Tile ids are wrapped across the date line here. */
 export interface TileStore {
@@ -18,8 +17,7 @@ export interface TileStore {
   ): Promise<Result<ArrayBuffer | null, MapFailure>>;
   /** Starts `getTile`'s download, for a tile that will be needed soon. */
   prefetchTile(source: TileSource, tile: TileId, signal: AbortSignal): void;
-  /** Rejects for a damaged file. */
-  decodeHeights(png: HeightPng): Promise<HeightTile>;
+  decodeHeights(png: HeightPng): Promise<DecodedHeights>;
   deleteTile(source: TileSource, tile: TileId): Promise<void>;
   listMissingTiles(source: TileSource, tiles: readonly TileId[]): Promise<TileId[]>;
   getCacheBytes(): Promise<number>;

@@ -7,12 +7,17 @@ export interface HeightPng {
   readonly encoding: TerrainSource['encoding'];
 }
 
+export type DecodedHeights = HeightTile | 'damaged';
+
 const RGB_CHANNEL_COUNT = 3;
 
 /** Decodes in JavaScript, because colour management or anti-fingerprinting noise can alter pixels read from a canvas. */
-export function decodeHeightPng({ bytes, encoding }: HeightPng): HeightTile {
-  const { data, channels, depth, width, height } = decode(bytes);
-  if (channels < RGB_CHANNEL_COUNT || depth !== 8 || height !== width)
-    throw new Error(`height tile of ${width}x${height} px and ${channels} channels of ${depth} bits`);
-  return decodeHeightTile(data, channels, encoding);
+export function decodeHeightPng({ bytes, encoding }: HeightPng): DecodedHeights {
+  try {
+    const { data, channels, depth, width, height } = decode(bytes);
+    const isExpectedFormat = channels >= RGB_CHANNEL_COUNT && depth === 8 && height === width;
+    return isExpectedFormat ? decodeHeightTile(data, channels, encoding) : 'damaged';
+  } catch {
+    return 'damaged';
+  }
 }

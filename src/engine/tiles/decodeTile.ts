@@ -5,22 +5,21 @@ import type { TileStore } from './TileStore';
 
 const MAX_ATTEMPT_COUNT = 2;
 
-/** Resolves to null for a tile that does not exist. Where `decode` throws, the tile is downloaded once more. */
+/** Resolves to null for a tile that does not exist. A damaged tile is downloaded once more. */
 export async function decodeTile<Decoded>(
   tiles: TileStore,
   source: TileSource,
   tile: TileId,
-  decode: (bytes: ArrayBuffer) => Decoded | Promise<Decoded>,
+  decode: (bytes: ArrayBuffer) => Promise<Decoded | 'damaged'>,
   signal?: AbortSignal,
 ): Promise<Result<Decoded | null, MapFailure>> {
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
     const bytes = await tiles.getTile(source, tile, signal);
     if (!bytes.ok) return bytes;
-    try {
-      return succeed(bytes.value && (await decode(bytes.value)));
-    } catch {
-      await tiles.deleteTile(source, tile);
-    }
+    if (!bytes.value) return succeed(null);
+    const decoded = await decode(bytes.value);
+    if (decoded !== 'damaged') return succeed(decoded);
+    await tiles.deleteTile(source, tile);
   }
   return fail({ kind: 'unavailable' });
 }

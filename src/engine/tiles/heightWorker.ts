@@ -1,6 +1,3 @@
 import { decodeHeightPng, type HeightPng } from './decodeHeightPng';
 
-addEventListener('message', ({ data }: MessageEvent<HeightPng>) => {
-  const tile = decodeHeightPng(data);
-  postMessage(tile, { transfer: [tile.samples.buffer] });
-});
+addEventListener('message', ({ data }: MessageEvent<HeightPng>) => postMessage(decodeHeightPng(data)));

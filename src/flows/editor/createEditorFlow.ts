@@ -142,7 +142,7 @@ export function createEditorFlow(context: Omit<FlowContext, 'editor'>) {
     canRedoAtom: atom((get) => Boolean(get(historyAtom)?.future.length)),
     hasSaveFailedAtom: autosave.hasFailedAtom as Atom<boolean>,
     preview,
-    getThumbnail: createPickerThumbnails(context, compileVariant, preview),
+    getThumbnail: createPickerThumbnails(context, compileVariant, storyboardAtom, preview),
     openProject,
     closeProject,
     applyEdit,

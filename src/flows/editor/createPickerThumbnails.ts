@@ -1,3 +1,4 @@
+import type { Atom } from 'jotai/vanilla';
 import type { VideoS } from '../../core/basics/units';
 import type { Project } from '../../core/project/Project';
 import type { Storyboard } from '../../core/storyboard/Storyboard';
@@ -25,6 +26,7 @@ export function getMomentTime({ timeline }: Storyboard, moment: Moment): VideoS 
 export function createPickerThumbnails(
   { engines, ports, store }: Pick<FlowContext, 'engines' | 'ports' | 'store'>,
   compileVariant: (variant: Project) => Storyboard | null,
+  storyboardAtom: Atom<Storyboard | null>,
   preview: Preview,
 ) {
   const createSource = createPictureCache(ports.monitor);
@@ -36,8 +38,10 @@ export function createPickerThumbnails(
       await preview.waitUntilLoaded(signal);
       const storyboard = signal.aborted ? null : compileVariant(variant);
       // The preview's page already holds the terrain, and keeps each picture's flight and meshes for the edit that
-      // picks it. During playback a still there would stall the video.
-      const client = store.get(preview.isPlayingAtom) ? engines.background : engines.preview;
+      // picks it. During playback a still there would stall the video, and other routes would displace its terrain.
+      const hasOpenRoutes = storyboard?.routes.id === store.get(storyboardAtom)?.routes.id;
+      const client =
+        hasOpenRoutes && !store.get(preview.isPlayingAtom) ? engines.preview : engines.background;
       return storyboard && renderThumbnail(client, storyboard, getMomentTime(storyboard, moment), crop);
     });
   };

@@ -75,6 +75,14 @@ test('during playback a thumbnail is drawn by the background engine', async () =
   expect(background.requests.at(-1).method).toBe('renderStill');
 });
 
+test('a thumbnail of other routes is drawn by the background engine', async () => {
+  const background = attachScriptedEngine(engines.background);
+  emitEvent('previewStatus', { state: 'refining' });
+  const variant = { ...store.get(editor.projectAtom), privacyM: 500 };
+  await editor.getThumbnail(variant, 'poster', 'frame').loadUri(new AbortController().signal);
+  expect(background.requests.at(-1).method).toBe('renderStill');
+});
+
 test('the music is sent only after the picture is sharp', async () => {
   editor.applyEdit(setMusic({ kind: 'bundled', trackId: 'drift' }));
   expect(await takeParameters('putAsset')).toEqual([]);
@@ -89,6 +97,25 @@ test.each(['refining', 'sharp'])('playing a %s preview adds the music to it', as
   editor.preview.play();
   const { storyboard } = (await takeParameters('loadPreview')).at(-1);
   expect(storyboard.soundtrack).toEqual(store.get(editor.storyboardAtom).soundtrack);
+});
+
+test('resuming does not load the storyboard again', async () => {
+  editor.preview.play();
+  await setImmediate();
+  editor.preview.pause();
+  await takeParameters('loadPreview');
+  editor.preview.play();
+  expect(await takeParameters('loadPreview')).toEqual([]);
+});
+
+test('a scrub during playback pauses before its second seek', async () => {
+  editor.preview.play();
+  await takeParameters('playPreview');
+  editor.preview.seek(1);
+  editor.preview.pause();
+  editor.preview.seek(2);
+  await setImmediate();
+  expect(requests.map(({ method }) => method)).toEqual(['seekPreview', 'pausePreview', 'seekPreview']);
 });
 
 test('an edit and its seek are one message', async () => {

@@ -12,8 +12,13 @@ export type Preview = ReturnType<typeof createPreview>;
 /** Play restarts a video whose playhead is this close to the end. */
 const END_TOLERANCE_S = 0.1;
 
-const UPDATE_ORDER = ['storyboard', 'time', 'playback'] as const;
-type Update = (typeof UPDATE_ORDER)[number];
+type Update = 'storyboard' | 'time' | 'playback';
+
+/** A pause precedes a seek, or the seeks of a drag would keep it waiting. */
+const UPDATE_ORDERS: Readonly<Record<'playing' | 'paused', readonly Update[]>> = {
+  playing: ['storyboard', 'time', 'playback'],
+  paused: ['storyboard', 'playback', 'time'],
+};
 
 /**
  * Keeps the preview engine in step with the editor. One message is in flight at a time and only the latest state is
@@ -37,6 +42,7 @@ export function createPreview(
   );
   const pendingUpdates = new Set<Update>();
   let uploadedSongId: AssetId | null = null;
+  let isSongMissingInPage = false;
   let isPageReady = false;
   let isSending = false;
 
@@ -47,6 +53,7 @@ export function createPreview(
 
   async function sendStoryboard(storyboard: Storyboard): Promise<void> {
     const soundtrack = storyboard.soundtrack?.assetId === uploadedSongId ? storyboard.soundtrack : null;
+    isSongMissingInPage = soundtrack !== storyboard.soundtrack;
     const upload = await client.uploadStoryboard({ ...storyboard, soundtrack });
     if (!upload.ok) return;
     const videoS = pendingUpdates.delete('time') ? store.get(timeAtom) : undefined;
@@ -71,7 +78,10 @@ export function createPreview(
   async function sendUpdates(): Promise<void> {
     if (isSending) return;
     isSending = true;
-    const findNextUpdate = () => UPDATE_ORDER.find((update) => pendingUpdates.has(update));
+    const findNextUpdate = () =>
+      UPDATE_ORDERS[store.get(isPlayingAtom) ? 'playing' : 'paused'].find((update) =>
+        pendingUpdates.has(update),
+      );
     for (let update = findNextUpdate(); update; update = findNextUpdate()) {
       pendingUpdates.delete(update);
       await sendUpdate(update).catch(handleError);
@@ -92,8 +102,8 @@ export function createPreview(
   function play(): void {
     if (store.get(timeAtom) > store.get(durationAtom) - END_TOLERANCE_S) seek(0);
     store.set(isPlayingAtom, true);
-    // The page's storyboard lacks the music if that arrived after it.
-    scheduleUpdates('storyboard', 'playback');
+    if (isSongMissingInPage) scheduleUpdates('storyboard');
+    scheduleUpdates('playback');
   }
 
   function pause(): void {

@@ -18,6 +18,8 @@ export interface ImageryCache {
   dispose(): void;
 }
 
+type DecodeOutcome = 'decoded' | 'damaged';
+
 /** RGBA, plus a third for mipmaps. */
 const BYTES_PER_TEXEL = (4 * 4) / 3;
 const PLACEHOLDER_RGBA = [84, 98, 78, 255];
@@ -27,17 +29,17 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
   placeholder.needsUpdate = true;
   /** In order of last use. */
   const textures = new Map<number, Texture>();
-  const pendingDecodes = new Map<number, Promise<void>>();
+  const pendingDecodes = new Map<number, Promise<DecodeOutcome>>();
   const absentKeys = new Set<number>();
   let source: ImagerySource | null = null;
 
-  async function decodeTexture(key: number, bytes: ArrayBuffer): Promise<void> {
+  async function decodeTexture(key: number, bytes: ArrayBuffer): Promise<DecodeOutcome> {
     const decodedSource = source;
-    const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' }).finally(
-      () => {
-        if (source === decodedSource) pendingDecodes.delete(key);
-      },
+    const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' }).catch(
+      () => null,
     );
+    if (source === decodedSource) pendingDecodes.delete(key);
+    if (!bitmap) return 'damaged';
     if (source === decodedSource) {
       const texture = new Texture(bitmap);
       texture.flipY = false;
@@ -46,6 +48,7 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
       textures.set(key, texture);
     }
     bitmap.close();
+    return 'decoded';
   }
 
   async function loadTexture(tile: TileId, signal?: AbortSignal): Promise<Result<void, MapFailure>> {
@@ -53,10 +56,11 @@ export function createImageryCache(renderer: WebGLRenderer, tiles: TileStore): I
     const requestedSource = source;
     if (!requestedSource || textures.has(key)) return succeed();
 
-    async function decodeOnce(bytes: ArrayBuffer) {
-      if (source !== requestedSource || textures.has(key)) return;
-      if (!pendingDecodes.has(key)) pendingDecodes.set(key, decodeTexture(key, bytes));
-      await pendingDecodes.get(key);
+    async function decodeOnce(bytes: ArrayBuffer): Promise<DecodeOutcome> {
+      if (source !== requestedSource || textures.has(key)) return 'decoded';
+      const decode = pendingDecodes.get(key) ?? decodeTexture(key, bytes);
+      pendingDecodes.set(key, decode);
+      return decode;
     }
 
     const decoded = absentKeys.has(key)
