@@ -8,10 +8,10 @@ import {
 } from '../../core/music/StereoSamples';
 import type { SongFile } from './openSongFile';
 
-const CHUNK_S = 8;
+const CHUNK_S = 4;
 /** Chunks are resampled apart and may differ by a sample, so each one fades into the next. */
 const CROSSFADE_S = 0.005;
-/** About 3.4 MB each. Two overlapping clips can each straddle two chunks. */
+/** About 1.8 MB each. Two overlapping clips can each straddle two chunks. */
 const MAX_CACHED_CHUNKS = 4;
 
 const CHUNK_SAMPLES = toSampleCount(CHUNK_S);

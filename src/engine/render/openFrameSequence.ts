@@ -20,7 +20,7 @@ const FETCH_AHEAD_FRAMES = 90;
 /** Textures are decoded this far ahead; each further frame costs texture memory. */
 const DECODE_AHEAD_FRAMES = 6;
 /** Keeps a tile that leaves the frame briefly from being decoded again. */
-const SPARE_TEXTURE_BYTES = 12e6;
+const SPARE_TEXTURE_BYTES = 6e6;
 
 export async function openFrameSequence(
   tiles: TileStore,
